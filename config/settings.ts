@@ -1,0 +1,19 @@
+import type { FirebaseOptions } from 'firebase/app';
+import { requireSettings } from '@/domain/core/settings';
+
+// Expo inlines a variable only where `process.env.EXPO_PUBLIC_NAME` is written in full.
+
+export function readFirebaseOptions(): FirebaseOptions {
+  const settings = requireSettings({
+    EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+  });
+  return {
+    apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY,
+    projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    appId: settings.EXPO_PUBLIC_FIREBASE_APP_ID,
+  };
+}
+
+export const SENTRY_DSN = process.env.EXPO_PUBLIC_SENTRY_DSN || null;
