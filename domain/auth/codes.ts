@@ -1,0 +1,5 @@
+export const authCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

@@ -1,0 +1,5 @@
+export const bookingsCodes = {
+  refusals: [],
+  noticeTypes: ['session_cancelled'],
+  auditActions: [],
+} as const;

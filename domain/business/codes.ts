@@ -1,0 +1,5 @@
+export const businessCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { defineCollection } from '@/domain/core/collection';
+import {
+  idSchema,
+  localDateSchema,
+  localTimeSchema,
+  nameSchema,
+  timestampSchema,
+  timeZoneSchema,
+  weekdaySchema,
+} from '@/domain/core/fields';
+import { SPORTS, sportSchema } from '@/domain/core/sports';
+
+/** A span whose `closesAt` is not after `opensAt` ends on the following day. */
+export const openingSpanSchema = z.object({
+  weekday: weekdaySchema,
+  opensAt: localTimeSchema,
+  closesAt: localTimeSchema,
+});
+export type OpeningSpan = z.infer<typeof openingSpanSchema>;
+
+export const businessSchema = z.object({
+  id: idSchema,
+  ownerId: idSchema.nullable(),
+  name: nameSchema,
+  description: z.string().trim().max(2000),
+  sports: z.array(sportSchema).min(1).max(SPORTS.length),
+  address: z.string().trim().min(1).max(200),
+  city: z.string().trim().min(1).max(100),
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  geohash: z.string(),
+  timeZone: timeZoneSchema,
+  openingHours: z.array(openingSpanSchema).max(28),
+  closedDates: z.array(localDateSchema).max(200),
+  photos: z.array(z.string().max(220)).max(6),
+  payoutsEnabled: z.boolean(),
+  status: z.enum(['open', 'closed']),
+  createdAt: timestampSchema,
+});
+export type Business = z.infer<typeof businessSchema>;
+export const businessCollection = defineCollection('businesses', businessSchema);

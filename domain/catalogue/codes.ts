@@ -1,0 +1,5 @@
+export const catalogueCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

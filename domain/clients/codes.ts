@@ -1,0 +1,5 @@
+export const clientsCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

@@ -1,0 +1,5 @@
+export const coachCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

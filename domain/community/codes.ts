@@ -1,0 +1,5 @@
+export const communityCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

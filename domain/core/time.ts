@@ -1,0 +1,71 @@
+import { DateTime, type DurationLike } from 'luxon';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Luxon's name for the time zone of the device. */
+export const DEVICE_TIME_ZONE = 'default';
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+export type CalendarUnit = 'day' | 'week' | 'month';
+
+/** A range of local dates that includes both ends. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+function formatIsoDate(dateTime: DateTime): string {
+  const isoDate = dateTime.toISODate();
+  if (isoDate === null) throw new RangeError(`Invalid date: ${dateTime.invalidExplanation}`);
+  return isoDate;
+}
+
+function parseLocalDate(localDate: string): DateTime {
+  return DateTime.fromISO(localDate, { zone: 'utc' });
+}
+
+export function toLocalDate(timestamp: number, timeZone: string): string {
+  return formatIsoDate(DateTime.fromMillis(timestamp, { zone: timeZone }));
+}
+
+export function toLocalTime(timestamp: number, timeZone: string): string {
+  return DateTime.fromMillis(timestamp, { zone: timeZone, locale: 'en-US' }).toFormat('HH:mm');
+}
+
+export function toTimestamp(localDate: string, localTime: string, timeZone: string): number {
+  return DateTime.fromISO(`${localDate}T${localTime}`, { zone: timeZone }).toMillis();
+}
+
+export function addToDate(localDate: string, duration: DurationLike): string {
+  return formatIsoDate(parseLocalDate(localDate).plus(duration));
+}
+
+export function getWeekday(localDate: string): number {
+  return parseLocalDate(localDate).weekday;
+}
+
+/** Returns the day, Monday-to-Sunday week or month that contains `localDate`. */
+export function getCalendarRange(localDate: string, unit: CalendarUnit): DateRange {
+  const date = parseLocalDate(localDate);
+  return { from: formatIsoDate(date.startOf(unit)), to: formatIsoDate(date.endOf(unit)) };
+}
+
+export function countDays({ from, to }: DateRange): number {
+  return parseLocalDate(to).diff(parseLocalDate(from), 'days').days + 1;
+}
+
+export function listDates(range: DateRange): string[] {
+  return Array.from({ length: countDays(range) }, (_, days) => addToDate(range.from, { days }));
+}
+
+/** Returns the timestamps that bound `range` in `timeZone`: `start` inclusive, `end` exclusive. */
+export function getRangeBounds(range: DateRange, timeZone: string): { start: number; end: number } {
+  return {
+    start: toTimestamp(range.from, '00:00', timeZone),
+    end: toTimestamp(addToDate(range.to, { days: 1 }), '00:00', timeZone),
+  };
+}

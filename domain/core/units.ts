@@ -1,0 +1,28 @@
+import { round } from 'es-toolkit/math';
+
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+export const KG_PER_POUND = 0.45359237;
+export const KM_PER_MILE = 1.609344;
+
+export const WEIGHT_UNITS = { metric: 'kg', imperial: 'lb' } as const;
+export const DISTANCE_UNITS = { metric: 'km', imperial: 'mi' } as const;
+
+// Stored values are metric and unrounded. Only displayed values are rounded, so nothing drifts.
+
+export function toKilograms(weight: number, units: UnitSystem): number {
+  return units === 'metric' ? weight : weight * KG_PER_POUND;
+}
+
+export function toDisplayWeight(kilograms: number, units: UnitSystem): number {
+  return round(units === 'metric' ? kilograms : kilograms / KG_PER_POUND, 2);
+}
+
+export function toKilometers(distance: number, units: UnitSystem): number {
+  return units === 'metric' ? distance : distance * KM_PER_MILE;
+}
+
+export function toDisplayDistance(kilometers: number, units: UnitSystem): number {
+  return round(units === 'metric' ? kilometers : kilometers / KM_PER_MILE, 3);
+}

@@ -1,0 +1,5 @@
+export const deskCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

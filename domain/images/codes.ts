@@ -1,0 +1,5 @@
+export const imagesCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

@@ -1,0 +1,5 @@
+export const importsCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

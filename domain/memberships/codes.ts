@@ -1,0 +1,5 @@
+export const membershipsCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

@@ -1,0 +1,5 @@
+export const settingsCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;

@@ -1,0 +1,5 @@
+export const staffCodes = {
+  refusals: [],
+  noticeTypes: [],
+  auditActions: [],
+} as const;
