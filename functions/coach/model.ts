@@ -1,0 +1,8 @@
+export interface ChatMessage {
+  role: 'system' | 'user';
+  content: string;
+}
+
+export interface CoachModel {
+  completeChat(messages: ChatMessage[]): Promise<string>;
+}

@@ -1,0 +1,76 @@
+import {
+  HttpsError,
+  type CallableRequest,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import { z } from 'zod';
+import type { RefusalCode } from '@/domain/core/codes';
+import type { Contract, ContractOutput, ParsedInput } from '@/domain/core/contract';
+import { Refusal } from '@/domain/core/refusal';
+import type { ContextFor } from './context';
+import { authorizeRequest } from './guard';
+import type { Ports } from './ports';
+
+export interface Callable {
+  contract: Contract;
+  handleRequest(request: CallableRequest<unknown>, ports: Ports): Promise<unknown>;
+}
+
+const STATUS_BY_REFUSAL: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
+  unauthenticated: 'unauthenticated',
+  forbidden: 'permission-denied',
+  invalid_input: 'invalid-argument',
+  rate_limited: 'resource-exhausted',
+  timeout: 'aborted',
+  unexpected: 'internal',
+};
+
+/** The gRPC statuses DEADLINE_EXCEEDED, ABORTED and UNAVAILABLE. */
+const transientErrorSchema = z.object({ code: z.literal([4, 10, 14]) });
+
+function classifyError(error: unknown, functionName: string): Refusal {
+  if (error instanceof Refusal) return error;
+  if (transientErrorSchema.safeParse(error).success) return new Refusal('timeout');
+  logger.error(`Callable ${functionName} failed`, error);
+  return new Refusal('unexpected');
+}
+
+/** Google's front end appends the peer address; earlier entries come from the client. */
+function getIpAddress({ rawRequest }: CallableRequest<unknown>): string {
+  const forwardedAddresses = String(rawRequest.headers['x-forwarded-for'] ?? '').split(',');
+  return forwardedAddresses.at(-1)?.trim() || rawRequest.ip || 'unknown';
+}
+
+function parseInput<C extends Contract>(contract: C, data: unknown): ParsedInput<C> {
+  const input = contract.input.safeParse(data);
+  if (!input.success) {
+    throw new Refusal('invalid_input', { field: input.error.issues[0]?.path.join('.') ?? '' });
+  }
+  return input.data as ParsedInput<C>;
+}
+
+/** Binds `handler` to `contract`: authorizes, validates, and turns every failure into a code. */
+export function defineCallable<C extends Contract>(
+  contract: C,
+  handler: (input: ParsedInput<C>, context: ContextFor<C['access']>) => Promise<ContractOutput<C>>
+): Callable {
+  async function handleRequest(request: CallableRequest<unknown>, ports: Ports): Promise<unknown> {
+    try {
+      const context = await authorizeRequest(contract.access, request, {
+        ...ports,
+        functionName: contract.name,
+        ipAddress: getIpAddress(request),
+      });
+      return await handler(parseInput(contract, request.data), context as ContextFor<C['access']>);
+    } catch (error) {
+      const { code, params, message } = classifyError(error, contract.name);
+      throw new HttpsError(STATUS_BY_REFUSAL[code] ?? 'failed-precondition', message, {
+        code,
+        params,
+      });
+    }
+  }
+
+  return { contract, handleRequest };
+}

@@ -1,0 +1,21 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { CoachModel } from '@/functions/coach/model';
+import type { Mailer } from '@/functions/mail/mailer';
+import type { PaymentGateway } from '@/functions/payments/gateway';
+
+export interface Clock {
+  now(): number;
+}
+
+/** Everything outside the process that the functions depend on. An entry point supplies it. */
+export interface Ports {
+  db: Firestore;
+  auth: Auth;
+  clock: Clock;
+  mailer: Mailer;
+  /** Null when no payment vendor is configured. */
+  gateway: PaymentGateway | null;
+  /** Null when no model server is configured. */
+  coachModel: CoachModel | null;
+}

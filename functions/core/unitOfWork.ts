@@ -1,0 +1,190 @@
+import {
+  FieldValue,
+  type DocumentData,
+  type DocumentSnapshot,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import { mapValues } from 'es-toolkit/object';
+import type { Collection, StoredDocument } from '@/domain/core/collection';
+import { Refusal } from '@/domain/core/refusal';
+import { requireInBusiness } from './documents';
+import type { Ports } from './ports';
+
+/** Equality filters. An array matches any of its values. */
+export type Filters<T> = { [Field in keyof T]?: T[Field] | readonly T[Field][] };
+
+export type AfterCommitTask = (ports: Ports) => Promise<void>;
+
+type PendingWrite = { kind: 'set' | 'update'; fields: DocumentData } | { kind: 'delete' };
+
+function getPath(collection: { name: string }, id: string): string {
+  return `${collection.name}/${id}`;
+}
+
+function matchesFilters<T extends StoredDocument>(document: T, filters: Filters<T>): boolean {
+  return Object.entries(filters).every(([field, expected]) => {
+    const actual = document[field as keyof T];
+    return Array.isArray(expected) ? expected.includes(actual) : actual === expected;
+  });
+}
+
+/**
+ * A Firestore transaction whose writes are buffered until it commits. Firestore forbids a read
+ * after a write; buffering lets operations of different subjects compose in any order. Each
+ * document is fetched once, and later reads see the pending writes.
+ */
+export class UnitOfWork {
+  /** The server time for every decision in this attempt. */
+  readonly now: number;
+  readonly afterCommitTasks: AfterCommitTask[] = [];
+
+  private readonly documents = new Map<string, StoredDocument | null>();
+  private readonly writes = new Map<string, PendingWrite>();
+  private readonly increments: { path: string; fields: DocumentData }[] = [];
+
+  constructor(
+    private readonly ports: Ports,
+    private readonly transaction: Transaction
+  ) {
+    this.now = ports.clock.now();
+  }
+
+  /** Loads documents of any collections in one round trip. */
+  async prefetch(keys: [collection: { name: string }, id: string][]): Promise<void> {
+    const paths = new Set(keys.map(([collection, id]) => getPath(collection, id)));
+    const references = [...paths]
+      .filter((path) => !this.documents.has(path))
+      .map((path) => this.ports.db.doc(path));
+    if (references.length === 0) return;
+    const snapshots = await this.transaction.getAll(...references);
+    snapshots.forEach((snapshot) => this.cacheSnapshot(snapshot));
+  }
+
+  async find<T extends StoredDocument>(collection: Collection<T>, id: string): Promise<T | null> {
+    await this.prefetch([[collection, id]]);
+    return this.readCached(collection, getPath(collection, id));
+  }
+
+  /** Refuses with `not_found` when the document does not exist. */
+  async get<T extends StoredDocument>(collection: Collection<T>, id: string): Promise<T> {
+    const document = await this.find(collection, id);
+    if (!document) throw new Refusal('not_found');
+    return document;
+  }
+
+  /** Refuses with `not_found` unless the document exists and belongs to `businessId`. */
+  async getInBusiness<T extends StoredDocument & { businessId: string }>(
+    collection: Collection<T>,
+    id: string,
+    businessId: string
+  ): Promise<T> {
+    return requireInBusiness(await this.find(collection, id), businessId);
+  }
+
+  /** Matches against committed data, and returns the pending version of each match. */
+  async query<T extends StoredDocument>(
+    collection: Collection<T>,
+    buildQuery: (query: Query) => Query
+  ): Promise<T[]> {
+    const query = buildQuery(this.ports.db.collection(collection.name));
+    const { docs } = await this.transaction.get(query);
+    docs.forEach((snapshot) => this.cacheSnapshot(snapshot));
+    return docs.flatMap((snapshot) => this.readCached(collection, snapshot.ref.path) ?? []);
+  }
+
+  /** Matches against pending data too, including documents created in this unit of work. */
+  async findWhere<T extends StoredDocument>(
+    collection: Collection<T>,
+    filters: Filters<T>
+  ): Promise<T[]> {
+    let query: Query = this.ports.db.collection(collection.name);
+    for (const [field, expected] of Object.entries(filters)) {
+      query = query.where(field, Array.isArray(expected) ? 'in' : '==', expected);
+    }
+    const { docs } = await this.transaction.get(query);
+    docs.forEach((snapshot) => this.cacheSnapshot(snapshot));
+    return [...this.documents.keys()]
+      .filter((path) => path.startsWith(`${collection.name}/`))
+      .flatMap((path) => this.readCached(collection, path) ?? [])
+      .filter((document) => matchesFilters(document, filters));
+  }
+
+  /** Creates or replaces a document. */
+  save<T extends StoredDocument>(collection: Collection<T>, document: NoInfer<T>): T {
+    const validDocument = collection.schema.parse(document);
+    const path = getPath(collection, document.id);
+    this.documents.set(path, validDocument);
+    this.writes.set(path, { kind: 'set', fields: validDocument });
+    return validDocument;
+  }
+
+  /** Changes fields of a document that this unit of work has read or saved. */
+  update<T extends StoredDocument>(
+    collection: Collection<T>,
+    id: string,
+    changes: Partial<NoInfer<T>>
+  ): T {
+    const path = getPath(collection, id);
+    const current = this.documents.get(path);
+    if (!current) throw new Error(`Document ${path} must be loaded before it is updated`);
+    const updated = collection.schema.parse({ ...current, ...changes });
+    this.documents.set(path, updated);
+
+    const earlierWrite = this.writes.get(path);
+    if (earlierWrite && earlierWrite.kind !== 'delete') {
+      this.writes.set(path, { ...earlierWrite, fields: { ...earlierWrite.fields, ...changes } });
+    } else {
+      this.writes.set(path, { kind: 'update', fields: { id, ...changes } });
+    }
+    return updated;
+  }
+
+  delete(collection: { name: string }, id: string): void {
+    const path = getPath(collection, id);
+    this.documents.set(path, null);
+    this.writes.set(path, { kind: 'delete' });
+  }
+
+  /**
+   * Adds `deltas` to counters without reading the document, and creates it from `identity` if it
+   * is missing. Reads in this unit of work do not see the increment.
+   */
+  increment<T extends StoredDocument>(
+    collection: Collection<T>,
+    identity: Partial<NoInfer<T>> & StoredDocument,
+    deltas: Partial<Record<keyof T & string, number>>
+  ): void {
+    const transforms = mapValues(deltas, (delta) => FieldValue.increment(delta ?? 0));
+    const path = getPath(collection, identity.id);
+    this.increments.push({ path, fields: { ...identity, ...transforms } });
+  }
+
+  /** Defers a side effect, since a transaction body may run more than once. */
+  runAfterCommit(task: AfterCommitTask): void {
+    this.afterCommitTasks.push(task);
+  }
+
+  flushWrites(): void {
+    for (const [path, write] of this.writes) {
+      const reference = this.ports.db.doc(path);
+      if (write.kind === 'set') this.transaction.set(reference, write.fields);
+      if (write.kind === 'update') this.transaction.update(reference, write.fields);
+      if (write.kind === 'delete') this.transaction.delete(reference);
+    }
+    for (const { path, fields } of this.increments) {
+      this.transaction.set(this.ports.db.doc(path), fields, { merge: true });
+    }
+  }
+
+  private cacheSnapshot(snapshot: DocumentSnapshot): void {
+    if (this.documents.has(snapshot.ref.path)) return;
+    const document = snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+    this.documents.set(snapshot.ref.path, document);
+  }
+
+  private readCached<T extends StoredDocument>(collection: Collection<T>, path: string): T | null {
+    const document = this.documents.get(path);
+    return document ? collection.schema.parse(document) : null;
+  }
+}

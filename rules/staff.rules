@@ -1,0 +1,3 @@
+match /staff/{staffId} {
+  allow read: if isUser(resource.data.userId) || isManager(resource.data.businessId);
+}
