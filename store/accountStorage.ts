@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { reportError } from '@/utility/crashReports';
+
+/** The storage keys whose most recent write failed. The app shows a warning while there are any. */
+export const useStorageFailureStore = create<{ failedKeys: string[] }>(() => ({ failedKeys: [] }));
+
+/** Every key of an account has this prefix, so that another account never reads it. */
+export function getAccountKeyPrefix(userId: string): string {
+  return `rallyset/${userId}/`;
+}
+
+function setWriteFailed(key: string, hasFailed: boolean): void {
+  const { failedKeys } = useStorageFailureStore.getState();
+  if (failedKeys.includes(key) === hasFailed) return;
+  useStorageFailureStore.setState({
+    failedKeys: hasFailed
+      ? [...failedKeys, key]
+      : failedKeys.filter((failedKey) => failedKey !== key),
+  });
+}
+
+/** Writes a value in the background; a failure is shown to the user instead of thrown. */
+export async function writeStoredValue(key: string, value: string): Promise<void> {
+  try {
+    await AsyncStorage.setItem(key, value);
+    setWriteFailed(key, false);
+  } catch (error) {
+    reportError(error, 'write device storage');
+    setWriteFailed(key, true);
+  }
+}
+
+export async function deleteAccountStorage(userId: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(getAccountKeyPrefix(userId))));
+}
