@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function UpcomingBookings(): ReactNode {
+  return null;
+}

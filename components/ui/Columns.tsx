@@ -1,0 +1,23 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+const WIDE_WINDOW_WIDTH = 900;
+
+export function useIsWideWindow(): boolean {
+  return useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
+}
+
+/** Places each child in a column of its own on a wide window, and stacks them otherwise. */
+export function Columns({ children }: { children: ReactNode }): ReactNode {
+  const isWideWindow = useIsWideWindow();
+  const columns = Children.toArray(children).filter(isValidElement);
+  return (
+    <View className={isWideWindow ? 'flex-row items-start gap-8' : 'gap-4'}>
+      {columns.map((column) => (
+        <View key={column.key} className={`gap-4 ${isWideWindow ? 'flex-1' : ''}`}>
+          {column}
+        </View>
+      ))}
+    </View>
+  );
+}
