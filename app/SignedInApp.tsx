@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { LoadableView } from '@/components/ui/LoadableView';
+import { useAccountListeners } from '@/hooks/auth/useAccountListeners';
+import { useDeviceData } from '@/hooks/auth/useDeviceData';
+import { ProfileSetupScreen } from './auth/ProfileSetupScreen';
+import { RootNavigator } from './navigation/RootNavigator';
+
+function ProfileGate({ userId }: { userId: string }): ReactNode {
+  const profile = useAccountListeners(userId);
+  return (
+    <LoadableView source={profile}>
+      {(user) => (user ? <RootNavigator /> : <ProfileSetupScreen />)}
+    </LoadableView>
+  );
+}
+
+export default function SignedInApp({ userId }: { userId: string }): ReactNode {
+  const deviceData = useDeviceData(userId);
+  return <LoadableView source={deviceData}>{() => <ProfileGate userId={userId} />}</LoadableView>;
+}

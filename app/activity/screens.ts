@@ -1,0 +1,4 @@
+import type { ScreenDefinitions } from '@/app/navigation/screenDefinition';
+import type { ActivityParams } from './params';
+
+export const activityScreens: ScreenDefinitions<ActivityParams> = {};

@@ -1,0 +1,6 @@
+export type BookingsParams = {
+  BookSession: { sessionId: string };
+  BookFacility: { facilityId: string };
+  MyBookings: undefined;
+  BookingDetail: { bookingId: string };
+};

@@ -1,0 +1,4 @@
+import type { ScreenDefinitions } from '@/app/navigation/screenDefinition';
+import type { BookingsParams } from './params';
+
+export const bookingsScreens: ScreenDefinitions<BookingsParams> = {};

@@ -1,0 +1,4 @@
+export type CatalogueParams = {
+  Catalogue: undefined;
+  SessionEditor: { sessionId?: string; date?: string } | undefined;
+};

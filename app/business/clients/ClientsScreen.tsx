@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/ui/Page';
+
+export function ClientsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <Page title={t('common.tabs.Clients')}>{null}</Page>;
+}

@@ -1,0 +1,3 @@
+export type ClientsParams = {
+  ClientDetail: { clientId: string };
+};

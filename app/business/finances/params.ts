@@ -1,0 +1,4 @@
+export type FinancesParams = {
+  Finances: undefined;
+  Payouts: { businessId: string };
+};

@@ -1,0 +1,4 @@
+export type BusinessParams = {
+  BusinessWizard: undefined;
+  BusinessProfile: undefined;
+};

@@ -1,0 +1,4 @@
+export type StaffParams = {
+  Staff: undefined;
+  Ownership: undefined;
+};

@@ -1,0 +1,3 @@
+export type CommunityParams = {
+  Groups: undefined;
+};

@@ -1,0 +1,4 @@
+import type { ScreenDefinitions } from '@/app/navigation/screenDefinition';
+import type { CommunityParams } from './params';
+
+export const communityScreens: ScreenDefinitions<CommunityParams> = {};

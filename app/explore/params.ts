@@ -1,0 +1,3 @@
+export type ExploreParams = {
+  BusinessPage: { businessId: string };
+};

@@ -1,0 +1,4 @@
+export type ImportsParams = {
+  ImportHistory: undefined;
+  ImportClients: undefined;
+};

@@ -1,0 +1,52 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sidebar, TabBar } from '@/components/navigation/TabBar';
+import { ActiveWorkoutBar } from '@/components/train/ActiveWorkoutBar';
+import { useIsWideWindow } from '@/components/ui/Columns';
+import { hasRole, type StaffRole } from '@/domain/core/roles';
+import { selectActiveClub, useWorkspaceStore } from '@/store/workspace';
+import type { TabParams } from './params';
+import { tabs } from './tabs';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function listTabNames(role: StaffRole | undefined): (keyof TabParams)[] {
+  return (Object.keys(tabs) as (keyof TabParams)[]).filter((name) => {
+    const { minimumRole } = tabs[name];
+    return role && minimumRole ? hasRole(role, minimumRole) : !role && !minimumRole;
+  });
+}
+
+/** The tabs of the current workspace. */
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const club = useWorkspaceStore(selectActiveClub);
+  const hasSidebar = useIsWideWindow() && club !== null;
+
+  function renderTabBar(props: BottomTabBarProps): ReactNode {
+    if (hasSidebar) return <Sidebar {...props} title={club.business.name} />;
+    return <TabBar {...props}>{club === null && <ActiveWorkoutBar />}</TabBar>;
+  }
+
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false, tabBarPosition: hasSidebar ? 'left' : 'bottom' }}>
+      {listTabNames(club?.staff.role).map((name) => {
+        const { component, icon: TabIcon } = tabs[name];
+        return (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title: t(`common.tabs.${name}`),
+              tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,
+            }}
+          />
+        );
+      })}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+import type { StaffRole } from '@/domain/core/roles';
+import type { RootParams, ScreenProps } from './params';
+
+export interface ScreenDefinition<Name extends keyof RootParams> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** The link to the screen, such as `routines/:routineId`. Other params become its query. */
+  path: string;
+  /** Makes this a screen of the business workspace, which exists only for this role and above. */
+  minimumRole?: StaffRole;
+}
+
+export type ScreenDefinitions<Params> = {
+  [Name in keyof Params & keyof RootParams]?: ScreenDefinition<Name>;
+};

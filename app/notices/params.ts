@@ -1,0 +1,3 @@
+export type NoticesParams = {
+  Inbox: undefined;
+};

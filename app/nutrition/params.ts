@@ -1,0 +1,3 @@
+export type NutritionParams = {
+  Goals: undefined;
+};

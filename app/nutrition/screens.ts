@@ -1,0 +1,4 @@
+import type { ScreenDefinitions } from '@/app/navigation/screenDefinition';
+import type { NutritionParams } from './params';
+
+export const nutritionScreens: ScreenDefinitions<NutritionParams> = {};

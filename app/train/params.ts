@@ -1,0 +1,6 @@
+export type TrainParams = {
+  RoutineEditor: { routineId?: string } | undefined;
+  Workout: undefined;
+  WorkoutLogEditor: { logId: string };
+  Exercises: undefined;
+};
