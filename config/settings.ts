@@ -17,3 +17,6 @@ export function readFirebaseOptions(): FirebaseOptions {
 }
 
 export const SENTRY_DSN = process.env.EXPO_PUBLIC_SENTRY_DSN || null;
+
+/** Without it, Google Maps cannot be shown on Android. */
+export const GOOGLE_MAPS_ANDROID_KEY = process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY || null;

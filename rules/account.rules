@@ -1,7 +1,32 @@
+function isProfile(data, userId) {
+  return hasFields(data, ['id', 'displayName', 'searchName', 'avatarUrl', 'units', 'locale', 'createdAt'])
+    && data.id == userId
+    && isText(data.displayName, 1, 60)
+    && isText(data.searchName, 0, 120)
+    && (data.avatarUrl == null || isText(data.avatarUrl, 1, 220))
+    && data.units in ['metric', 'imperial']
+    && data.locale in ['en', 'es']
+    && isTimestamp(data.createdAt);
+}
+
+function isPreferences(data, userId) {
+  return hasFields(data, ['id', 'bookingReminders', 'restTimerAlerts', 'noticeAlerts', 'noticeEmails'])
+    && data.id == userId
+    && data.bookingReminders is bool
+    && data.restTimerAlerts is bool
+    && data.noticeAlerts is bool
+    && data.noticeEmails is bool;
+}
+
 match /users/{userId} {
   allow read: if isSignedIn();
+  allow create: if isUser(userId) && isProfile(request.resource.data, userId);
+  allow update: if isUser(userId)
+    && isProfile(request.resource.data, userId)
+    && changesOnly(['displayName', 'searchName', 'avatarUrl', 'units', 'locale']);
 }
 
 match /preferences/{userId} {
   allow get: if isUser(userId);
+  allow create, update: if isUser(userId) && isPreferences(request.resource.data, userId);
 }
