@@ -1,5 +1,5 @@
 export const imagesCodes = {
-  refusals: [],
+  refusals: ['image_unreadable'],
   noticeTypes: [],
   auditActions: [],
 } as const;

@@ -1,3 +1,8 @@
 import type { SubjectFunctions } from '@/functions/core/subject';
+import { setAvatar } from './setAvatar';
+import { setBusinessPhotos } from './setBusinessPhotos';
 
-export const imagesFunctions: SubjectFunctions = { callables: [], jobs: [] };
+export const imagesFunctions: SubjectFunctions = {
+  callables: [setAvatar, setBusinessPhotos],
+  jobs: [],
+};
