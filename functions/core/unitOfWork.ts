@@ -18,6 +18,12 @@ export type AfterCommitTask = (ports: Ports) => Promise<void>;
 
 type PendingWrite = { kind: 'set' | 'update'; fields: DocumentData } | { kind: 'delete' };
 
+/** What a transaction has read. A unit of work shares it with those nested in it. */
+interface ReadCache {
+  documents: Map<string, StoredDocument | null>;
+  queryKeys: Set<string>;
+}
+
 function getPath(collection: { name: string }, id: string): string {
   return `${collection.name}/${id}`;
 }
@@ -39,22 +45,27 @@ export class UnitOfWork {
   readonly now: number;
   readonly afterCommitTasks: AfterCommitTask[] = [];
 
-  private readonly documents = new Map<string, StoredDocument | null>();
-  private readonly writes = new Map<string, PendingWrite>();
+  private readonly readCache: ReadCache;
+  private pendingDocuments: Map<string, StoredDocument | null>;
+  private writes: Map<string, PendingWrite>;
   private readonly increments: { path: string; fields: DocumentData }[] = [];
 
   constructor(
     private readonly ports: Ports,
-    private readonly transaction: Transaction
+    private readonly transaction: Transaction,
+    parent?: UnitOfWork
   ) {
-    this.now = ports.clock.now();
+    this.now = parent?.now ?? ports.clock.now();
+    this.readCache = parent?.readCache ?? { documents: new Map(), queryKeys: new Set() };
+    this.pendingDocuments = new Map(parent?.pendingDocuments);
+    this.writes = new Map(parent?.writes);
   }
 
   /** Loads documents of any collections in one round trip. */
   async prefetch(keys: [collection: { name: string }, id: string][]): Promise<void> {
     const paths = new Set(keys.map(([collection, id]) => getPath(collection, id)));
     const references = [...paths]
-      .filter((path) => !this.documents.has(path))
+      .filter((path) => this.getCached(path) === undefined)
       .map((path) => this.ports.db.doc(path));
     if (references.length === 0) return;
     const snapshots = await this.transaction.getAll(...references);
@@ -102,9 +113,13 @@ export class UnitOfWork {
     for (const [field, expected] of Object.entries(filters)) {
       query = query.where(field, Array.isArray(expected) ? 'in' : '==', expected);
     }
-    const { docs } = await this.transaction.get(query);
-    docs.forEach((snapshot) => this.cacheSnapshot(snapshot));
-    return [...this.documents.keys()]
+    const queryKey = JSON.stringify([collection.name, filters]);
+    if (!this.readCache.queryKeys.has(queryKey)) {
+      const { docs } = await this.transaction.get(query);
+      docs.forEach((snapshot) => this.cacheSnapshot(snapshot));
+      this.readCache.queryKeys.add(queryKey);
+    }
+    return [...new Set([...this.readCache.documents.keys(), ...this.pendingDocuments.keys()])]
       .filter((path) => path.startsWith(`${collection.name}/`))
       .flatMap((path) => this.readCached(collection, path) ?? [])
       .filter((document) => matchesFilters(document, filters));
@@ -114,7 +129,7 @@ export class UnitOfWork {
   save<T extends StoredDocument>(collection: Collection<T>, document: NoInfer<T>): T {
     const validDocument = collection.schema.parse(document);
     const path = getPath(collection, document.id);
-    this.documents.set(path, validDocument);
+    this.pendingDocuments.set(path, validDocument);
     this.writes.set(path, { kind: 'set', fields: validDocument });
     return validDocument;
   }
@@ -126,10 +141,10 @@ export class UnitOfWork {
     changes: Partial<NoInfer<T>>
   ): T {
     const path = getPath(collection, id);
-    const current = this.documents.get(path);
+    const current = this.getCached(path);
     if (!current) throw new Error(`Document ${path} must be loaded before it is updated`);
     const updated = collection.schema.parse({ ...current, ...changes });
-    this.documents.set(path, updated);
+    this.pendingDocuments.set(path, updated);
 
     const earlierWrite = this.writes.get(path);
     if (earlierWrite && earlierWrite.kind !== 'delete') {
@@ -142,7 +157,7 @@ export class UnitOfWork {
 
   delete(collection: { name: string }, id: string): void {
     const path = getPath(collection, id);
-    this.documents.set(path, null);
+    this.pendingDocuments.set(path, null);
     this.writes.set(path, { kind: 'delete' });
   }
 
@@ -165,6 +180,25 @@ export class UnitOfWork {
     this.afterCommitTasks.push(task);
   }
 
+  /**
+   * Runs `operation` like a savepoint: its changes are kept only if it succeeds. Nothing else may
+   * change this unit of work until it has settled.
+   */
+  async runNested<Result>(operation: (work: UnitOfWork) => Promise<Result>): Promise<Result> {
+    const nestedWork = new UnitOfWork(this.ports, this.transaction, this);
+    const result = await operation(nestedWork);
+    this.pendingDocuments = nestedWork.pendingDocuments;
+    this.writes = nestedWork.writes;
+    this.increments.push(...nestedWork.increments);
+    this.afterCommitTasks.push(...nestedWork.afterCommitTasks);
+    return result;
+  }
+
+  /** Caches what `operation` reads and discards its changes. Dry runs may run in parallel. */
+  async dryRun(operation: (work: UnitOfWork) => Promise<unknown>): Promise<void> {
+    await operation(new UnitOfWork(this.ports, this.transaction, this));
+  }
+
   flushWrites(): void {
     for (const [path, write] of this.writes) {
       const reference = this.ports.db.doc(path);
@@ -178,13 +212,20 @@ export class UnitOfWork {
   }
 
   private cacheSnapshot(snapshot: DocumentSnapshot): void {
-    if (this.documents.has(snapshot.ref.path)) return;
+    if (this.readCache.documents.has(snapshot.ref.path)) return;
     const document = snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
-    this.documents.set(snapshot.ref.path, document);
+    this.readCache.documents.set(snapshot.ref.path, document);
+  }
+
+  /** Returns null for a document that does not exist, and undefined for one that is not loaded. */
+  private getCached(path: string): StoredDocument | null | undefined {
+    return this.pendingDocuments.has(path)
+      ? this.pendingDocuments.get(path)
+      : this.readCache.documents.get(path);
   }
 
   private readCached<T extends StoredDocument>(collection: Collection<T>, path: string): T | null {
-    const document = this.documents.get(path);
+    const document = this.getCached(path);
     return document ? collection.schema.parse(document) : null;
   }
 }

@@ -45,6 +45,28 @@ test('a failed operation writes nothing and runs no after-commit task', async ()
   expect(task).not.toHaveBeenCalled();
 });
 
+test('only a nested operation that succeeds keeps its writes', async () => {
+  await runUnitOfWork(backend, async (work) => {
+    await work.runNested(async (nestedWork) => nestedWork.save(counters, { id: 'a', count: 1 }));
+    const failure = work.runNested(async (nestedWork) => {
+      nestedWork.update(counters, 'a', { count: 2 });
+      nestedWork.increment(counters, { id: 'b' }, { count: 1 });
+      throw new Error('Operation failed');
+    });
+    await expect(failure).rejects.toThrow('Operation failed');
+  });
+
+  expect(await backend.listDocuments(counters)).toEqual([{ id: 'a', count: 1 }]);
+});
+
+test('a dry run writes nothing', async () => {
+  await runUnitOfWork(backend, (work) =>
+    work.dryRun(async (nestedWork) => nestedWork.save(counters, { id: 'a', count: 1 }))
+  );
+
+  expect(await backend.listDocuments(counters)).toEqual([]);
+});
+
 test('runOnce applies a repeated requestId once', async () => {
   const context = { ...backend, functionName: 'increment', caller: { userId: 'user' } };
   const incrementCounter = async (work) => work.increment(counters, { id: 'a' }, { count: 1 });
