@@ -52,6 +52,8 @@ export type SetType = (typeof SET_TYPES)[number];
 
 export const MAX_EXERCISE_COUNT = 100;
 export const MAX_SET_COUNT = 500;
+export const MAX_EXERCISE_SET_COUNT = 50;
+export const MAX_ROUTINE_NAME_LENGTH = 60;
 export const MAX_DURATION_SECONDS = 60 * 24 * 3600;
 
 export const exerciseNameSchema = z.string().trim().min(1).max(100);
@@ -95,7 +97,7 @@ export type ExerciseEntry = z.infer<typeof exerciseEntrySchema>;
 
 export const routineExerciseSchema = exerciseEntrySchema.extend({
   restSeconds: z.int().min(0).max(3600),
-  sets: z.array(plannedSetSchema).min(1).max(50),
+  sets: z.array(plannedSetSchema).min(1).max(MAX_EXERCISE_SET_COUNT),
 });
 export type RoutineExercise = z.infer<typeof routineExerciseSchema>;
 

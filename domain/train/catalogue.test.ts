@@ -1,0 +1,29 @@
+import { LOCALES } from '@/domain/core/locale';
+import { findCatalogueExercise, getExerciseName, listCatalogueExercises } from './catalogue';
+import { exerciseSchema } from './schemas';
+
+describe.each(LOCALES)('the catalogue in %s', (locale) => {
+  const exercises = listCatalogueExercises(locale);
+
+  test('matches the exercise schema', () => {
+    expect(exerciseSchema.array().parse(exercises)).toEqual(exercises);
+  });
+
+  test.each(['id', 'name'])('has no duplicate %s', (field) => {
+    expect(new Set(exercises.map((exercise) => exercise[field])).size).toBe(exercises.length);
+  });
+});
+
+test('an unknown ID finds no exercise', () => {
+  expect(findCatalogueExercise('unknown')).toBeNull();
+});
+
+test('a catalogue exercise is named in the requested locale', () => {
+  const entry = { exerciseId: 'bench-press-barbell', name: 'Bench Press (Barbell)' };
+
+  expect(getExerciseName(entry, 'es')).toBe('Press de banca (barra)');
+});
+
+test('a custom exercise keeps its stored name', () => {
+  expect(getExerciseName({ exerciseId: 'custom', name: 'Tyre Flip' }, 'es')).toBe('Tyre Flip');
+});

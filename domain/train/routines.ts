@@ -1,0 +1,37 @@
+import { omit } from 'es-toolkit/object';
+import type { RecordDraft } from '@/domain/sync/schemas';
+import {
+  MAX_EXERCISE_SET_COUNT,
+  MAX_ROUTINE_NAME_LENGTH,
+  type Routine,
+  type RoutineExercise,
+  type WorkoutLog,
+} from './schemas';
+
+export const DEFAULT_REST_SECONDS = 90;
+
+export function truncateRoutineName(name: string): string {
+  return name.trim().slice(0, MAX_ROUTINE_NAME_LENGTH).trim();
+}
+
+/** Returns what `log` recorded as a plan, without the exercises that have no sets. */
+export function createPlanFromLog(log: WorkoutLog): RoutineExercise[] {
+  return log.exercises
+    .map((entry, exerciseIndex) => ({
+      ...entry,
+      restSeconds: DEFAULT_REST_SECONDS,
+      sets: log.sets
+        .filter((set) => set.exerciseIndex === exerciseIndex)
+        .slice(0, MAX_EXERCISE_SET_COUNT)
+        .map((set) => omit(set, ['exerciseIndex', 'rpe'])),
+    }))
+    .filter(({ sets }) => sets.length > 0);
+}
+
+/** `log` must have at least one set, since a routine needs an exercise. */
+export function createRoutineFromLog(
+  log: WorkoutLog,
+  { id, name }: Pick<Routine, 'id' | 'name'>
+): RecordDraft<Routine> {
+  return { id, name: truncateRoutineName(name), exercises: createPlanFromLog(log), weekdays: [] };
+}
