@@ -1,5 +1,5 @@
 export const paymentsCodes = {
-  refusals: [],
+  refusals: ['gateway_unreachable'],
   noticeTypes: [],
   auditActions: ['desk_payment_recorded'],
 } as const;

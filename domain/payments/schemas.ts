@@ -21,6 +21,7 @@ export const paymentSchema = z.object({
   /** Never negative: a refund is a row of type `refund`. */
   amountCents: priceCentsSchema,
   type: z.enum(['booking', 'subscription', 'refund']),
+  /** A refund row is `refunded`. The payment that it reverses stays unchanged. */
   status: z.enum(['succeeded', 'failed', 'refunded']),
   method: z.enum(PAYMENT_METHODS),
   /** The name of the session or plan. */
@@ -29,6 +30,8 @@ export const paymentSchema = z.object({
   chargeId: z.string().nullable(),
   /** On a refund, the payment that it reverses. */
   originalPaymentId: idSchema.nullable(),
+  /** On a refund: `pending` at the gateway, `owed` at the desk, or `settled`. */
+  settlement: z.enum(['pending', 'owed', 'settled']).nullable(),
   /** The date in club time on which the row counts. */
   date: localDateSchema,
   createdAt: timestampSchema,
