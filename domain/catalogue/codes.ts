@@ -1,5 +1,5 @@
 export const catalogueCodes = {
-  refusals: [],
+  refusals: ['facility_occupied'],
   noticeTypes: [],
   auditActions: [],
 } as const;

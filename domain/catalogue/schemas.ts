@@ -1,16 +1,26 @@
 import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collection';
-import { idSchema, nameSchema, priceCentsSchema, timestampSchema } from '@/domain/core/fields';
+import {
+  idSchema,
+  localDateSchema,
+  localTimeSchema,
+  nameSchema,
+  priceCentsSchema,
+  timestampSchema,
+} from '@/domain/core/fields';
 import { sportSchema } from '@/domain/core/sports';
 
+export const MAX_SESSION_MINUTES = 720;
+
 const capacitySchema = z.int().min(1).max(500);
+const durationMinSchema = z.int().min(5).max(MAX_SESSION_MINUTES);
 
 export const activitySchema = z.object({
   id: idSchema,
   businessId: idSchema,
   name: nameSchema,
   sport: sportSchema,
-  durationMin: z.int().min(5).max(720),
+  durationMin: durationMinSchema,
   capacity: capacitySchema,
   priceCents: priceCentsSchema,
   currency: z.literal('EUR'),
@@ -24,7 +34,7 @@ export const facilitySchema = z.object({
   businessId: idSchema,
   name: nameSchema,
   sport: sportSchema,
-  slotMinutes: z.int().min(15).max(720),
+  slotMinutes: z.int().min(15).max(MAX_SESSION_MINUTES),
   pricePerSlotCents: priceCentsSchema,
   archived: z.boolean(),
 });
@@ -41,7 +51,10 @@ export const sessionSchema = z.object({
   activityId: idSchema.nullable(),
   facilityId: idSchema.nullable(),
   seriesId: idSchema.nullable(),
+  /** The zero-based week of the series. It does not change when the session is moved. */
+  seriesIndex: z.int().min(0).nullable(),
   instructorId: idSchema.nullable(),
+  /** Kept without `instructorId` when the instructor has left the staff. */
   instructorName: z.string().nullable(),
   name: nameSchema,
   sport: sportSchema,
@@ -55,3 +68,23 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 export const sessionCollection = defineCollection('sessions', sessionSchema);
+
+/** The template for the sessions of a weekly class that have not been created yet. */
+export const seriesSchema = z.object({
+  id: idSchema,
+  businessId: idSchema,
+  activityId: idSchema,
+  facilityId: idSchema.nullable(),
+  instructorId: idSchema.nullable(),
+  instructorName: z.string().nullable(),
+  startTime: localTimeSchema,
+  durationMin: durationMinSchema,
+  capacity: capacitySchema,
+  /** The date of the first session not created yet. Null when the series is complete. */
+  nextDate: localDateSchema.nullable(),
+  nextIndex: z.int().min(0),
+  /** Null for a series without an end. */
+  lastIndex: z.int().min(0).nullable(),
+});
+export type Series = z.infer<typeof seriesSchema>;
+export const seriesCollection = defineCollection('sessionSeries', seriesSchema);
