@@ -8,6 +8,12 @@ function isUser(userId) {
   return isSignedIn() && request.auth.uid == userId;
 }
 
+function hasVerifiedEmail(email) {
+  return isSignedIn()
+    && request.auth.token.get('email_verified', false) == true
+    && request.auth.token.email.lower() == email;
+}
+
 function isModerator() {
   return isSignedIn() && request.auth.token.get('moderator', false) == true;
 }

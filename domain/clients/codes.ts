@@ -1,5 +1,13 @@
 export const clientsCodes = {
-  refusals: [],
+  refusals: [
+    'client_link_pending',
+    'account_already_linked',
+    'client_already_linked',
+    'client_email_missing',
+    'client_email_in_use',
+    'merge_different_accounts',
+    'merge_booking_conflict',
+  ],
   noticeTypes: [],
-  auditActions: [],
+  auditActions: ['clients_merged'],
 } as const;

@@ -1,3 +1,9 @@
 import type { SubjectFunctions } from '@/functions/core/subject';
+import { answerLinkOffer } from './answerLinkOffer';
+import { saveClient, setClientArchived } from './saveClient';
+import { resumeClientSyncs } from './syncRecords';
 
-export const clientsFunctions: SubjectFunctions = { callables: [], jobs: [] };
+export const clientsFunctions: SubjectFunctions = {
+  callables: [saveClient, setClientArchived, answerLinkOffer],
+  jobs: [resumeClientSyncs],
+};

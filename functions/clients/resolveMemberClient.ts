@@ -1,0 +1,46 @@
+import { userCollection } from '@/domain/auth/schemas';
+import { buildClient } from '@/domain/clients/buildClient';
+import { clientCollection, type Client } from '@/domain/clients/schemas';
+import { Refusal } from '@/domain/core/refusal';
+import type { Caller } from '@/functions/core/context';
+import { deriveId } from '@/functions/core/documents';
+import type { UnitOfWork } from '@/functions/core/unitOfWork';
+import { findLinkedClient, listLinkOffers } from './queries';
+
+async function createMemberClient(
+  work: UnitOfWork,
+  businessId: string,
+  { userId, email }: Caller
+): Promise<Client> {
+  // Simultaneous first bookings derive the same ID, so their transactions conflict.
+  const id = deriveId('memberClient', businessId, userId);
+  const [offers] = await Promise.all([
+    email === null ? [] : listLinkOffers(work, businessId, email),
+    work.prefetch([
+      [userCollection, userId],
+      [clientCollection, id],
+    ]),
+  ]);
+  if (offers.length > 0) throw new Refusal('client_link_pending');
+
+  const { displayName: name } = await work.get(userCollection, userId);
+  const existingClient = await work.find(clientCollection, id);
+  if (existingClient) return existingClient;
+  const client = buildClient({ id, businessId, userId, name, email, createdAt: work.now });
+  return work.save(clientCollection, client);
+}
+
+/**
+ * Returns the caller's client, restoring or creating it if necessary. Refuses with
+ * `client_link_pending`, before any write, while a link offer is unanswered. It takes one round
+ * trip for an existing client and two for a new one, and may run in parallel in one unit of work.
+ */
+export async function resolveMemberClient(
+  work: UnitOfWork,
+  businessId: string,
+  caller: Caller
+): Promise<Client> {
+  const client = await findLinkedClient(work, businessId, caller.userId);
+  if (!client) return createMemberClient(work, businessId, caller);
+  return client.archived ? work.update(clientCollection, client.id, { archived: false }) : client;
+}

@@ -1,0 +1,47 @@
+import { pick } from 'es-toolkit/object';
+import { bookingCollection } from '@/domain/bookings/schemas';
+import { clientCollection, linkOfferCollection } from '@/domain/clients/schemas';
+import { membershipCollection } from '@/domain/memberships/schemas';
+import { paymentCollection } from '@/domain/payments/schemas';
+import { processDocuments, updateDocuments } from '@/functions/core/batches';
+import { getCollection, getDocument } from '@/functions/core/documents';
+import type { Job } from '@/functions/core/job';
+import type { Ports } from '@/functions/core/ports';
+import { runUnitOfWork } from '@/functions/core/transaction';
+import type { UnitOfWork } from '@/functions/core/unitOfWork';
+
+/** The collections that refer to a client by `clientId`, with the fields that they copy from it. */
+const CLIENT_RECORDS = [
+  { collection: bookingCollection, fields: ['userId', 'clientName'] },
+  { collection: membershipCollection, fields: ['userId'] },
+  { collection: paymentCollection, fields: ['userId', 'clientName'] },
+  { collection: linkOfferCollection, fields: ['clientName'] },
+] as const;
+
+async function syncRecords(ports: Ports, clientId: string): Promise<void> {
+  const { userId, name } = await getDocument(ports.db, clientCollection, clientId);
+  for (const { collection, fields } of CLIENT_RECORDS) {
+    const records = ports.db.collection(collection.name).where('clientId', '==', clientId);
+    await updateDocuments(records, pick({ userId, clientName: name }, fields));
+  }
+  await runUnitOfWork(ports, async (work) => {
+    const client = await work.get(clientCollection, clientId);
+    const hasStaleRecords = client.userId !== userId || client.name !== name;
+    work.update(clientCollection, clientId, { hasStaleRecords });
+  });
+}
+
+/** Updates the client's records after the commit. A job resumes the update if it is interrupted. */
+export function scheduleRecordSync(work: UnitOfWork, clientId: string): void {
+  work.update(clientCollection, clientId, { hasStaleRecords: true });
+  work.runAfterCommit((ports) => syncRecords(ports, clientId));
+}
+
+export const resumeClientSyncs: Job = {
+  name: 'resumeClientSyncs',
+  intervalMinutes: 5,
+  run(ports) {
+    const clients = getCollection(ports.db, clientCollection).where('hasStaleRecords', '==', true);
+    return processDocuments(clients, (client) => syncRecords(ports, client.id));
+  },
+};
