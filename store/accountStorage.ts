@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import type { RecordStorage } from '@/domain/sync/ports';
 import { reportError } from '@/utility/crashReports';
 
 /** The storage keys whose most recent write failed. The app shows a warning while there are any. */
@@ -20,6 +21,11 @@ function setWriteFailed(key: string, hasFailed: boolean): void {
   });
 }
 
+async function listKeysWithPrefix(prefix: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix));
+}
+
 /** Writes a value in the background; a failure is shown to the user instead of thrown. */
 export async function writeStoredValue(key: string, value: string): Promise<void> {
   try {
@@ -31,7 +37,24 @@ export async function writeStoredValue(key: string, value: string): Promise<void
   }
 }
 
+/** Returns the part of AsyncStorage whose keys start with `prefix`. */
+export function createRecordStorage(prefix: string): RecordStorage {
+  return {
+    listKeys: async () => (await listKeysWithPrefix(prefix)).map((key) => key.slice(prefix.length)),
+    readValue: (key) => AsyncStorage.getItem(prefix + key),
+    deleteValues: (keys) => AsyncStorage.multiRemove(keys.map((key) => prefix + key)),
+    async writeValue(key, value) {
+      try {
+        await AsyncStorage.setItem(prefix + key, value);
+        setWriteFailed(prefix, false);
+      } catch (error) {
+        setWriteFailed(prefix, true);
+        throw error;
+      }
+    },
+  };
+}
+
 export async function deleteAccountStorage(userId: string): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(getAccountKeyPrefix(userId))));
+  await AsyncStorage.multiRemove(await listKeysWithPrefix(getAccountKeyPrefix(userId)));
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { toLoadable, type Loadable } from '@/hooks/core/loadable';
-import { loadAccountStores } from '@/store/createAccountStore';
+import { loadDeviceData } from '@/store/deviceData';
 
 /** Loads what the device has stored for `userId`. No account store may be read before this. */
 export function useDeviceData(userId: string): Loadable<true> {
@@ -8,7 +8,7 @@ export function useDeviceData(userId: string): Loadable<true> {
     useQuery({
       queryKey: ['deviceData', userId],
       queryFn: async () => {
-        await loadAccountStores(userId);
+        await loadDeviceData(userId);
         return true as const;
       },
       staleTime: 'static',
