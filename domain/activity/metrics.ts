@@ -1,0 +1,82 @@
+import { maxBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import type { ExerciseKind, PlannedSet } from '@/domain/train/schemas';
+
+/** Above this, repetitions say little about maximal strength. */
+const MAX_ESTIMATE_REPS = 15;
+
+export type Quantity = 'weight' | 'reps' | 'duration' | 'distance';
+
+interface MetricDefinition {
+  quantity: Quantity;
+  /** Whether a workout is measured by its best set or by the total of its sets. */
+  aggregate: 'max' | 'sum';
+  measureSet(set: PlannedSet): number | null;
+}
+
+/** Uses Epley's formula. Returns null for a set without weight or with too many repetitions. */
+export function estimateOneRepMax({ weightKg, reps }: PlannedSet): number | null {
+  if (!weightKg || !reps || reps > MAX_ESTIMATE_REPS) return null;
+  return reps === 1 ? weightKg : weightKg * (1 + reps / 30);
+}
+
+function getSetVolumeKg({ weightKg, reps }: PlannedSet): number {
+  return (weightKg ?? 0) * (reps ?? 0);
+}
+
+/** A set of zero repetitions is a failed attempt. */
+function getLiftedWeightKg({ weightKg, reps }: PlannedSet): number | null {
+  return reps === 0 ? null : weightKg;
+}
+
+export const METRICS = {
+  oneRepMax: { quantity: 'weight', aggregate: 'max', measureSet: estimateOneRepMax },
+  maxWeight: { quantity: 'weight', aggregate: 'max', measureSet: getLiftedWeightKg },
+  setVolume: { quantity: 'weight', aggregate: 'max', measureSet: getSetVolumeKg },
+  totalVolume: { quantity: 'weight', aggregate: 'sum', measureSet: getSetVolumeKg },
+  maxReps: { quantity: 'reps', aggregate: 'max', measureSet: (set) => set.reps },
+  totalReps: { quantity: 'reps', aggregate: 'sum', measureSet: (set) => set.reps },
+  maxDuration: { quantity: 'duration', aggregate: 'max', measureSet: (set) => set.seconds },
+  totalDuration: { quantity: 'duration', aggregate: 'sum', measureSet: (set) => set.seconds },
+  maxDistance: { quantity: 'distance', aggregate: 'max', measureSet: (set) => set.distanceKm },
+} satisfies Record<string, MetricDefinition>;
+
+export type Metric = keyof typeof METRICS;
+
+/** The metrics that have records and a chart, the most telling first. */
+export const METRICS_BY_KIND: Record<ExerciseKind, Metric[]> = {
+  weighted: ['oneRepMax', 'maxWeight', 'setVolume', 'totalVolume'],
+  bodyweight: ['maxReps', 'totalReps', 'maxWeight'],
+  timed: ['maxDuration', 'totalDuration'],
+  distance: ['maxDistance', 'maxDuration'],
+};
+
+export interface Measurement<Set extends PlannedSet> {
+  value: number;
+  /** The set that achieved `value`, or null for a total. */
+  set: Set | null;
+}
+
+/** Warm-up sets count toward no record, volume or set count. */
+export function listWorkingSets<Set extends PlannedSet>(sets: Set[]): Set[] {
+  return sets.filter((set) => set.type !== 'warmup');
+}
+
+export function getVolumeKg(sets: PlannedSet[]): number {
+  return sumBy(listWorkingSets(sets), getSetVolumeKg);
+}
+
+/** Returns null when no working set has a value for `metric`. */
+export function measureSets<Set extends PlannedSet>(
+  metric: Metric,
+  sets: Set[]
+): Measurement<Set> | null {
+  const { aggregate, measureSet } = METRICS[metric];
+  const getValue = (set: Set): number => measureSet(set) ?? 0;
+  const workingSets = listWorkingSets(sets);
+  const bestSet = maxBy(workingSets, getValue);
+  if (!bestSet || getValue(bestSet) === 0) return null;
+  return aggregate === 'sum'
+    ? { value: sumBy(workingSets, getValue), set: null }
+    : { value: getValue(bestSet), set: bestSet };
+}
