@@ -3,9 +3,9 @@ import { sumBy } from 'es-toolkit/math';
 import type { ExerciseKind, PlannedSet } from '@/domain/train/schemas';
 
 /** Above this, repetitions say little about maximal strength. */
-const MAX_ESTIMATE_REPS = 15;
+export const MAX_ESTIMATE_REPS = 15;
 
-export type Quantity = 'weight' | 'reps' | 'duration' | 'distance';
+export type Quantity = 'weight' | 'estimatedWeight' | 'volume' | 'reps' | 'duration' | 'distance';
 
 interface MetricDefinition {
   quantity: Quantity;
@@ -30,10 +30,10 @@ function getLiftedWeightKg({ weightKg, reps }: PlannedSet): number | null {
 }
 
 export const METRICS = {
-  oneRepMax: { quantity: 'weight', aggregate: 'max', measureSet: estimateOneRepMax },
+  oneRepMax: { quantity: 'estimatedWeight', aggregate: 'max', measureSet: estimateOneRepMax },
   maxWeight: { quantity: 'weight', aggregate: 'max', measureSet: getLiftedWeightKg },
-  setVolume: { quantity: 'weight', aggregate: 'max', measureSet: getSetVolumeKg },
-  totalVolume: { quantity: 'weight', aggregate: 'sum', measureSet: getSetVolumeKg },
+  setVolume: { quantity: 'volume', aggregate: 'max', measureSet: getSetVolumeKg },
+  totalVolume: { quantity: 'volume', aggregate: 'sum', measureSet: getSetVolumeKg },
   maxReps: { quantity: 'reps', aggregate: 'max', measureSet: (set) => set.reps },
   totalReps: { quantity: 'reps', aggregate: 'sum', measureSet: (set) => set.reps },
   maxDuration: { quantity: 'duration', aggregate: 'max', measureSet: (set) => set.seconds },
@@ -46,7 +46,7 @@ export type Metric = keyof typeof METRICS;
 /** The metrics that have records and a chart, the most telling first. */
 export const METRICS_BY_KIND: Record<ExerciseKind, Metric[]> = {
   weighted: ['oneRepMax', 'maxWeight', 'setVolume', 'totalVolume'],
-  bodyweight: ['maxReps', 'totalReps', 'maxWeight'],
+  bodyweight: ['maxReps', 'totalReps'],
   timed: ['maxDuration', 'totalDuration'],
   distance: ['maxDistance', 'maxDuration'],
 };
