@@ -1,4 +1,16 @@
-import { onAuthStateChanged } from 'firebase/auth';
+import { FirebaseError } from 'firebase/app';
+import {
+  AuthErrorCodes,
+  OAuthProvider,
+  onAuthStateChanged,
+  signInWithCredential,
+  signInWithCustomToken,
+  signOut,
+  type User,
+} from 'firebase/auth';
+import type { ProviderToken, SocialProvider } from '@/domain/auth/socialSignIn';
+import { Refusal } from '@/domain/core/refusal';
+import { runRequest } from './core/errors';
 import type { Unsubscribe } from './core/listeners';
 import { getServices } from './core/services';
 
@@ -7,9 +19,43 @@ export interface Identity {
   email: string | null;
 }
 
+const PROVIDER_IDS: Record<SocialProvider, string> = { apple: 'apple.com', google: 'google.com' };
+
+/** An unverified account is replaced when its address is verified, so the app never opens one. */
+function toIdentity(user: User | null): Identity | null {
+  return user?.emailVerified ? { userId: user.uid, email: user.email } : null;
+}
+
 /** Calls `onChange` with the restored or new identity, and with null when signed out. */
 export function watchIdentity(onChange: (identity: Identity | null) => void): Unsubscribe {
-  return onAuthStateChanged(getServices().firebase.auth, (user) =>
-    onChange(user && { userId: user.uid, email: user.email })
-  );
+  return onAuthStateChanged(getServices().firebase.auth, (user) => onChange(toIdentity(user)));
+}
+
+export function exchangeCustomToken(customToken: string): Promise<void> {
+  return runRequest('exchange custom token', async () => {
+    await signInWithCustomToken(getServices().firebase.auth, customToken);
+  });
+}
+
+function rethrowProviderError(error: unknown): never {
+  const code = error instanceof FirebaseError ? error.code : null;
+  if (code === AuthErrorCodes.NEED_CONFIRMATION) throw new Refusal('provider_email_unverified');
+  if (code === AuthErrorCodes.USER_DISABLED) throw new Refusal('account_disabled');
+  throw error;
+}
+
+export function exchangeProviderToken({ provider, ...token }: ProviderToken): Promise<void> {
+  return runRequest('exchange provider token', async () => {
+    const { auth } = getServices().firebase;
+    const credential = new OAuthProvider(PROVIDER_IDS[provider]).credential(token);
+    const { user } = await signInWithCredential(auth, credential).catch(rethrowProviderError);
+    if (user.emailVerified) return;
+    await signOut(auth);
+    throw new Refusal('provider_email_unverified');
+  });
+}
+
+/** Works without a connection. */
+export function signOutUser(): Promise<void> {
+  return signOut(getServices().firebase.auth);
 }

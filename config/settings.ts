@@ -20,3 +20,14 @@ export const SENTRY_DSN = process.env.EXPO_PUBLIC_SENTRY_DSN || null;
 
 /** Without it, Google Maps cannot be shown on Android. */
 export const GOOGLE_MAPS_ANDROID_KEY = process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY || null;
+
+export const GOOGLE_CLIENT_IDS = {
+  ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+  android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+  web: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+};
+
+export const APPLE_CLIENT = {
+  servicesId: process.env.EXPO_PUBLIC_APPLE_SERVICES_ID,
+  redirectUrl: process.env.EXPO_PUBLIC_APPLE_REDIRECT_URL,
+};

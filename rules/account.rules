@@ -3,7 +3,6 @@ function isProfile(data, userId) {
     && data.id == userId
     && isText(data.displayName, 1, 60)
     && isText(data.searchName, 0, 120)
-    && (data.avatarUrl == null || isText(data.avatarUrl, 1, 220))
     && data.units in ['metric', 'imperial']
     && data.locale in ['en', 'es']
     && isTimestamp(data.createdAt);
@@ -20,10 +19,13 @@ function isPreferences(data, userId) {
 
 match /users/{userId} {
   allow read: if isSignedIn();
-  allow create: if isUser(userId) && isProfile(request.resource.data, userId);
+  // Only the server sets avatarUrl, together with the image.
+  allow create: if isUser(userId)
+    && isProfile(request.resource.data, userId)
+    && request.resource.data.avatarUrl == null;
   allow update: if isUser(userId)
     && isProfile(request.resource.data, userId)
-    && changesOnly(['displayName', 'searchName', 'avatarUrl', 'units', 'locale']);
+    && changesOnly(['displayName', 'searchName', 'units', 'locale']);
 }
 
 match /preferences/{userId} {

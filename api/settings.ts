@@ -1,0 +1,24 @@
+import { userCollection, type User } from '@/domain/auth/schemas';
+import { normalizeText } from '@/domain/core/text';
+import { commitWrites, saveDocument } from './core/writes';
+
+export type ProfileChanges = Partial<Pick<User, 'displayName' | 'units' | 'locale'>>;
+
+export function createProfile(
+  profile: Pick<User, 'id' | 'displayName' | 'units' | 'locale'>
+): Promise<void> {
+  return saveDocument(userCollection, {
+    ...profile,
+    searchName: normalizeText(profile.displayName),
+    avatarUrl: null,
+    createdAt: Date.now(),
+  });
+}
+
+export function updateProfile(userId: string, changes: ProfileChanges): Promise<void> {
+  const { displayName } = changes;
+  const searchFields = displayName === undefined ? {} : { searchName: normalizeText(displayName) };
+  return commitWrites((batch) =>
+    batch.update(userCollection, userId, { ...changes, ...searchFields })
+  );
+}
