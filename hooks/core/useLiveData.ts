@@ -1,6 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
-import { watchDocument, watchQuery } from '@/api/core/listeners';
+import { watchDocument, watchQuery, type Observer, type Unsubscribe } from '@/api/core/listeners';
 import { getQueryKey, type QuerySpec } from '@/api/core/query';
 import type { Collection, StoredDocument } from '@/domain/core/collection';
 import { Refusal } from '@/domain/core/refusal';
@@ -36,15 +36,20 @@ export function useLiveQuery<T extends StoredDocument>(spec: QuerySpec<T> | null
   return useSubscription(getQueryKey(spec), spec && ((observer) => watchQuery(spec, observer)));
 }
 
-/** Watches the first page of a query, and extends the limit on `loadMore`. */
-export function useLivePagedQuery<T extends StoredDocument>(
-  spec: QuerySpec<T> | null
+/** Watches the first `pageSize` items, and resubscribes with a higher limit on `loadMore`. */
+export function usePagedSubscription<T>(
+  key: unknown[],
+  pageSize: number,
+  subscribe: ((limit: number, observer: Observer<T[]>) => Unsubscribe) | null
 ): PagedLoadable<T> {
-  const keyHash = hashKey(getQueryKey(spec));
+  const keyHash = hashKey(key);
   const [extension, setExtension] = useState<{ keyHash: string; previousData: T[] } | null>(null);
   const previousData = extension?.keyHash === keyHash ? extension.previousData : undefined;
-  const limit = (previousData?.length ?? 0) + (spec?.limit ?? PAGE_SIZE);
-  const { data, error, reload } = useLiveQuery(spec && { ...spec, limit });
+  const limit = (previousData?.length ?? 0) + pageSize;
+  const { data, error, reload } = useSubscription<T[]>(
+    [...key, limit],
+    subscribe && ((observer) => subscribe(limit, observer))
+  );
 
   return {
     data: data ?? (error?.code === 'forbidden' ? undefined : previousData),
@@ -55,4 +60,15 @@ export function useLivePagedQuery<T extends StoredDocument>(
       if (data?.length === limit) setExtension({ keyHash, previousData: data });
     },
   };
+}
+
+/** Watches the first page of a query, and extends the limit on `loadMore`. */
+export function useLivePagedQuery<T extends StoredDocument>(
+  spec: QuerySpec<T> | null
+): PagedLoadable<T> {
+  return usePagedSubscription<T>(
+    getQueryKey(spec),
+    spec?.limit ?? PAGE_SIZE,
+    spec && ((limit, observer) => watchQuery({ ...spec, limit }, observer))
+  );
 }
