@@ -1,5 +1,5 @@
 export const communityCodes = {
-  refusals: [],
-  noticeTypes: [],
+  refusals: ['not_group_member'],
+  noticeTypes: ['group_join_requested', 'group_join_accepted', 'post_hidden', 'post_removed'],
   auditActions: [],
 } as const;
