@@ -42,8 +42,8 @@ export const cancelBookingContract = defineContract({
   access: 'signedIn',
   input: z.object({
     bookingId: idSchema,
-    /** What the member was told. The call is refused if that refund is no longer due. */
-    expectsRefund: z.boolean(),
+    /** Whether the member was warned. If not, a cancellation that forfeits a payment is refused. */
+    acceptsNoRefund: z.boolean(),
   }),
   output: bookingSchema,
 });

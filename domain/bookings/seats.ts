@@ -1,5 +1,5 @@
 import type { Business } from '@/domain/business/schemas';
-import type { Facility, Session } from '@/domain/catalogue/schemas';
+import type { Session } from '@/domain/catalogue/schemas';
 import type { RefusalCode } from '@/domain/core/codes';
 import { HOUR_MS, MINUTE_MS } from '@/domain/core/time';
 import { isBeforeRefundDeadline } from './refunds';
@@ -55,28 +55,5 @@ export function summarizeSession(session: Session, business: Business): SessionS
     startsAt: session.startsAt,
     endsAt: session.endsAt,
     timeZone: business.timeZone,
-  };
-}
-
-/** Builds the one-seat session that renting the slot at `startsAt` creates. */
-export function buildRentalSession(id: string, facility: Facility, startsAt: number): Session {
-  return {
-    id,
-    businessId: facility.businessId,
-    activityId: null,
-    facilityId: facility.id,
-    seriesId: null,
-    seriesIndex: null,
-    instructorId: null,
-    instructorName: null,
-    name: facility.name,
-    sport: facility.sport,
-    priceCents: facility.pricePerSlotCents,
-    startsAt,
-    endsAt: startsAt + facility.slotMinutes * MINUTE_MS,
-    capacity: 1,
-    bookedCount: 0,
-    waitlistCount: 0,
-    status: 'scheduled',
   };
 }

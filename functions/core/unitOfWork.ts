@@ -21,7 +21,7 @@ type PendingWrite = { kind: 'set' | 'update'; fields: DocumentData } | { kind: '
 /** What a transaction has read. A unit of work shares it with those nested in it. */
 interface ReadCache {
   documents: Map<string, StoredDocument | null>;
-  queryKeys: Set<string>;
+  queries: { query: Query; paths: string[] }[];
 }
 
 function getPath(collection: { name: string }, id: string): string {
@@ -56,7 +56,7 @@ export class UnitOfWork {
     parent?: UnitOfWork
   ) {
     this.now = parent?.now ?? ports.clock.now();
-    this.readCache = parent?.readCache ?? { documents: new Map(), queryKeys: new Set() };
+    this.readCache = parent?.readCache ?? { documents: new Map(), queries: [] };
     this.pendingDocuments = new Map(parent?.pendingDocuments);
     this.writes = new Map(parent?.writes);
   }
@@ -99,9 +99,8 @@ export class UnitOfWork {
     buildQuery: (query: Query) => Query
   ): Promise<T[]> {
     const query = buildQuery(this.ports.db.collection(collection.name));
-    const { docs } = await this.transaction.get(query);
-    docs.forEach((snapshot) => this.cacheSnapshot(snapshot));
-    return docs.flatMap((snapshot) => this.readCached(collection, snapshot.ref.path) ?? []);
+    const paths = await this.fetchQuery(query);
+    return paths.flatMap((path) => this.readCached(collection, path) ?? []);
   }
 
   /** Matches against pending data too, including documents created in this unit of work. */
@@ -113,12 +112,7 @@ export class UnitOfWork {
     for (const [field, expected] of Object.entries(filters)) {
       query = query.where(field, Array.isArray(expected) ? 'in' : '==', expected);
     }
-    const queryKey = JSON.stringify([collection.name, filters]);
-    if (!this.readCache.queryKeys.has(queryKey)) {
-      const { docs } = await this.transaction.get(query);
-      docs.forEach((snapshot) => this.cacheSnapshot(snapshot));
-      this.readCache.queryKeys.add(queryKey);
-    }
+    await this.fetchQuery(query);
     return [...new Set([...this.readCache.documents.keys(), ...this.pendingDocuments.keys()])]
       .filter((path) => path.startsWith(`${collection.name}/`))
       .flatMap((path) => this.readCached(collection, path) ?? [])
@@ -209,6 +203,18 @@ export class UnitOfWork {
     for (const { path, fields } of this.increments) {
       this.transaction.set(this.ports.db.doc(path), fields, { merge: true });
     }
+  }
+
+  /** Caches the matches of `query` and returns their paths. A repeated query is not sent again. */
+  private async fetchQuery(query: Query): Promise<string[]> {
+    const cachedResult = this.readCache.queries.find((entry) => entry.query.isEqual(query));
+    if (cachedResult) return cachedResult.paths;
+
+    const { docs } = await this.transaction.get(query);
+    docs.forEach((snapshot) => this.cacheSnapshot(snapshot));
+    const paths = docs.map((snapshot) => snapshot.ref.path);
+    this.readCache.queries.push({ query, paths });
+    return paths;
   }
 
   private cacheSnapshot(snapshot: DocumentSnapshot): void {
