@@ -1,0 +1,122 @@
+import { createAccount } from '@/dev/fixtures/auth';
+import { createBooking } from '@/dev/fixtures/bookings';
+import { createClub } from '@/dev/fixtures/business';
+import { getSessionImpactContract, joinWaitlistContract } from '@/domain/bookings/contracts';
+import { waitlistCollection } from '@/domain/bookings/schemas';
+import { HOUR_MS } from '@/domain/core/time';
+import { noticeCollection } from '@/domain/notices/schemas';
+import { cancelSessions, resumeSessionCancellations } from '@/functions/bookings/cancelSessions';
+import { runUnitOfWork } from '@/functions/core/transaction';
+import {
+  cancelBooking,
+  cancelSession,
+  createAccounts,
+  createClubWithSession,
+  createCreditHolder,
+  getBookedCount,
+  getCreditsLeft,
+  listNoticeTypes,
+  listRefunds,
+} from '@/test/support/bookings';
+import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
+
+const backend = setUpBackend();
+
+/** Commits the cancellation, and drops its after-commit tasks as a crashed process would. */
+function interruptCancellation(session) {
+  return runUnitOfWork(backend, async (work) => {
+    await cancelSessions(work, [session.id], null);
+    work.afterCommitTasks.length = 0;
+  });
+}
+
+test('cancelling twice refunds 3 cards and 2 credits once, with 5 notices', async () => {
+  const { business, owner, session } = await createClubWithSession(backend, { priceCents: 1500 });
+  const creditHolders = [
+    await createCreditHolder(backend, business.id),
+    await createCreditHolder(backend, business.id),
+  ];
+  for (const account of creditHolders) await createBooking(backend, account, session, 'credit');
+  for (const account of await createAccounts(backend, 3)) {
+    await createBooking(backend, account, session);
+  }
+
+  await cancelSession(backend, owner, session);
+  await cancelSession(backend, owner, session);
+
+  const refunds = await listRefunds(backend, session);
+  expect(refunds.map((refund) => refund.amountCents)).toEqual([1500, 1500, 1500]);
+  expect(backend.gateway.refunds.size).toBe(3);
+  for (const account of creditHolders) expect(await getCreditsLeft(backend, account)).toBe(1);
+  expect(await backend.listDocuments(noticeCollection)).toHaveLength(5);
+  expect(backend.mails).toHaveLength(5);
+});
+
+test('the job completes an interrupted cancellation that spans several transactions', async () => {
+  const { session } = await createClubWithSession(backend, { capacity: 30 });
+  const accounts = await createAccounts(backend, 26);
+  await Promise.all(accounts.map((account) => createBooking(backend, account, session)));
+  await interruptCancellation(session);
+
+  await resumeSessionCancellations.run(backend);
+  await resumeSessionCancellations.run(backend);
+
+  expect(await getBookedCount(backend, session)).toBe(0);
+  expect(await backend.listDocuments(noticeCollection)).toHaveLength(26);
+});
+
+test('a late cancellation during an interrupted session cancellation is refunded', async () => {
+  const { session } = await createClubWithSession(backend, { priceCents: 1500 });
+  const account = await createAccount(backend);
+  const booking = await createBooking(backend, account, session);
+  backend.clock.setTime(session.startsAt - HOUR_MS);
+  await interruptCancellation(session);
+
+  await cancelBooking(backend, account, booking);
+
+  expect(await listRefunds(backend, session)).toHaveLength(1);
+});
+
+test('the waitlist of a cancelled class is notified and not promoted', async () => {
+  const { owner, session } = await createClubWithSession(backend, { capacity: 1 });
+  const [bookedAccount, waitingAccount] = await createAccounts(backend, 2);
+  await createBooking(backend, bookedAccount, session);
+  await backend.call(waitingAccount, joinWaitlistContract, { sessionId: session.id });
+
+  await cancelSession(backend, owner, session);
+
+  expect(await listNoticeTypes(backend, waitingAccount)).toEqual(['session_cancelled']);
+  expect(await backend.listDocuments(waitlistCollection)).toEqual([]);
+});
+
+test('a session that has ended cannot be cancelled', async () => {
+  const { owner, session } = await createClubWithSession(backend);
+  backend.clock.setTime(session.endsAt);
+
+  await expectRefusal(cancelSession(backend, owner, session), 'session_already_over');
+});
+
+describe('the impact preview', () => {
+  let club;
+
+  function getImpact({ business, owner }) {
+    const input = { businessId: business.id, sessionIds: [club.session.id] };
+    return backend.call(owner, getSessionImpactContract, input);
+  }
+
+  beforeEach(async () => {
+    club = await createClubWithSession(backend, { priceCents: 1500 });
+    const account = await createAccount(backend, { displayName: 'Ana Ruiz' });
+    await createBooking(backend, account, club.session);
+  });
+
+  test('names each client and refund', async () => {
+    expect((await getImpact(club)).bookings).toMatchObject([
+      { clientName: 'Ana Ruiz', refundKind: 'card', priceCents: 1500 },
+    ]);
+  });
+
+  test("omits another club's sessions", async () => {
+    expect((await getImpact(await createClub(backend))).bookings).toEqual([]);
+  });
+});
