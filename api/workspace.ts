@@ -1,9 +1,6 @@
 import { businessCollection, type Business } from '@/domain/business/schemas';
-import { staffCollection, type StaffMember } from '@/domain/staff/schemas';
+import { MAX_CLUB_COUNT, staffCollection, type StaffMember } from '@/domain/staff/schemas';
 import { watchQuery, type Observer, type Unsubscribe } from './core/listeners';
-
-/** Firestore accepts at most 30 values in an `in` filter. */
-const MAX_CLUB_COUNT = 30;
 
 /** A business together with the user's role in it. */
 export interface Club {

@@ -1,3 +1,9 @@
 match /staff/{staffId} {
   allow read: if isUser(resource.data.userId) || isManager(resource.data.businessId);
+  allow read: if resource.data.status == 'invited' && hasVerifiedEmail(resource.data.email);
+}
+
+match /ownershipOffers/{businessId} {
+  allow get: if isOwner(businessId);
+  allow read: if isUser(resource.data.userId);
 }

@@ -31,7 +31,7 @@ export type TabParams = {
   Dashboard: undefined;
   Timetable: undefined;
   Scanner: undefined;
-  Clients: { segment?: string } | undefined;
+  Clients: { segment?: string; tag?: string } | undefined;
   BusinessMenu: undefined;
 };
 

@@ -5,6 +5,7 @@ export const clientsCodes = {
     'client_already_linked',
     'client_email_missing',
     'client_email_in_use',
+    'client_plan_renews',
     'merge_different_accounts',
     'merge_booking_conflict',
   ],

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { defineContract } from '@/domain/core/contract';
 import { idSchema } from '@/domain/core/fields';
-import { clientDetailsSchema, clientSchema } from './schemas';
+import { LOCALES } from '@/domain/core/locale';
+import { clientDetailsSchema, clientNoteSchema, clientSchema } from './schemas';
+import { clientFilterSchema } from './segments';
 
 const clientScopeSchema = z.object({ businessId: idSchema, clientId: idSchema });
 
@@ -30,4 +32,41 @@ export const answerLinkOfferContract = defineContract({
   access: 'signedIn',
   input: z.object({ clientId: idSchema, isAccepted: z.boolean() }),
   output: z.null(),
+});
+
+export const inviteClientContract = defineContract({
+  name: 'inviteClient',
+  access: 'manager',
+  input: clientScopeSchema.extend({ requestId: idSchema }),
+  output: z.null(),
+});
+
+export const mergeClientsContract = defineContract({
+  name: 'mergeClients',
+  access: 'manager',
+  input: clientScopeSchema
+    .extend({ requestId: idSchema, duplicateId: idSchema })
+    .refine((input) => input.duplicateId !== input.clientId, { path: ['duplicateId'] }),
+  output: z.null(),
+});
+
+export const addClientNoteContract = defineContract({
+  name: 'addClientNote',
+  access: 'manager',
+  input: clientScopeSchema.extend({ requestId: idSchema, text: clientNoteSchema.shape.text }),
+  output: z.null(),
+});
+
+export const deleteClientNoteContract = defineContract({
+  name: 'deleteClientNote',
+  access: 'manager',
+  input: z.object({ businessId: idSchema, noteId: idSchema }),
+  output: z.null(),
+});
+
+export const exportClientsContract = defineContract({
+  name: 'exportClients',
+  access: 'manager',
+  input: z.object({ businessId: idSchema, filter: clientFilterSchema, locale: z.enum(LOCALES) }),
+  output: z.object({ fileName: z.string(), csv: z.string() }),
 });

@@ -112,3 +112,10 @@ export function matchesClientSearch(contact: ClientContact, searchText: string):
   );
   return matchesName || matchesContact;
 }
+
+/** Puts `searchText` in the field that it resembles, to prefill a new client. */
+export function toPartialContact(searchText: string): Partial<ClientContact> {
+  const text = searchText.trim();
+  if (text.includes('@')) return { email: text };
+  return getPhoneDigits(text) ? { phone: text } : { name: text };
+}

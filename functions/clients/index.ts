@@ -1,9 +1,22 @@
 import type { SubjectFunctions } from '@/functions/core/subject';
 import { answerLinkOffer } from './answerLinkOffer';
+import { exportClients } from './exportClients';
+import { inviteClient } from './inviteClient';
+import { mergeClients, resumeClientMerges } from './mergeClients';
+import { addClientNote, deleteClientNote } from './notes';
 import { saveClient, setClientArchived } from './saveClient';
 import { resumeClientSyncs } from './syncRecords';
 
 export const clientsFunctions: SubjectFunctions = {
-  callables: [saveClient, setClientArchived, answerLinkOffer],
-  jobs: [resumeClientSyncs],
+  callables: [
+    saveClient,
+    setClientArchived,
+    inviteClient,
+    answerLinkOffer,
+    mergeClients,
+    addClientNote,
+    deleteClientNote,
+    exportClients,
+  ],
+  jobs: [resumeClientSyncs, resumeClientMerges],
 };

@@ -2,10 +2,12 @@ import { difference } from 'es-toolkit/array';
 import { saveClientContract, setClientArchivedContract } from '@/domain/clients/contracts';
 import { buildClient } from '@/domain/clients/buildClient';
 import { clientCollection, type Client, type ClientDetails } from '@/domain/clients/schemas';
+import { Refusal } from '@/domain/core/refusal';
 import { defineCallable } from '@/functions/core/callable';
 import { deriveId } from '@/functions/core/documents';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
+import { listLiveMemberships } from '@/functions/memberships/credits';
 import { insertClient, renewLinkOffer } from './insertClient';
 import { getClient } from './queries';
 import { scheduleRecordSync } from './syncRecords';
@@ -45,6 +47,9 @@ export const saveClient = defineCallable(saveClientContract, (input, context) =>
 export const setClientArchived = defineCallable(setClientArchivedContract, (input, context) =>
   runUnitOfWork(context, async (work) => {
     const client = await getClient(work, input.businessId, input.clientId);
+    const memberships = await listLiveMemberships(work, client.id);
+    const hasRenewingPlan = memberships.some(({ dueAt }) => dueAt !== null);
+    if (input.archived && hasRenewingPlan) throw new Refusal('client_plan_renews');
     return work.update(clientCollection, client.id, { archived: input.archived });
   })
 );

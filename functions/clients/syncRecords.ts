@@ -1,28 +1,23 @@
 import { pick } from 'es-toolkit/object';
-import { bookingCollection } from '@/domain/bookings/schemas';
 import { clientCollection, linkOfferCollection } from '@/domain/clients/schemas';
-import { membershipCollection } from '@/domain/memberships/schemas';
-import { paymentCollection } from '@/domain/payments/schemas';
 import { processDocuments, updateDocuments } from '@/functions/core/batches';
 import { getCollection, getDocument } from '@/functions/core/documents';
 import type { Job } from '@/functions/core/job';
 import type { Ports } from '@/functions/core/ports';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
+import { CLIENT_RECORDS } from './clientRecords';
 
-/** The collections that refer to a client by `clientId`, with the fields that they copy from it. */
-const CLIENT_RECORDS = [
-  { collection: bookingCollection, fields: ['userId', 'clientName'] },
-  { collection: membershipCollection, fields: ['userId'] },
-  { collection: paymentCollection, fields: ['userId', 'clientName'] },
-  { collection: linkOfferCollection, fields: ['clientName'] },
-] as const;
+const SYNCED_RECORDS = [
+  ...CLIENT_RECORDS.filter(({ copiedFields }) => copiedFields.length > 0),
+  { collection: linkOfferCollection, copiedFields: ['clientName'] } as const,
+];
 
 async function syncRecords(ports: Ports, clientId: string): Promise<void> {
   const { userId, name } = await getDocument(ports.db, clientCollection, clientId);
-  for (const { collection, fields } of CLIENT_RECORDS) {
+  for (const { collection, copiedFields } of SYNCED_RECORDS) {
     const records = ports.db.collection(collection.name).where('clientId', '==', clientId);
-    await updateDocuments(records, pick({ userId, clientName: name }, fields));
+    await updateDocuments(records, pick({ userId, clientName: name }, copiedFields));
   }
   await runUnitOfWork(ports, async (work) => {
     const client = await work.get(clientCollection, clientId);

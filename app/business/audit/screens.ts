@@ -1,4 +1,7 @@
 import type { ScreenDefinitions } from '@/app/navigation/screenDefinition';
+import { AuditLogScreen } from './AuditLogScreen';
 import type { AuditParams } from './params';
 
-export const auditScreens: ScreenDefinitions<AuditParams> = {};
+export const auditScreens: ScreenDefinitions<AuditParams> = {
+  AuditLog: { component: AuditLogScreen, path: 'business/log', minimumRole: 'owner' },
+};

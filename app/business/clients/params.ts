@@ -1,3 +1,5 @@
 export type ClientsParams = {
   ClientDetail: { clientId: string };
+  ClientEditor: { clientId?: string } | undefined;
+  MergeClients: { clientId: string };
 };

@@ -1,4 +1,7 @@
 export type StaffParams = {
   Staff: undefined;
+  InviteStaff: undefined;
+  StaffDetail: { userId: string };
+  RemoveStaff: { userId: string };
   Ownership: undefined;
 };

@@ -1,0 +1,46 @@
+import { chunk } from 'es-toolkit/array';
+import { round, sumBy } from 'es-toolkit/math';
+import type { Firestore } from 'firebase-admin/firestore';
+import { bookingCollection } from '@/domain/bookings/schemas';
+import { businessCollection } from '@/domain/business/schemas';
+import { sessionCollection, type Session } from '@/domain/catalogue/schemas';
+import { isActiveSession } from '@/domain/catalogue/sessions';
+import { getCalendarRange, getRangeBounds, HOUR_MS } from '@/domain/core/time';
+import { getStaffMonthContract } from '@/domain/staff/contracts';
+import { defineCallable } from '@/functions/core/callable';
+import { getCollection, getDocument, listDocuments } from '@/functions/core/documents';
+
+const MAX_IN_FILTER_VALUES = 30;
+
+async function countCheckIns(db: Firestore, sessions: Session[]): Promise<number> {
+  const checkIns = getCollection(db, bookingCollection).where('status', '==', 'checked_in');
+  const sessionIds = sessions.map((session) => session.id);
+  const snapshots = await Promise.all(
+    chunk(sessionIds, MAX_IN_FILTER_VALUES).map((ids) =>
+      checkIns.where('sessionId', 'in', ids).count().get()
+    )
+  );
+  return sumBy(snapshots, (snapshot) => snapshot.data().count);
+}
+
+/** Counts the sessions of a month in club time that have started and were not cancelled. */
+export const getStaffMonth = defineCallable(getStaffMonthContract, async (input, { db, clock }) => {
+  const { timeZone } = await getDocument(db, businessCollection, input.businessId);
+  const { start, end } = getRangeBounds(getCalendarRange(input.date, 'month'), timeZone);
+  const startedSessions = await listDocuments(
+    getCollection(db, sessionCollection)
+      .where('businessId', '==', input.businessId)
+      .where('instructorId', '==', input.userId)
+      .where('startsAt', '>=', start)
+      .where('startsAt', '<', Math.min(end, clock.now()))
+  );
+  const sessions = startedSessions.filter(isActiveSession);
+
+  return {
+    sessionCount: sessions.length,
+    hours: round(sumBy(sessions, ({ startsAt, endsAt }) => endsAt - startsAt) / HOUR_MS, 2),
+    capacity: sumBy(sessions, (session) => session.capacity),
+    bookedCount: sumBy(sessions, (session) => session.bookedCount),
+    attendedCount: await countCheckIns(db, sessions),
+  };
+});

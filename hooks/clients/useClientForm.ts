@@ -1,0 +1,41 @@
+import { useWatch, type Control } from 'react-hook-form';
+import { saveClientContract } from '@/domain/clients/contracts';
+import { clientDetailsSchema, type Client, type ClientDetails } from '@/domain/clients/schemas';
+import type { Refusal } from '@/domain/core/refusal';
+import { useClub } from '@/hooks/business/useClub';
+import { useCallable } from '@/hooks/core/useAction';
+import { useZodForm } from '@/hooks/core/useZodForm';
+import { useLikelyDuplicates } from './useLikelyDuplicates';
+
+interface ClientForm {
+  control: Control<ClientDetails>;
+  duplicates: Client[];
+  isDirty: boolean;
+  isSaving: boolean;
+  error: Refusal | null;
+  submit(): void;
+}
+
+/** Edits a client, or creates one when `initial` has no `id`. */
+export function useClientForm(
+  initial: Partial<Client>,
+  onSaved: (client: Client) => void
+): ClientForm {
+  const { id: clientId = null, name = '', email = null, phone = null, tags = [] } = initial;
+  const { business } = useClub();
+  const save = useCallable(saveClientContract);
+  const form = useZodForm(clientDetailsSchema, { name, email, phone, tags });
+  const values = useWatch({ control: form.control });
+
+  return {
+    control: form.control,
+    duplicates: useLikelyDuplicates({ name, email, phone, ...values }, clientId),
+    isDirty: form.formState.isDirty,
+    isSaving: save.isPending,
+    error: save.error,
+    submit: form.handleSubmit(async (details) => {
+      const outcome = await save.run({ businessId: business.id, clientId, details });
+      if (outcome.ok) onSaved(outcome.data);
+    }),
+  };
+}

@@ -1,0 +1,3 @@
+match /auditEntries/{entryId} {
+  allow read: if isOwner(resource.data.businessId);
+}
