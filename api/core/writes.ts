@@ -11,6 +11,8 @@ export interface WriteBatch {
     id: string,
     changes: Partial<NoInfer<T>>
   ): void;
+  /** Like `update`, but creates the document if it is missing. */
+  merge: WriteBatch['update'];
   delete(collection: { name: string }, id: string): void;
 }
 
@@ -31,6 +33,12 @@ export function commitWrites(addWrites: (batch: WriteBatch) => void): Promise<vo
             ),
           update: (collection, id, changes) =>
             transaction.update(getDocumentReference(collection, id), changes as DocumentData),
+          merge: (collection, id, changes) =>
+            transaction.set(
+              getDocumentReference(collection, id),
+              { ...changes, id },
+              { merge: true }
+            ),
           delete: (collection, id) => transaction.delete(getDocumentReference(collection, id)),
         }),
       { maxAttempts: 1 }
