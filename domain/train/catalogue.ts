@@ -30,3 +30,7 @@ export function getExerciseName(
 ): string {
   return entriesById.get(exerciseId)?.names[locale] ?? name;
 }
+
+export function isCustomExercise(exerciseId: string): boolean {
+  return !entriesById.has(exerciseId);
+}

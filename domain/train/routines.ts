@@ -15,11 +15,14 @@ export function truncateRoutineName(name: string): string {
 }
 
 /** Returns what `log` recorded as a plan, without the exercises that have no sets. */
-export function createPlanFromLog(log: WorkoutLog): RoutineExercise[] {
+export function createPlanFromLog(
+  log: WorkoutLog,
+  getRestSeconds: (exerciseId: string) => number = () => DEFAULT_REST_SECONDS
+): RoutineExercise[] {
   return log.exercises
     .map((entry, exerciseIndex) => ({
       ...entry,
-      restSeconds: DEFAULT_REST_SECONDS,
+      restSeconds: getRestSeconds(entry.exerciseId),
       sets: log.sets
         .filter((set) => set.exerciseIndex === exerciseIndex)
         .slice(0, MAX_EXERCISE_SET_COUNT)
@@ -34,4 +37,10 @@ export function createRoutineFromLog(
   { id, name }: Pick<Routine, 'id' | 'name'>
 ): RecordDraft<Routine> {
   return { id, name: truncateRoutineName(name), exercises: createPlanFromLog(log), weekdays: [] };
+}
+
+/** Shortens the name where needed, so that `suffix` always fits. */
+export function copyRoutine(routine: Routine, id: string, suffix: string): RecordDraft<Routine> {
+  const baseName = routine.name.slice(0, MAX_ROUTINE_NAME_LENGTH - suffix.length - 1).trim();
+  return { ...routine, id, name: `${baseName} ${suffix}`, weekdays: [] };
 }

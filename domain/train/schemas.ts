@@ -54,10 +54,13 @@ export const MAX_EXERCISE_COUNT = 100;
 export const MAX_SET_COUNT = 500;
 export const MAX_EXERCISE_SET_COUNT = 50;
 export const MAX_ROUTINE_NAME_LENGTH = 60;
+export const MAX_LOG_NAME_LENGTH = 200;
+export const MAX_MUSCLE_COUNT = 6;
+export const MAX_NOTE_LENGTH = 5000;
 export const MAX_DURATION_SECONDS = 60 * 24 * 3600;
 
 export const exerciseNameSchema = z.string().trim().min(1).max(100);
-const noteSchema = z.string().trim().max(5000);
+const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH);
 const secondsSchema = z.int().min(0).max(MAX_DURATION_SECONDS);
 const distanceKmSchema = z.number().min(0).max(2000);
 
@@ -66,7 +69,7 @@ export const exerciseSchema = z.object({
   name: exerciseNameSchema,
   kind: z.enum(EXERCISE_KINDS),
   /** The first is the primary muscle. */
-  muscles: z.array(z.enum(MUSCLES)).min(1).max(6),
+  muscles: z.array(z.enum(MUSCLES)).min(1).max(MAX_MUSCLE_COUNT),
   equipment: z.enum(EQUIPMENT),
 });
 export type Exercise = z.infer<typeof exerciseSchema>;
@@ -119,7 +122,7 @@ export type LoggedSet = z.infer<typeof loggedSetSchema>;
 /** A finished workout, or an activity in any sport, which has no sets. */
 export const workoutLogSchema = syncedRecordSchema.extend({
   /** Null shows the name of the sport. */
-  name: z.string().trim().min(1).max(200).nullable(),
+  name: z.string().trim().min(1).max(MAX_LOG_NAME_LENGTH).nullable(),
   sportType: sportSchema,
   routineId: idSchema.nullable(),
   startedAt: timestampSchema,

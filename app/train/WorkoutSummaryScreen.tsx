@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ScreenProps } from '@/app/navigation/params';
+import { RecordList } from '@/components/activity/RecordList';
+import { SyncStatusBanner } from '@/components/sync/SyncStatusBanner';
+import { RoutineOffer } from '@/components/train/workout/RoutineOffer';
+import { WorkoutStat } from '@/components/train/workout/WorkoutStats';
+import { Button } from '@/components/ui/Button';
+import { LoadableView } from '@/components/ui/LoadableView';
+import { Page } from '@/components/ui/Page';
+import { Section } from '@/components/ui/Section';
+import { SuccessView } from '@/components/ui/SuccessView';
+import { getVolumeKg, listWorkingSets } from '@/domain/activity/metrics';
+import { formatDuration } from '@/domain/core/duration';
+import { workoutLogCollection, type WorkoutLog } from '@/domain/train/schemas';
+import { useHistoryIndex } from '@/hooks/activity/useHistoryIndex';
+import { useMetricFormatter } from '@/hooks/activity/useMetricFormatter';
+import { useFormatter } from '@/hooks/core/useFormatter';
+import { useLoadableRecord } from '@/hooks/sync/useRecords';
+
+function WorkoutSummary({ log }: { log: WorkoutLog }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { formatMetric } = useMetricFormatter();
+  const records = useHistoryIndex().listLogRecords(log.id);
+
+  return (
+    <>
+      <SuccessView
+        title={t('train.summary.title')}
+        message={log.name ?? formatDate(log.date, 'long')}
+      />
+      <View className="flex-row rounded-sheet border border-line px-2 py-4">
+        <WorkoutStat
+          label={t('train.stats.duration')}
+          value={formatDuration(log.durationSeconds)}
+        />
+        <WorkoutStat
+          label={t('train.stats.volume')}
+          value={formatMetric('totalVolume', getVolumeKg(log.sets))}
+        />
+        <WorkoutStat
+          label={t('train.stats.workingSets')}
+          value={String(listWorkingSets(log.sets).length)}
+        />
+      </View>
+      <SyncStatusBanner />
+      <RoutineOffer log={log} />
+      {records.length > 0 && (
+        <Section title={t('train.summary.records', { count: records.length })}>
+          <RecordList records={records} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function WorkoutSummaryScreen({
+  navigation,
+  route,
+}: ScreenProps<'WorkoutSummary'>): ReactNode {
+  const { t } = useTranslation();
+  const { logId } = route.params;
+  const storedLog = useLoadableRecord(workoutLogCollection, logId);
+  const footer = (
+    <>
+      <Button
+        variant="plain"
+        size="small"
+        label={t('train.today.viewWorkout')}
+        onPress={() => navigation.replace('LogDetail', { logId })}
+      />
+      <Button label={t('common.done')} onPress={navigation.goBack} />
+    </>
+  );
+
+  return (
+    <Page header={<View />} footer={footer}>
+      <LoadableView source={storedLog}>{(log) => <WorkoutSummary log={log} />}</LoadableView>
+    </Page>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PlateCalculatorButton } from '@/components/train/workout/PlateCalculatorButton';
+import { WeightHintBanner } from '@/components/train/workout/WeightHintBanner';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { addSet } from '@/domain/train/editing';
+import { MAX_EXERCISE_SET_COUNT } from '@/domain/train/schemas';
+import { getNextWeight, resolveSets } from '@/domain/train/setDefaults';
+import { useExercises } from '@/hooks/train/useExercises';
+import { useExerciseUnits } from '@/hooks/train/useExerciseUnits';
+import { ExerciseMenu, type ExerciseMenuProps } from './ExerciseMenu';
+import { ExerciseNote } from './ExerciseNote';
+import { RestTimeButton } from './RestTimeButton';
+import { SetTable } from './SetTable';
+
+interface ExerciseCardProps extends ExerciseMenuProps {
+  supersetLetter: string | null;
+}
+
+export const ExerciseCard = memo(function ExerciseCard({
+  supersetLetter,
+  ...menuProps
+}: ExerciseCardProps): ReactNode {
+  const { exercise, controller } = menuProps;
+  const { exerciseId } = exercise;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { findExercise, getName } = useExercises();
+  const { units } = useExerciseUnits(exerciseId);
+
+  const isLive = controller.mode === 'workout';
+  const previousSets = isLive ? controller.getPreviousSets(exerciseId) : [];
+  const resolvedSets = resolveSets(exercise, previousSets);
+  const equipment = findExercise(exerciseId)?.equipment;
+  const takesPlates =
+    exercise.kind === 'weighted' && (equipment === 'barbell' || equipment === 'machine');
+
+  return (
+    <View
+      role="group"
+      aria-label={getName(exercise)}
+      className="overflow-hidden rounded-control border border-line bg-white">
+      {supersetLetter !== null && (
+        <Text variant="captionStrong" color="brand" className="bg-brandTint px-3 py-1">
+          {t('train.editor.superset', { letter: supersetLetter })}
+        </Text>
+      )}
+      <View className="flex-row items-center pl-3 pr-1.5 pt-1">
+        <Touchable
+          onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}
+          className="min-h-11 flex-1 justify-center">
+          <Text variant="strong">{getName(exercise)}</Text>
+        </Touchable>
+        {isLive && takesPlates && (
+          <PlateCalculatorButton weightKg={getNextWeight(resolvedSets)} units={units} />
+        )}
+        <ExerciseMenu {...menuProps} />
+      </View>
+      <View className="flex-row items-start gap-3 px-3">
+        <ExerciseNote exercise={exercise} onEdit={controller.applyEdit} />
+        {controller.mode !== 'log' && (
+          <RestTimeButton exercise={exercise} onEdit={controller.applyEdit} />
+        )}
+      </View>
+      <WeightHintBanner
+        exercise={exercise}
+        previousSets={previousSets}
+        units={units}
+        onEdit={controller.applyEdit}
+      />
+      <SetTable
+        exercise={exercise}
+        resolvedSets={resolvedSets}
+        units={units}
+        controller={controller}
+      />
+      {exercise.sets.length < MAX_EXERCISE_SET_COUNT && (
+        <Button
+          variant="plain"
+          size="small"
+          icon={Plus}
+          label={t('train.editor.addSet')}
+          onPress={() => controller.applyEdit(addSet(exercise.key))}
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Text, type TextColor } from '@/components/ui/Text';
+import { colors } from '@/components/ui/theme';
+import type { Formatter } from '@/domain/core/formatter';
+import type { PlannedSet, SetType } from '@/domain/train/schemas';
+import type { ResolvedSet } from '@/domain/train/setDefaults';
+import { formatSet } from '@/utility/formatSet';
+import { getSetName } from './setTexts';
+
+const SET_TYPE_COLORS: Record<SetType, TextColor> = {
+  normal: 'ink',
+  warmup: 'warning',
+  drop: 'success',
+  failure: 'brand',
+};
+
+interface SetCellProps {
+  resolvedSet: ResolvedSet;
+  onPress(): void;
+}
+
+export function SetNumberButton({ resolvedSet, onPress }: SetCellProps): ReactNode {
+  const { t } = useTranslation();
+  const { set, setNumber } = resolvedSet;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('common.optionsFor', { name: getSetName(resolvedSet) })}
+      onPress={() => onPress()}
+      className="min-h-11 w-11 items-center justify-center rounded-thumbnail active:bg-track">
+      <Text variant="strong" color={SET_TYPE_COLORS[set.type]} maxFontSizeMultiplier={1.2}>
+        {set.type === 'normal' ? setNumber : t(`train.setTypeSymbols.${set.type}`)}
+      </Text>
+      {set.rpe !== null && (
+        <Text variant="tab" color="muted" maxFontSizeMultiplier={1.2}>
+          {t('train.sets.rpeValue', { rpe: set.rpe })}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+export function SetCheckbox({ resolvedSet, onPress }: SetCellProps): ReactNode {
+  const { isCompleted } = resolvedSet.set;
+  const surface = isCompleted ? 'border-success bg-success' : 'border-outline bg-white';
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isCompleted}
+      aria-label={getSetName(resolvedSet)}
+      onPress={() => onPress()}
+      className="h-11 w-11 items-center justify-center active:opacity-60">
+      <View className={`h-9 w-9 items-center justify-center rounded-thumbnail border ${surface}`}>
+        <Check size={20} strokeWidth={2.5} color={isCompleted ? colors.white : colors.outline} />
+      </View>
+    </Pressable>
+  );
+}
+
+interface PreviousSetCellProps {
+  previousSet: PlannedSet | null;
+  formatter: Formatter;
+  /** Null makes the cell read-only. */
+  onCopy: ((previousSet: PlannedSet) => void) | null;
+}
+
+export function PreviousSetCell({
+  previousSet,
+  formatter,
+  onCopy,
+}: PreviousSetCellProps): ReactNode {
+  const { t } = useTranslation();
+  const text = previousSet ? formatSet(previousSet, formatter) : '–';
+  return (
+    <Pressable
+      role="button"
+      aria-label={previousSet ? t('train.sets.copyPrevious', { text }) : t('train.sets.noPrevious')}
+      disabled={!previousSet || !onCopy}
+      onPress={() => previousSet && onCopy?.(previousSet)}
+      className="min-h-11 flex-[1.4] justify-center active:opacity-60">
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2} className="text-center">
+        {text}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '@/components/ui/ActionMenu';
+import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { copyRoutine } from '@/domain/train/routines';
+import { routineCollection, type Routine } from '@/domain/train/schemas';
+import { useAction } from '@/hooks/core/useAction';
+import { useSaveRoutine } from '@/hooks/train/useRoutines';
+import { deleteRecords } from '@/store/records';
+import { createId } from '@/utility/createId';
+
+export function RoutineMenu({ routine }: { routine: Routine }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saveRoutine = useSaveRoutine();
+  const deleteRoutine = useAction((id: string) => deleteRecords(routineCollection, [id]));
+
+  async function duplicateRoutine(): Promise<void> {
+    const outcome = await saveRoutine.run(
+      copyRoutine(routine, createId(), t('train.routines.copySuffix'))
+    );
+    if (outcome.ok) showToast(t('train.routines.duplicated'));
+    else showErrorToast(outcome.error);
+  }
+
+  async function restoreRoutine(): Promise<void> {
+    const outcome = await saveRoutine.run(routine);
+    if (!outcome.ok) showErrorToast(outcome.error);
+  }
+
+  async function deleteWithUndo(): Promise<void> {
+    const outcome = await deleteRoutine.run(routine.id);
+    if (!outcome.ok) return showErrorToast(outcome.error);
+    showToast(t('train.routines.deleted'), { label: t('common.undo'), onPress: restoreRoutine });
+  }
+
+  return (
+    <ActionMenu
+      title={routine.name}
+      actions={[
+        {
+          icon: Pencil,
+          label: t('common.edit'),
+          onPress: () => navigation.navigate('RoutineEditor', { routineId: routine.id }),
+        },
+        { icon: Copy, label: t('train.routines.duplicate'), onPress: duplicateRoutine },
+        { icon: Trash, label: t('common.delete'), isDestructive: true, onPress: deleteWithUndo },
+      ]}
+    />
+  );
+}
