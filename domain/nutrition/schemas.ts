@@ -6,10 +6,15 @@ import { syncedRecordSchema } from '@/domain/sync/schemas';
 export const MEAL_SLOTS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export type MealSlot = (typeof MEAL_SLOTS)[number];
 
-export const MIN_BODY_WEIGHT_KG = 20;
-export const MAX_BODY_WEIGHT_KG = 500;
+const MIN_BODY_WEIGHT_KG = 20;
+const MAX_BODY_WEIGHT_KG = 500;
 
-const bodyWeightSchema = z.number().min(MIN_BODY_WEIGHT_KG).max(MAX_BODY_WEIGHT_KG);
+// The standard range message would state kilograms beside a field in pounds.
+const bodyWeightSchema = z
+  .number()
+  .refine((kg) => kg >= MIN_BODY_WEIGHT_KG && kg <= MAX_BODY_WEIGHT_KG, {
+    params: { textKey: 'nutrition.validation.bodyWeight' },
+  });
 const dailyGramsSchema = z.int().min(0).max(2000);
 const gramsPer100gSchema = z.number().min(0).max(100);
 

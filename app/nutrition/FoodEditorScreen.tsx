@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/params';
+import { DeleteRecordButton } from '@/components/nutrition/DeleteRecordButton';
+import { FoodFields } from '@/components/nutrition/FoodFields';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { LoadableView } from '@/components/ui/LoadableView';
+import { Page } from '@/components/ui/Page';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { foodFormSchema } from '@/domain/nutrition/forms';
+import { foodCollection, type Food } from '@/domain/nutrition/schemas';
+import { useZodForm } from '@/hooks/core/useZodForm';
+import { useLoadableRecord } from '@/hooks/sync/useRecords';
+import { useSaveRecord } from '@/hooks/sync/useSaveRecord';
+
+function FoodEditor({ food }: { food: Food }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useZodForm(foodFormSchema, food);
+  const saveFood = useSaveRecord(foodCollection);
+  const { allowExit } = useDiscardGuard(form.formState.isDirty);
+
+  function closeEditor(): void {
+    allowExit();
+    navigation.goBack();
+  }
+
+  const submitForm = form.handleSubmit(async (values) => {
+    const outcome = await saveFood.run({ ...values, id: food.id });
+    if (outcome.ok) closeEditor();
+  });
+
+  return (
+    <Page
+      title={t('nutrition.food.edit')}
+      footer={
+        <>
+          <ErrorBanner error={saveFood.error} />
+          <Button label={t('common.save')} isLoading={saveFood.isPending} onPress={submitForm} />
+        </>
+      }>
+      <FormProvider {...form}>
+        <FoodFields />
+      </FormProvider>
+      <Banner message={t('nutrition.food.historyNote')} />
+      <DeleteRecordButton
+        collection={foodCollection}
+        record={food}
+        deletedMessage={t('nutrition.food.deleted')}
+        onDeleted={closeEditor}
+      />
+    </Page>
+  );
+}
+
+export function FoodEditorScreen({ route }: ScreenProps<'FoodEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const food = useLoadableRecord(foodCollection, route.params.foodId);
+  if (food.data) return <FoodEditor food={food.data} />;
+  return (
+    <Page title={t('nutrition.food.edit')}>
+      <LoadableView source={food}>{() => null}</LoadableView>
+    </Page>
+  );
+}
