@@ -35,6 +35,7 @@ export function buildMembership({ id, business, client, plan, now }: MembershipS
     ledgerEntryCount: 0,
     ...buildPeriod(toLocalDate(now, timeZone), plan, timeZone),
     paymentId: null,
+    paidCents: 0,
     prepaidPeriods: [],
     nextPlan: null,
     cancelAtPeriodEnd: false,

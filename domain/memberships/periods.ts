@@ -67,19 +67,18 @@ export function advancePeriod<Cycle extends BillingCycle>(cycle: Cycle, terms: P
   return pause && containsPause ? movePeriodEnd(nextCycle, countDays(pause)) : nextCycle;
 }
 
-/** Returns the end of the last period that is paid for. */
-export function getPaidUntil(membership: Omit<Membership, keyof Schedule>): number {
-  return membership.prepaidPeriods.reduce(
-    (cycle, { terms }) => advancePeriod(cycle, terms),
-    membership
-  ).periodEnd;
+/** Returns the last period that is paid for. */
+export function getLastPaidCycle(membership: Omit<Membership, keyof Schedule>): BillingCycle {
+  let cycle: BillingCycle = membership;
+  for (const { terms } of membership.prepaidPeriods) cycle = advancePeriod(cycle, terms);
+  return cycle;
 }
 
 /** Returns `membership` with its derived timestamps brought up to date. */
 export function deriveSchedule(membership: Omit<Membership, keyof Schedule>): Membership {
   const { status, terms, cancelAtPeriodEnd, periodEnd, graceEndsAt, pendingCharge } = membership;
   const isRenewing = status !== 'cancelled' && terms.interval !== null && !cancelAtPeriodEnd;
-  const paidUntil = getPaidUntil(membership);
+  const paidUntil = getLastPaidCycle(membership).periodEnd;
   return {
     ...membership,
     dueAt: isRenewing ? paidUntil : null,

@@ -66,8 +66,11 @@ export const membershipSchema = z.object({
   anchorDay: anchorDaySchema,
   /** The payment for the current period. Null for an imported one. */
   paymentId: idSchema.nullable(),
+  paidCents: priceCentsSchema,
   /** Periods paid in advance at the desk, in order. */
-  prepaidPeriods: z.array(planSnapshotSchema.extend({ paymentId: idSchema })),
+  prepaidPeriods: z.array(
+    planSnapshotSchema.extend({ paymentId: idSchema, paidCents: priceCentsSchema })
+  ),
   /** The plan that applies from the first unpaid period. */
   nextPlan: planSnapshotSchema.nullable(),
   cancelAtPeriodEnd: z.boolean(),

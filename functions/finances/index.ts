@@ -1,3 +1,4 @@
 import type { SubjectFunctions } from '@/functions/core/subject';
+import { exportFinances } from './exportFinances';
 
-export const financesFunctions: SubjectFunctions = { callables: [], jobs: [] };
+export const financesFunctions: SubjectFunctions = { callables: [exportFinances], jobs: [] };

@@ -43,7 +43,11 @@ export async function startMembership(
 ): Promise<Membership> {
   const { id, terms } = await insertMembership(work, request);
   await setBalance(work, id, { kind: 'purchase', balance: terms.creditsPerPeriod });
-  return updateMembership(work, id, { paymentId: payment.id, cardChargeId: payment.chargeId });
+  return updateMembership(work, id, {
+    paymentId: payment.id,
+    paidCents: payment.amountCents,
+    cardChargeId: payment.chargeId,
+  });
 }
 
 /** Carries over a membership from another system, without a payment. It renews at the desk. */

@@ -1,4 +1,9 @@
 import type { SubjectFunctions } from '@/functions/core/subject';
+import { connectPayouts } from './connectPayouts';
 import { retryCardRefunds } from './refundPayment';
+import { settleDeskRefund } from './settleDeskRefund';
 
-export const paymentsFunctions: SubjectFunctions = { callables: [], jobs: [retryCardRefunds] };
+export const paymentsFunctions: SubjectFunctions = {
+  callables: [connectPayouts, settleDeskRefund],
+  jobs: [retryCardRefunds],
+};

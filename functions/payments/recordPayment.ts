@@ -1,5 +1,6 @@
 import type { Client } from '@/domain/clients/schemas';
 import { Refusal } from '@/domain/core/refusal';
+import { getChargedCents } from '@/domain/payments/amounts';
 import { paymentCollection, type DeskMethod, type Payment } from '@/domain/payments/schemas';
 import type { StaffMember } from '@/domain/staff/schemas';
 import { recordAudit } from '@/functions/audit/recordAudit';
@@ -10,7 +11,7 @@ import { appendPayment } from './appendPayment';
 export type PaymentSource =
   { method: 'card'; chargeId: string } | { method: DeskMethod; staff: StaffMember };
 
-interface Sale {
+export interface Sale {
   client: Pick<Client, 'id' | 'businessId' | 'userId' | 'name'>;
   type: 'booking' | 'subscription';
   amountCents: number;
@@ -35,7 +36,7 @@ function appendSale(
     clientName: client.name,
     type,
     description,
-    amountCents: outcome.method === 'complimentary' ? 0 : amountCents,
+    amountCents: getChargedCents(amountCents, outcome.method),
     originalPaymentId: null,
     settlement: null,
   });
