@@ -3,6 +3,7 @@ export type MembershipsParams = {
   MembershipDetail: { membershipId: string };
   Subscribe: { planId: string };
   Plans: undefined;
+  PlanEditor: { planId?: string } | undefined;
   Renewals: undefined;
   SellPlan: { clientId: string };
 };

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { DividedList } from '@/components/ui/DividedList';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Text } from '@/components/ui/Text';
+import type { Business } from '@/domain/business/schemas';
+import { toLocalDate } from '@/domain/core/time';
+import { buildPeriod } from '@/domain/memberships/periods';
+import { getRenewalPeriod } from '@/domain/memberships/renewals';
+import type { Membership, MembershipPlan } from '@/domain/memberships/schemas';
+import { useFormatter } from '@/hooks/core/useFormatter';
+import { useNow } from '@/hooks/core/useNow';
+import { useCoverageText } from '@/hooks/memberships/useCoverageText';
+import { describeAllowance, describePrice, toLastDate } from '@/utility/describeMembership';
+
+interface CheckoutSummaryProps {
+  plan: MembershipPlan;
+  business: Business;
+  /** The overdue membership that this purchase pays, instead of starting a new one. */
+  overdueMembership: Membership | undefined;
+}
+
+export function CheckoutSummary({
+  plan,
+  business,
+  overdueMembership,
+}: CheckoutSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const now = useNow();
+  const coverageText = useCoverageText(business.id, plan.coverage);
+  const { timeZone } = business;
+  const { periodEnd } = overdueMembership
+    ? getRenewalPeriod(overdueMembership, now)
+    : buildPeriod(toLocalDate(now, timeZone), plan, timeZone);
+  const isPack = plan.interval === null;
+
+  return (
+    <>
+      <HeroCard label={plan.name} figure={describePrice(plan)} caption={business.name} />
+      <DividedList>
+        <DetailRow label={t('memberships.terms.includes')} value={describeAllowance(plan)} />
+        <DetailRow label={t('memberships.terms.covers')} value={coverageText} />
+        <DetailRow
+          label={t(isPack ? 'memberships.terms.validUntil' : 'memberships.terms.nextPayment')}
+          value={formatDate((isPack ? toLastDate : toLocalDate)(periodEnd, timeZone))}
+        />
+      </DividedList>
+      <Text variant="label" color="muted">
+        {t(isPack ? 'memberships.subscribe.packTerms' : 'memberships.subscribe.recurringTerms')}
+      </Text>
+      {!isPack && plan.creditsPerPeriod !== null && (
+        <Text variant="label" color="muted">
+          {t('memberships.subscribe.creditTerms')}
+        </Text>
+      )}
+    </>
+  );
+}

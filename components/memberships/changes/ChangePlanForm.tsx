@@ -1,0 +1,63 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadableView } from '@/components/ui/LoadableView';
+import { OptionList } from '@/components/ui/OptionList';
+import { Text } from '@/components/ui/Text';
+import { toLocalDate } from '@/domain/core/time';
+import { toPlanSnapshot } from '@/domain/memberships/buildMembership';
+import type { MemberChange } from '@/domain/memberships/contracts';
+import { getLastPaidCycle } from '@/domain/memberships/periods';
+import { getRenewalPlan } from '@/domain/memberships/renewals';
+import { mapLoadable } from '@/hooks/core/loadable';
+import { usePlans } from '@/hooks/memberships/usePlans';
+import { describePrice } from '@/utility/describeMembership';
+import { toPlanOption } from '../planOptions';
+import { SubmitButton } from './SubmitButton';
+import type { ChangeFormProps } from './types';
+
+export function ChangePlanForm({
+  membership,
+  request,
+  onSubmit,
+}: ChangeFormProps<MemberChange>): ReactNode {
+  const { t } = useTranslation();
+  const scheduledPlanId = membership.nextPlan?.planId ?? null;
+  const [planId, setPlanId] = useState(scheduledPlanId);
+  const date = toLocalDate(getLastPaidCycle(membership).periodEnd, membership.timeZone);
+  const currentPlan = getRenewalPlan({ ...membership, nextPlan: null });
+  const currentOption = {
+    value: null,
+    label: currentPlan.terms.name,
+    description: t('memberships.changePlan.current', { price: describePrice(currentPlan.terms) }),
+  };
+  // The current plan is offered again once its terms differ from those that the member holds.
+  const otherPlans = mapLoadable(usePlans(membership.businessId), (plans) =>
+    plans.filter((plan) => plan.interval !== null && !isEqual(toPlanSnapshot(plan), currentPlan))
+  );
+
+  if (otherPlans.data?.length === 0 && scheduledPlanId === null) {
+    return <Text color="muted">{t('memberships.changePlan.noOtherPlans')}</Text>;
+  }
+  return (
+    <LoadableView source={otherPlans}>
+      {(plans) => (
+        <>
+          <Text color="muted">{t('memberships.changePlan.message', { date })}</Text>
+          <OptionList<string | null>
+            label={t('memberships.plan')}
+            options={[currentOption, ...plans.map(toPlanOption)]}
+            value={planId}
+            onChange={setPlanId}
+          />
+          <SubmitButton
+            request={request}
+            label={t('common.save')}
+            isDisabled={planId === scheduledPlanId}
+            onPress={() => onSubmit({ kind: 'changePlan', planId })}
+          />
+        </>
+      )}
+    </LoadableView>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import type { DeskChange } from '@/domain/memberships/contracts';
+import { getRenewalPeriod, getRenewalPlan } from '@/domain/memberships/renewals';
+import { useNow } from '@/hooks/core/useNow';
+import { toLastDate } from '@/utility/describeMembership';
+import { DeskPaymentForm } from '../DeskPaymentForm';
+import type { ChangeFormProps } from './types';
+
+export function RenewForm({
+  membership,
+  request,
+  onSubmit,
+}: ChangeFormProps<DeskChange>): ReactNode {
+  const { periodEnd } = getRenewalPeriod(membership, useNow());
+  return (
+    <DeskPaymentForm
+      terms={getRenewalPlan(membership).terms}
+      lastDate={toLastDate(periodEnd, membership.timeZone)}
+      request={request}
+      onSubmit={(method) => onSubmit({ kind: 'renew', method })}
+    />
+  );
+}

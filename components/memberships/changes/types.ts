@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+import type { Icon } from '@/components/ui/theme';
+import type { DeskChange } from '@/domain/memberships/contracts';
+import type { Membership } from '@/domain/memberships/schemas';
+import type { ChangeAction } from '@/hooks/memberships/useMembershipChange';
+
+export interface ChangeFormProps<Change> {
+  membership: Membership;
+  request: Pick<ChangeAction<Change>, 'isPending' | 'error'>;
+  onSubmit: (change: Change) => void;
+}
+
+export type ChangeForms<Change extends DeskChange> = Record<
+  Change['kind'],
+  { icon: Icon; Form: ComponentType<ChangeFormProps<Change>> }
+>;
