@@ -1,4 +1,5 @@
 export type FinancesParams = {
   Finances: undefined;
+  OwedRefunds: undefined;
   Payouts: { businessId: string };
 };

@@ -1,0 +1,63 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ScreenProps } from '@/app/navigation/params';
+import { ErrorBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
+import { SuccessView } from '@/components/ui/SuccessView';
+import type { Business } from '@/domain/business/schemas';
+import { connectPayoutsContract } from '@/domain/payments/contracts';
+import { useCallable } from '@/hooks/core/useAction';
+import { useHasPaymentVendor } from '@/hooks/payments/useHasPaymentVendor';
+import { useWorkspaceStore } from '@/store/workspace';
+
+function PayoutsPage({ business }: { business: Business }): ReactNode {
+  const { t } = useTranslation();
+  const connect = useCallable(connectPayoutsContract);
+  const vendorStatus = business.payoutsEnabled ? 'connected' : 'disconnected';
+  const status = useHasPaymentVendor() ? vendorStatus : 'unavailable';
+  const texts = {
+    title: t(`payments.payouts.${status}.title`),
+    message: t(`payments.payouts.${status}.message`, { name: business.name }),
+  };
+  const connectButton = (
+    <>
+      <ErrorBanner error={connect.error} />
+      <Button
+        label={t('payments.payouts.connect')}
+        isLoading={connect.isPending}
+        onPress={() => connect.run({ businessId: business.id })}
+      />
+    </>
+  );
+
+  return (
+    <Page title={t('payments.payouts.title')} footer={status === 'disconnected' && connectButton}>
+      <View className="grow justify-center">
+        {status === 'connected' ? (
+          <SuccessView {...texts} />
+        ) : (
+          <EmptyState icon={CreditCard} {...texts} />
+        )}
+      </View>
+    </Page>
+  );
+}
+
+export function PayoutsScreen({ route }: ScreenProps<'Payouts'>): ReactNode {
+  const { t } = useTranslation();
+  const club = useWorkspaceStore(({ clubs }) =>
+    clubs.find(({ business }) => business.id === route.params.businessId)
+  );
+  if (club?.staff.role === 'owner') return <PayoutsPage business={club.business} />;
+
+  return (
+    <Page title={t('payments.payouts.title')}>
+      <EmptyState icon={Lock} title={t('refusals.forbidden')} />
+    </Page>
+  );
+}

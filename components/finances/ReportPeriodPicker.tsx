@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Columns } from '@/components/ui/Columns';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { PeriodPager } from '@/components/ui/PeriodPager';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { getCalendarRange, type CalendarUnit, type DateRange } from '@/domain/core/time';
+import { isReportRange, MAX_REPORT_DAYS } from '@/domain/finances/contracts';
+
+type PeriodMode = CalendarUnit | 'range';
+
+const MODES: PeriodMode[] = ['day', 'week', 'month', 'range'];
+
+interface ReportPeriodPickerProps {
+  range: DateRange;
+  today: string;
+  onChange(range: DateRange): void;
+}
+
+function RangeFields({ range, onChange }: Omit<ReportPeriodPickerProps, 'today'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="flex-row gap-3">
+        {(['from', 'to'] as const).map((name) => (
+          <DateTimeField
+            key={name}
+            mode="date"
+            label={t(`finances.${name}`)}
+            value={range[name]}
+            onChange={(date) => onChange({ ...range, [name]: date })}
+            className="flex-1"
+          />
+        ))}
+      </View>
+      {!isReportRange(range) && (
+        <Banner tone="warning" message={t('finances.invalidRange', { limit: MAX_REPORT_DAYS })} />
+      )}
+    </>
+  );
+}
+
+export function ReportPeriodPicker({ range, today, onChange }: ReportPeriodPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [mode, setMode] = useState<PeriodMode>('month');
+  const latestDate = range.to < today ? range.to : today;
+
+  function selectMode(selectedMode: PeriodMode): void {
+    setMode(selectedMode);
+    if (selectedMode !== 'range') onChange(getCalendarRange(latestDate, selectedMode));
+  }
+
+  return (
+    <Columns>
+      <SegmentedControl
+        label={t('finances.period')}
+        options={MODES.map((value) => ({
+          value,
+          label: value === 'range' ? t('finances.range') : t(`common.period.${value}`),
+        }))}
+        value={mode}
+        onChange={selectMode}
+      />
+      {mode === 'range' ? (
+        <RangeFields range={range} onChange={onChange} />
+      ) : (
+        <PeriodPager
+          unit={mode}
+          date={latestDate}
+          maximumDate={today}
+          onChange={(date) => onChange(getCalendarRange(date, mode))}
+        />
+      )}
+    </Columns>
+  );
+}
