@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { BookingSync } from '@/components/bookings/BookingSync';
 import { PurchaseRecovery } from '@/components/memberships/PurchaseRecovery';
 import { StorageFailureBanner } from '@/components/navigation/StorageFailureBanner';
 import { InboxButton } from '@/components/notices/InboxButton';
@@ -47,6 +48,7 @@ export function RootNavigator(): ReactNode {
           <ConfirmSheet />
           <NotificationScheduler />
           <PurchaseRecovery />
+          <BookingSync />
         </BottomSheetModalProvider>
       </NavigationContainer>
     </GestureHandlerRootView>

@@ -66,7 +66,8 @@ function AffectedBookings({
 
   function renderRefund({ refundKind, priceCents }: AffectedBooking): ReactNode {
     if (change !== 'cancel' || refundKind === 'none') return null;
-    const refund = refundKind === 'credit' ? t('bookings.oneCredit') : formatMoney(priceCents);
+    const refund =
+      refundKind === 'credit' ? t('bookings.payments.credit') : formatMoney(priceCents);
     return <Text variant="labelStrong">{refund}</Text>;
   }
 

@@ -16,8 +16,9 @@ export function isBeforeRefundDeadline(startsAt: number, now: number): boolean {
 }
 
 /** Returns what a refund of `booking` consists of. */
-export function getRefundKind({ paidWith, paymentId, priceCents }: Booking): RefundKind {
-  if (paidWith === 'credit') return 'credit';
+export function getRefundKind(booking: Booking): RefundKind {
+  const { paidWith, paymentId, priceCents } = booking;
+  if (paidWith === 'credit') return booking.hasUnlimitedCredits ? 'none' : 'credit';
   return paidWith === 'free' || paymentId === null || priceCents === 0 ? 'none' : paidWith;
 }
 
@@ -25,6 +26,11 @@ export function getRefundKind({ paidWith, paymentId, priceCents }: Booking): Ref
 export function isRefundable(booking: Booking, now: number): boolean {
   if (getRefundKind(booking) === 'none') return false;
   return booking.wasMoved || isBeforeRefundDeadline(booking.startsAt, now);
+}
+
+/** Returns whether the member loses money or a credit by cancelling at `now`. */
+export function forfeitsPayment(booking: Booking, now: number): boolean {
+  return getRefundKind(booking) !== 'none' && !isRefundable(booking, now);
 }
 
 export function canMemberCancel({ status, startsAt }: Booking, now: number): boolean {

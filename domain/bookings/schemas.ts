@@ -48,6 +48,8 @@ export const bookingSchema = sessionSummarySchema.extend({
   priceCents: priceCentsSchema,
   paymentId: idSchema.nullable(),
   membershipId: idSchema.nullable(),
+  /** The paying membership is unlimited, so no credit was spent. */
+  hasUnlimitedCredits: z.boolean(),
   qrToken: qrTokenSchema,
   /** Cleared on payment, so it also marks a cancelled booking that was never paid. */
   holdExpiresAt: timestampSchema.nullable(),

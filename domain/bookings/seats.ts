@@ -33,6 +33,14 @@ export function isHoldExpired({ status, holdExpiresAt }: Booking, now: number): 
   return status === 'pending_payment' && holdExpiresAt !== null && holdExpiresAt <= now;
 }
 
+export type DisplayStatus = Booking['status'] | 'expired';
+
+/** Distinguishes a hold that ran out, whether or not the server has released it yet. */
+export function getDisplayStatus(booking: Booking, now: number): DisplayStatus {
+  const hasExpired = booking.cancelReason === 'hold_expired' || isHoldExpired(booking, now);
+  return hasExpired ? 'expired' : booking.status;
+}
+
 export function isUpcoming(booking: Booking, now: number): boolean {
   return booking.status !== 'cancelled' && booking.endsAt > now && !isHoldExpired(booking, now);
 }

@@ -1,5 +1,5 @@
 import { cancelBookingContract } from '@/domain/bookings/contracts';
-import { canMemberCancel, getRefundKind, isRefundable } from '@/domain/bookings/refunds';
+import { canMemberCancel, forfeitsPayment, isRefundable } from '@/domain/bookings/refunds';
 import { Refusal } from '@/domain/core/refusal';
 import { defineCallable } from '@/functions/core/callable';
 import { runUnitOfWork } from '@/functions/core/transaction';
@@ -12,9 +12,10 @@ export const cancelBooking = defineCallable(cancelBookingContract, (input, conte
     if (booking.status === 'cancelled') return booking;
     if (!canMemberCancel(booking, work.now)) throw new Refusal('cancellation_closed');
 
+    if (forfeitsPayment(booking, work.now) && !input.acceptsNoRefund) {
+      throw new Refusal('refund_deadline_passed');
+    }
     const isRefunded = isRefundable(booking, work.now);
-    const hasLoss = !isRefunded && getRefundKind(booking) !== 'none';
-    if (hasLoss && !input.acceptsNoRefund) throw new Refusal('refund_deadline_passed');
     return releaseBooking(work, booking.id, { reason: 'member', isRefunded });
   })
 );

@@ -3,6 +3,7 @@ import { HOLD_DURATION_MS, summarizeSession } from '@/domain/bookings/seats';
 import { businessCollection } from '@/domain/business/schemas';
 import { sessionCollection } from '@/domain/catalogue/schemas';
 import { Refusal } from '@/domain/core/refusal';
+import type { Membership } from '@/domain/memberships/schemas';
 import type { Payment } from '@/domain/payments/schemas';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { spendCredit } from '@/functions/memberships/credits';
@@ -13,7 +14,7 @@ import { getBookingId } from './queries';
 
 type SeatHolder = Pick<Booking, 'userId' | 'clientId' | 'clientName'>;
 type PaymentFields = Pick<Booking, 'paidWith'> &
-  Partial<Pick<Booking, 'paymentId' | 'membershipId' | 'priceCents'>>;
+  Partial<Pick<Booking, 'paymentId' | 'membershipId' | 'hasUnlimitedCredits' | 'priceCents'>>;
 
 /** The only increment of `bookedCount`. The caller has checked that a seat is available. */
 export async function createHold(
@@ -39,6 +40,7 @@ export async function createHold(
     priceCents: session.priceCents,
     paymentId: null,
     membershipId: null,
+    hasUnlimitedCredits: false,
     qrToken,
     holdExpiresAt: work.now + HOLD_DURATION_MS,
     wasMoved: false,
@@ -60,10 +62,11 @@ export function confirmHold(work: UnitOfWork, hold: Booking, payment: PaymentFie
 export async function confirmHoldWithCredit(
   work: UnitOfWork,
   hold: Booking,
-  membershipId: string
+  { id: membershipId, creditsLeft }: Membership
 ): Promise<Booking> {
   await spendCredit(work, membershipId, hold);
-  return confirmHold(work, hold, { paidWith: 'credit', membershipId });
+  const hasUnlimitedCredits = creditsLeft === null;
+  return confirmHold(work, hold, { paidWith: 'credit', membershipId, hasUnlimitedCredits });
 }
 
 export function recordBookingPayment(

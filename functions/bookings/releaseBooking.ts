@@ -89,7 +89,8 @@ export async function releaseBooking(
     isRefunded: isRefunded && getRefundKind(liveBooking) !== 'none',
     checkedInAt: null,
   });
-  if (booking.isRefunded) await refundBooking(work, booking);
+  // An unlimited membership has no credit to return, but its ledger records the cancellation.
+  if (booking.isRefunded || booking.hasUnlimitedCredits) await refundBooking(work, booking);
   await revertAttendance(work, liveBooking);
   notifyMember(work, booking, reason);
   if (actor) {

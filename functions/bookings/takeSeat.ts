@@ -89,7 +89,7 @@ async function applyPayment(
     case 'credit': {
       const { membership, reason } = await findPayingMembership(work, hold.clientId, session);
       if (!membership) throw new Refusal(reason);
-      return confirmHoldWithCredit(work, hold, membership.id);
+      return confirmHoldWithCredit(work, hold, membership);
     }
     default: {
       const source = { method: request.payWith, staff: request.staff };

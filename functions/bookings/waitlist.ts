@@ -37,7 +37,7 @@ async function bookAutomatically(
   const { membership } = await findPayingMembership(work, entry.clientId, session);
   if (!membership) return null;
   const hold = await createHold(work, session.id, entry, createId());
-  return confirmHoldWithCredit(work, hold, membership.id);
+  return confirmHoldWithCredit(work, hold, membership);
 }
 
 function offerSeat(work: UnitOfWork, entry: WaitlistEntry): void {
