@@ -1,5 +1,4 @@
 import type { Collection } from '@/domain/core/collection';
-import { toRefusal, type Refusal } from '@/domain/core/refusal';
 import { SECOND_MS } from '@/domain/core/time';
 import type { Cursor } from './changes';
 import type { ChangePage, Remote } from './ports';
@@ -26,12 +25,13 @@ interface Subscription {
 export class Downloader {
   /** True until the first download has completed, failed or stalled. */
   isLoading = true;
-  /** Why the download was interrupted. It is retried automatically. */
-  error: Refusal | null = null;
+  /** Whether the download was interrupted. It is retried automatically. */
+  hasFailed = false;
 
   private readonly retryTimer = new RetryTimer(() => this.start());
   private subscription: Subscription | null = null;
   private loadingTimer: ReturnType<typeof setTimeout> | undefined;
+  private restartTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly collection: Collection<SyncedRecord>,
@@ -51,6 +51,7 @@ export class Downloader {
 
   private closeSubscription(): void {
     clearTimeout(this.loadingTimer);
+    clearTimeout(this.restartTimer);
     this.subscription?.unsubscribe();
     this.subscription = null;
   }
@@ -63,7 +64,7 @@ export class Downloader {
 
   private watchPage(cursor: Cursor | null, canSaveCursor: boolean): void {
     this.closeSubscription();
-    const handleError = (error: unknown): void => this.handleError(subscription, error);
+    const handleError = (): void => this.handleError(subscription);
     const subscription: Subscription = {
       canSaveCursor,
       unsubscribe: this.remote.watchPage(this.collection, cursor, {
@@ -73,6 +74,8 @@ export class Downloader {
     };
     this.subscription = subscription;
     this.loadingTimer = setTimeout(() => this.finishLoading(), LOADING_TIMEOUT_MS);
+    // Restarting from the stored cursor finds any change that commits behind `cursor`.
+    if (!canSaveCursor) this.restartTimer = setTimeout(() => this.start(), MAX_COMMIT_DELAY_MS);
   }
 
   private async storePage(subscription: Subscription, page: ChangePage): Promise<void> {
@@ -84,7 +87,7 @@ export class Downloader {
     }
     if (subscription !== this.subscription) return;
 
-    this.error = null;
+    this.hasFailed = false;
     this.retryTimer.reset();
     const lastCursor = page.cursors.at(-1);
     if (page.isFull && lastCursor) {
@@ -94,10 +97,11 @@ export class Downloader {
     }
   }
 
-  private handleError(subscription: Subscription, error: unknown): void {
+  /** The remote and the store have reported any unexpected cause. */
+  private handleError(subscription: Subscription): void {
     if (subscription !== this.subscription) return;
     this.closeSubscription();
-    this.error = toRefusal(error);
+    this.hasFailed = true;
     this.retryTimer.scheduleRetry();
     this.finishLoading();
   }

@@ -78,11 +78,9 @@ export class RecordStore {
     );
   }
 
-  /** Removes queued changes, which restores the server's version of their records. */
-  discardChanges(changes: Change[]): Promise<void> {
-    return this.commitEntries(() =>
-      changes.map((change) => ({ type: 'discarded', change: { ...change, record: null } }))
-    );
+  /** Removes a queued change, which restores the server's version of its record. */
+  discardChange(change: Change): Promise<void> {
+    return this.commitEntries(() => [{ type: 'discarded', change: { ...change, record: null } }]);
   }
 
   /** Records that the server holds `changes`, which removes them and older edits from the queue. */

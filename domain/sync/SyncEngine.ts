@@ -93,12 +93,16 @@ export class SyncEngine {
     return this.uploader.retryRefusedChanges();
   }
 
-  discardChanges(changes: Change[]): Promise<void> {
-    return this.store.discardChanges(changes);
+  discardChange(change: Change): Promise<void> {
+    return this.store.discardChange(change);
   }
 
-  getUploadError(): Refusal | null {
-    return this.uploader.error;
+  hasUploadFailed(): boolean {
+    return this.uploader.hasFailed;
+  }
+
+  hasDownloadFailed(): boolean {
+    return [...this.downloaders.values()].some((downloader) => downloader.hasFailed);
   }
 
   getDownloader(collection: { name: string }): Downloader {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { clamp } from 'es-toolkit/math';
 import { isRefusal, toRefusal, type Refusal } from '@/domain/core/refusal';
 import { HOUR_MS } from '@/domain/core/time';
@@ -12,8 +13,8 @@ const MAX_CLOCK_OFFSET_AGE_MS = 6 * HOUR_MS;
 
 /** Replays the write queue to the server while the device is online. */
 export class Uploader {
-  /** Why the last attempt was interrupted. It is retried automatically. */
-  error: Refusal | null = null;
+  /** Whether the last attempt was interrupted. It is retried automatically. */
+  hasFailed = false;
 
   /** Not stored, so that every start of the app sends a refused change once more. */
   private readonly refusalsByChangeKey = new Map<string, Refusal>();
@@ -51,15 +52,19 @@ export class Uploader {
   async uploadQueue(): Promise<void> {
     if (this.isUploading || !this.isOnline) return;
     this.isUploading = true;
+    if (this.store.getClockOffsetAge() > MAX_CLOCK_OFFSET_AGE_MS) {
+      // Queued changes already have their times. The next upload measures again.
+      await this.measureClockOffset().catch(noop);
+    }
     try {
-      if (this.store.getClockOffsetAge() > MAX_CLOCK_OFFSET_AGE_MS) await this.measureClockOffset();
       for (let batch = this.getNextBatch(); batch.length > 0; batch = this.getNextBatch()) {
         await this.uploadBatch(batch);
       }
-      this.error = null;
+      this.hasFailed = false;
       this.retryTimer.reset();
-    } catch (error) {
-      this.error = toRefusal(error);
+    } catch {
+      // The remote and the store have reported any unexpected cause.
+      this.hasFailed = true;
       this.scheduleUpload();
     }
     this.isUploading = false;
