@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { LoadableView } from '@/components/ui/LoadableView';
+import { useEagerIndexing } from '@/hooks/activity/useEagerIndexing';
 import { useAccountListeners } from '@/hooks/auth/useAccountListeners';
 import { useDeviceData } from '@/hooks/auth/useDeviceData';
 import { startSync } from '@/store/records';
@@ -12,6 +13,7 @@ function ProfileGate({ userId }: { userId: string }): ReactNode {
 
   // The rules accept records only from an account that has a profile.
   useEffect(() => (hasProfile ? startSync(userId) : undefined), [hasProfile, userId]);
+  useEagerIndexing();
 
   return (
     <LoadableView source={profile}>

@@ -1,6 +1,5 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '@/components/ui/Pill';
 import type { PersonalRecord } from '@/domain/activity/historyIndex';
@@ -8,19 +7,13 @@ import { useMetricFormatter } from '@/hooks/activity/useMetricFormatter';
 
 /** The records of one exercise. */
 export function RecordBadges({ records }: { records: PersonalRecord[] }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMetric } = useMetricFormatter();
+  const { formatRecord } = useMetricFormatter();
   if (records.length === 0) return null;
 
   return (
     <View className="shrink flex-row flex-wrap gap-1.5">
-      {records.map(({ metric, value }) => (
-        <Pill
-          key={metric}
-          tone="warning"
-          icon={Trophy}
-          label={`${t(`activity.metrics.${metric}`)}: ${formatMetric(metric, value)}`}
-        />
+      {records.map((record) => (
+        <Pill key={record.metric} tone="warning" icon={Trophy} label={formatRecord(record)} />
       ))}
     </View>
   );

@@ -9,9 +9,15 @@ const LOG_COUNT = 125;
 
 export async function seedTraining(ports: Ports): Promise<void> {
   const { userId } = TEST_LOGINS.member;
-  for (const day of TRAINING_PROGRAM) {
-    const exercises = buildProgramExercises(day, 1);
-    await createRoutine(ports, userId, { name: day.name, weekdays: day.weekdays, exercises });
-  }
-  await createLogs(ports, userId, buildTrainingHistory(LOG_COUNT, ports.clock.now()));
+  const routines = await Promise.all(
+    TRAINING_PROGRAM.map((day) => {
+      const exercises = buildProgramExercises(day, 1);
+      return createRoutine(ports, userId, { name: day.name, weekdays: day.weekdays, exercises });
+    })
+  );
+  const logs = buildTrainingHistory(LOG_COUNT, ports.clock.now()).map((log) => ({
+    ...log,
+    routineId: routines.find((routine) => routine.name === log.name)?.id ?? null,
+  }));
+  await createLogs(ports, userId, logs);
 }

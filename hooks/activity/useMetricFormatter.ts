@@ -17,6 +17,8 @@ interface MetricFormatter {
   toDisplayValue(metric: Metric, storedValue: number): number;
   formatDisplayValue(metric: Metric, displayValue: number): string;
   formatMetric(metric: Metric, storedValue: number): string;
+  /** For example "Heaviest weight: 100 kg". */
+  formatRecord(record: { metric: Metric; value: number }): string;
 }
 
 export function useMetricFormatter(): MetricFormatter {
@@ -51,9 +53,15 @@ export function useMetricFormatter(): MetricFormatter {
     return codecs[METRICS[metric].quantity].format(displayValue);
   }
 
+  function formatMetric(metric: Metric, storedValue: number): string {
+    return formatDisplayValue(metric, toDisplayValue(metric, storedValue));
+  }
+
   return {
     toDisplayValue,
     formatDisplayValue,
-    formatMetric: (metric, value) => formatDisplayValue(metric, toDisplayValue(metric, value)),
+    formatMetric,
+    formatRecord: ({ metric, value }) =>
+      `${t(`activity.metrics.${metric}`)}: ${formatMetric(metric, value)}`,
   };
 }

@@ -1,0 +1,84 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ScreenProps } from '@/app/navigation/params';
+import { ExerciseChart } from '@/components/activity/ExerciseChart';
+import { ExerciseRecords } from '@/components/activity/ExerciseRecords';
+import { PerformanceCard } from '@/components/activity/PerformanceCard';
+import { List } from '@/components/ui/List';
+import { Page } from '@/components/ui/Page';
+import { Pill } from '@/components/ui/Pill';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useHistoryIndex } from '@/hooks/activity/useHistoryIndex';
+import { useExercises } from '@/hooks/train/useExercises';
+
+function ExerciseHeading({ exerciseId }: { exerciseId: string }): ReactNode {
+  const { t } = useTranslation();
+  const exercise = useExercises().findExercise(exerciseId);
+  // A deleted custom exercise is known only from its logs.
+  const lastPerformance = useHistoryIndex().findLastPerformance(exerciseId);
+  const name = exercise?.name ?? lastPerformance?.exercise.name;
+  if (!name) return null;
+
+  return (
+    <View className="gap-2">
+      <Text role="heading" aria-level={2} variant="greeting">
+        {name}
+      </Text>
+      {exercise && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {exercise.muscles.map((muscle, index) => (
+            <Pill
+              key={muscle}
+              tone={index === 0 ? 'brand' : 'neutral'}
+              label={t(`train.muscles.${muscle}`)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function ExerciseDetailScreen({ route }: ScreenProps<'ExerciseDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { exerciseId } = route.params;
+  const historyIndex = useHistoryIndex();
+  const performances = historyIndex.listPerformances(exerciseId);
+  const records = historyIndex.listExerciseRecords(exerciseId);
+  const items = useMemo(
+    () => performances.map((performance) => ({ id: performance.log.id, performance })),
+    [performances]
+  );
+
+  function renderItem({ performance }: (typeof items)[number], index: number): ReactElement {
+    const card = <PerformanceCard performance={performance} />;
+    return index === 0 ? <Section title={t('activity.history.title')}>{card}</Section> : card;
+  }
+
+  return (
+    <Page title={t('activity.exercise.title')} layout="fill">
+      <List
+        source={items}
+        renderItem={renderItem}
+        empty={{
+          icon: ChartLine,
+          title: t('activity.exercise.emptyTitle'),
+          message: t('activity.exercise.emptyMessage'),
+        }}
+        header={
+          <>
+            <ExerciseHeading exerciseId={exerciseId} />
+            <ExerciseChart
+              performances={performances}
+              metrics={records.map(({ metric }) => metric)}
+            />
+            <ExerciseRecords records={records} performances={performances} />
+          </>
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { getLogTimeZone } from '@/domain/activity/logTimes';
+import { getVolumeKg, listWorkingSets } from '@/domain/activity/metrics';
+import { formatPaceOrSpeed } from '@/domain/activity/pace';
+import { getLogDistanceKm } from '@/domain/activity/totals';
+import { formatClock, formatDuration } from '@/domain/core/duration';
+import type { WorkoutLog } from '@/domain/train/schemas';
+import { useProfile } from '@/hooks/auth/useAccount';
+import { useFormatter } from '@/hooks/core/useFormatter';
+import { useMetricFormatter } from './useMetricFormatter';
+
+export interface LogFigure {
+  name: 'duration' | 'movingTime' | 'distance' | 'pace' | 'speed' | 'kcal' | 'volume' | 'setCount';
+  text: string;
+}
+
+interface LogSummary {
+  title: string;
+  /** The wall-clock time where it happened. */
+  startTime: string;
+  /** The figures that the log has, the most telling first. */
+  figures: LogFigure[];
+}
+
+function buildFigure(
+  name: LogFigure['name'],
+  value: number | null,
+  formatValue: (value: number) => string
+): LogFigure | null {
+  return value ? { name, text: formatValue(value) } : null;
+}
+
+export function useLogSummary(log: WorkoutLog): LogSummary {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const formatter = useFormatter();
+  const { formatMetric } = useMetricFormatter();
+  const { formatDistance, formatNumber, formatTime } = formatter;
+
+  const figures = [
+    buildFigure(
+      'duration',
+      log.durationSeconds,
+      log.sets.length > 0 ? formatDuration : formatClock
+    ),
+    buildFigure('volume', getVolumeKg(log.sets), (kg) => formatMetric('totalVolume', kg)),
+    buildFigure('distance', getLogDistanceKm(log), formatDistance),
+    formatPaceOrSpeed(log, units, formatter),
+    buildFigure('setCount', listWorkingSets(log.sets).length, formatNumber),
+    buildFigure('movingTime', log.movingSeconds, formatClock),
+    buildFigure('kcal', log.kcal, (kcal) => `${formatNumber(kcal)} kcal`),
+  ];
+  return {
+    title: log.name ?? t(`common.sports.${log.sportType}`),
+    startTime: formatTime(log.startedAt, getLogTimeZone(log)),
+    figures: figures.filter((figure) => figure !== null),
+  };
+}
