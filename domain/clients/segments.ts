@@ -64,6 +64,7 @@ function defineSegments(bounds: SegmentBounds): Record<Segment, Partial<SegmentQ
     overdue: { where: [['planStatus', '==', 'past_due']] },
     expiring: {
       where: [
+        ['planStatus', '==', 'active'],
         ['planExpiresAt', '>=', bounds.todayStart],
         ['planExpiresAt', '<', bounds.expiringBefore],
       ],
