@@ -13,7 +13,3 @@ match /facilities/{facilityId} {
 match /sessions/{sessionId} {
   allow read: if isSignedIn();
 }
-
-match /sessionSeries/{seriesId} {
-  allow get: if isManager(resource.data.businessId);
-}

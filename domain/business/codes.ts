@@ -1,5 +1,5 @@
 export const businessCodes = {
-  refusals: [],
+  refusals: ['time_zone_in_use'],
   noticeTypes: [],
   auditActions: [],
 } as const;

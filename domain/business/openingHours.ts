@@ -1,7 +1,19 @@
 import { sortBy } from 'es-toolkit/array';
-import { addToDate, getWeekday, toLocalDate, toTimestamp } from '@/domain/core/time';
+import { Duration } from 'luxon';
+import {
+  addToDate,
+  DAY_MS,
+  getWeekday,
+  HOUR_MS,
+  toLocalDate,
+  toLocalTime,
+  toTimestamp,
+} from '@/domain/core/time';
 import type { Business, OpeningSpan } from './schemas';
-import type { TimeSpan } from './timeSpan';
+import { hasOverlap, type TimeSpan } from './timeSpan';
+
+export const MAX_SPANS_PER_DAY = 4;
+export const DEFAULT_OPENING_TIMES = { opensAt: '08:00', closesAt: '22:00' };
 
 export type OpeningCalendar = Pick<Business, 'timeZone' | 'openingHours' | 'closedDates'>;
 
@@ -14,6 +26,42 @@ export function listWeekdaySpans(openingHours: OpeningSpan[], weekday: number): 
     openingHours.filter((span) => span.weekday === weekday),
     ['opensAt']
   );
+}
+
+function toDayOffsetMs(localTime: string): number {
+  return Duration.fromISOTime(localTime).toMillis();
+}
+
+/** Positions a span on a nominal timeline of 24-hour days, in week number `weekIndex`. */
+function toWeekOffsets(span: OpeningSpan, weekIndex: number): TimeSpan {
+  const dayStart = (weekIndex * 7 + span.weekday) * DAY_MS;
+  return {
+    startsAt: dayStart + toDayOffsetMs(span.opensAt),
+    endsAt: dayStart + toDayOffsetMs(span.closesAt) + (isOvernight(span) ? DAY_MS : 0),
+  };
+}
+
+/** Compares with the adjacent weeks too, since Sunday night may run into Monday. */
+function hasWeeklyOverlap(first: OpeningSpan, second: OpeningSpan): boolean {
+  return [-1, 0, 1].some((weekIndex) =>
+    hasOverlap(toWeekOffsets(first, 0), toWeekOffsets(second, weekIndex))
+  );
+}
+
+export function listOverlappingSpans(spans: OpeningSpan[]): OpeningSpan[] {
+  return spans.filter((span, index) =>
+    spans.some((other, otherIndex) => otherIndex !== index && hasWeeklyOverlap(span, other))
+  );
+}
+
+/** Proposes a second shift of three hours, after a break of two. */
+export function suggestNextSpan({ weekday, closesAt }: OpeningSpan): OpeningSpan {
+  const closingOffsetMs = toDayOffsetMs(closesAt);
+  return {
+    weekday,
+    opensAt: toLocalTime(closingOffsetMs + 2 * HOUR_MS, 'utc'),
+    closesAt: toLocalTime(closingOffsetMs + 5 * HOUR_MS, 'utc'),
+  };
 }
 
 /** Lists the periods that start on `localDate`. An overnight period belongs to its opening date. */

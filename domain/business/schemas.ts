@@ -11,6 +11,8 @@ import {
 } from '@/domain/core/fields';
 import { SPORTS, sportSchema } from '@/domain/core/sports';
 
+export const MAX_CLOSED_DATES = 200;
+
 /** A span whose `closesAt` is not after `opensAt` ends on the following day. */
 export const openingSpanSchema = z.object({
   weekday: weekdaySchema,
@@ -32,7 +34,7 @@ export const businessSchema = z.object({
   geohash: z.string(),
   timeZone: timeZoneSchema,
   openingHours: z.array(openingSpanSchema).max(28),
-  closedDates: z.array(localDateSchema).max(200),
+  closedDates: z.array(localDateSchema).max(MAX_CLOSED_DATES),
   photos: z.array(z.string().max(220)).max(6),
   payoutsEnabled: z.boolean(),
   status: z.enum(['open', 'closed']),

@@ -1,3 +1,9 @@
 import type { SubjectFunctions } from '@/functions/core/subject';
+import { createBusiness } from './createBusiness';
+import { setClosedDates } from './setClosedDates';
+import { updateBusiness } from './updateBusiness';
 
-export const businessFunctions: SubjectFunctions = { callables: [], jobs: [] };
+export const businessFunctions: SubjectFunctions = {
+  callables: [createBusiness, updateBusiness, setClosedDates],
+  jobs: [],
+};

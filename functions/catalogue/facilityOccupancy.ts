@@ -77,5 +77,6 @@ export async function requireFacilityFree(
   for (const span of request.spans) {
     const conflict = occupiedSpans.find((occupiedSpan) => hasOverlap(occupiedSpan, span));
     if (conflict) throw new Refusal('facility_occupied', { startsAt: conflict.startsAt, timeZone });
+    occupiedSpans.push(span);
   }
 }
