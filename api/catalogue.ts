@@ -38,6 +38,19 @@ export function buildFacilitySessionsQuery(facilityId: string, span: TimeSpan): 
   };
 }
 
+export function buildSeriesSessionsQuery(
+  seriesId: string,
+  startsAfter: number
+): QuerySpec<Session> {
+  return {
+    collection: sessionCollection,
+    where: [
+      ['seriesId', '==', seriesId],
+      ['startsAt', '>', startsAfter],
+    ],
+  };
+}
+
 export function buildActivitiesQuery(businessId: string): QuerySpec<Activity> {
   return {
     collection: activityCollection,

@@ -1,8 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import IdCard from 'lucide-react-native/icons/id-card';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Landmark from 'lucide-react-native/icons/landmark';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Settings from 'lucide-react-native/icons/settings';
+import Store from 'lucide-react-native/icons/store';
+import Ticket from 'lucide-react-native/icons/ticket';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ClubBanner } from '@/components/business/ClubBanner';
+import { LeaveBusinessRow } from '@/components/staff/LeaveBusinessRow';
+import { Columns } from '@/components/ui/Columns';
+import { DividedList } from '@/components/ui/DividedList';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { Page } from '@/components/ui/Page';
+import { Section } from '@/components/ui/Section';
+import { hasRole } from '@/domain/core/roles';
+import { useClub } from '@/hooks/business/useClub';
+
+const ICONS_BY_SCREEN = {
+  DayBookings: ClipboardList,
+  WalkIn: UserPlus,
+  Renewals: RefreshCw,
+  BusinessProfile: Store,
+  Catalogue: LayoutGrid,
+  Plans: Ticket,
+  Staff: IdCard,
+  Finances: Wallet,
+  AuditLog: ScrollText,
+  Ownership: KeyRound,
+  Settings,
+};
+
+function ScreenRow({ screen }: { screen: keyof typeof ICONS_BY_SCREEN }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <MenuRow
+      icon={ICONS_BY_SCREEN[screen]}
+      label={t(`business.menu.${screen}`)}
+      onPress={() => navigation.navigate(screen)}
+    />
+  );
+}
+
+function MenuGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Section title={title}>
+      <DividedList>{children}</DividedList>
+    </Section>
+  );
+}
 
 export function BusinessMenuScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Page title={t('common.tabs.BusinessMenu')}>{null}</Page>;
+  const navigation = useNavigation();
+  const { business, staff } = useClub();
+  const isOwner = staff.role === 'owner';
+
+  return (
+    <Page isWide title={t('common.tabs.BusinessMenu')}>
+      <ClubBanner />
+      <Columns>
+        {hasRole(staff.role, 'manager') && (
+          <>
+            <MenuGroup title={t('business.menu.groups.desk')}>
+              <ScreenRow screen="DayBookings" />
+              <ScreenRow screen="WalkIn" />
+              <ScreenRow screen="Renewals" />
+            </MenuGroup>
+            <MenuGroup title={t('business.menu.groups.club')}>
+              <ScreenRow screen="BusinessProfile" />
+              <ScreenRow screen="Catalogue" />
+              <ScreenRow screen="Plans" />
+              <ScreenRow screen="Staff" />
+            </MenuGroup>
+          </>
+        )}
+        <>
+          {isOwner && (
+            <MenuGroup title={t('business.menu.groups.owner')}>
+              <ScreenRow screen="Finances" />
+              <MenuRow
+                icon={Landmark}
+                label={t('business.menu.Payouts')}
+                description={
+                  business.payoutsEnabled ? undefined : t('refusals.payments_unavailable')
+                }
+                onPress={() => navigation.navigate('Payouts', { businessId: business.id })}
+              />
+              <ScreenRow screen="AuditLog" />
+              <ScreenRow screen="Ownership" />
+            </MenuGroup>
+          )}
+          <MenuGroup title={t('business.menu.groups.account')}>
+            <ScreenRow screen="Settings" />
+            {!isOwner && <LeaveBusinessRow />}
+          </MenuGroup>
+        </>
+      </Columns>
+    </Page>
+  );
 }

@@ -1,4 +1,5 @@
 export type BusinessParams = {
   BusinessWizard: undefined;
   BusinessProfile: undefined;
+  ClosedDates: undefined;
 };

@@ -29,7 +29,7 @@ export type TabParams = {
   Community: undefined;
   Explore: undefined;
   Dashboard: undefined;
-  Timetable: undefined;
+  Timetable: { date?: string } | undefined;
   Scanner: undefined;
   Clients: { segment?: string; tag?: string } | undefined;
   BusinessMenu: undefined;

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/params';
+import { ClubSportField } from '@/components/catalogue/ClubSportField';
+import { ItemEditorPage } from '@/components/catalogue/ItemEditorPage';
+import { FormField } from '@/components/ui/FormField';
+import { LoadablePage } from '@/components/ui/LoadablePage';
+import { IntegerField, MoneyField } from '@/components/ui/NumberField';
+import { TextField } from '@/components/ui/TextField';
+import { facilityDetailsSchema, saveFacilityContract } from '@/domain/catalogue/contracts';
+import { facilityCollection, type Facility } from '@/domain/catalogue/schemas';
+import { useClub } from '@/hooks/business/useClub';
+import { useCallable } from '@/hooks/core/useAction';
+import { useLiveDocument } from '@/hooks/core/useLiveData';
+import { useZodForm } from '@/hooks/core/useZodForm';
+
+const NEW_FACILITY = { name: '', slotMinutes: 60, archived: false };
+
+function FacilityForm({ facility }: { facility?: Facility }): ReactNode {
+  const { t } = useTranslation();
+  const { business } = useClub();
+  const form = useZodForm(
+    facilityDetailsSchema,
+    facility ?? { ...NEW_FACILITY, sport: business.sports[0] }
+  );
+  const saving = useCallable(saveFacilityContract);
+  const { control } = form;
+
+  return (
+    <ItemEditorPage
+      kind="facility"
+      item={facility}
+      form={form}
+      error={saving.error}
+      onSave={(details) =>
+        saving.run({ ...details, businessId: business.id, id: facility?.id ?? null })
+      }>
+      <FormField control={control} name="name">
+        {(field) => (
+          <TextField
+            {...field}
+            label={t('catalogue.fields.name')}
+            placeholder={t('catalogue.facility.example')}
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="sport">
+        {(field) => <ClubSportField {...field} />}
+      </FormField>
+      <FormField control={control} name="slotMinutes">
+        {(field) => (
+          <IntegerField
+            {...field}
+            label={t('catalogue.fields.slotLength')}
+            hint={t('catalogue.fields.slotLengthHint')}
+            suffix={t('catalogue.minutes')}
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="pricePerSlotCents">
+        {(field) => (
+          <MoneyField
+            {...field}
+            label={t('catalogue.fields.slotPrice')}
+            hint={t('catalogue.fields.priceHint')}
+          />
+        )}
+      </FormField>
+    </ItemEditorPage>
+  );
+}
+
+export function FacilityEditorScreen({ route }: ScreenProps<'FacilityEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const facilityId = route.params?.facilityId ?? null;
+  const facility = useLiveDocument(facilityCollection, facilityId);
+  if (facilityId === null) return <FacilityForm />;
+  return (
+    <LoadablePage title={t('catalogue.facility.edit')} source={facility}>
+      {(data) => <FacilityForm facility={data} />}
+    </LoadablePage>
+  );
+}

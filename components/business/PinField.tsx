@@ -1,0 +1,33 @@
+import { round } from 'es-toolkit/math';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FieldProps } from '@/components/ui/FieldFrame';
+import { TextField } from '@/components/ui/TextField';
+import { getDistanceKm, parseCoordinates } from '@/domain/business/coordinates';
+import { toLocale } from '@/domain/core/locale';
+import { findNearestCity } from '@/domain/explore/cities';
+import { useFormatter } from '@/hooks/core/useFormatter';
+import { useCities } from '@/hooks/explore/useCities';
+
+/** Coordinates as text. Naming the nearest city reveals a swapped pair or a missing minus sign. */
+export function PinField(props: FieldProps<string>): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const { data: cities } = useCities();
+  const pin = useMemo(() => parseCoordinates(props.value), [props.value]);
+  const nearestCity = useMemo(() => pin && cities && findNearestCity(cities, pin), [cities, pin]);
+  const locale = toLocale(i18n.language);
+
+  const hint =
+    pin && nearestCity
+      ? t('business.pin.nearCity', {
+          distance: formatDistance(round(getDistanceKm(pin, nearestCity), 1)),
+          city: nearestCity.name[locale],
+          country: nearestCity.countryName[locale],
+        })
+      : t('business.pin.hint');
+
+  return (
+    <TextField {...props} hint={hint} autoCapitalize="none" autoCorrect={false} maxLength={2000} />
+  );
+}
