@@ -47,6 +47,10 @@ function listLogPerformances(log: WorkoutLog): Performance[] {
   });
 }
 
+export function beatsRecord(value: number, record: PersonalRecord): boolean {
+  return value > record.value * MIN_IMPROVEMENT_RATIO;
+}
+
 /** Updates `records` in place, and returns those that `performance` broke. */
 function updateRecords(records: PersonalRecord[], performance: Performance): PersonalRecord[] {
   const brokenRecords: PersonalRecord[] = [];
@@ -58,7 +62,7 @@ function updateRecords(records: PersonalRecord[], performance: Performance): Per
     const previousRecord = records.find((candidate) => candidate.metric === metric);
     if (!previousRecord) {
       records.push(record);
-    } else if (record.value > previousRecord.value * MIN_IMPROVEMENT_RATIO) {
+    } else if (beatsRecord(record.value, previousRecord)) {
       records[records.indexOf(previousRecord)] = record;
       brokenRecords.push(record);
     }
