@@ -1,5 +1,5 @@
 export const coachCodes = {
-  refusals: [],
+  refusals: ['coach_unavailable', 'coach_limit_reached'],
   noticeTypes: [],
   auditActions: [],
 } as const;

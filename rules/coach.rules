@@ -1,0 +1,3 @@
+match /coachMessages/{messageId} {
+  allow read: if isUser(resource.data.userId);
+}
