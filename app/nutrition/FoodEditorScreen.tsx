@@ -7,7 +7,7 @@ import { DeleteRecordButton } from '@/components/nutrition/DeleteRecordButton';
 import { FoodFields } from '@/components/nutrition/FoodFields';
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { LoadableView } from '@/components/ui/LoadableView';
+import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { foodFormSchema } from '@/domain/nutrition/forms';
@@ -58,11 +58,10 @@ function FoodEditor({ food }: { food: Food }): ReactNode {
 
 export function FoodEditorScreen({ route }: ScreenProps<'FoodEditor'>): ReactNode {
   const { t } = useTranslation();
-  const food = useLoadableRecord(foodCollection, route.params.foodId);
-  if (food.data) return <FoodEditor food={food.data} />;
+  const source = useLoadableRecord(foodCollection, route.params.foodId);
   return (
-    <Page title={t('nutrition.food.edit')}>
-      <LoadableView source={food}>{() => null}</LoadableView>
-    </Page>
+    <LoadablePage title={t('nutrition.food.edit')} source={source}>
+      {(food) => <FoodEditor food={food} />}
+    </LoadablePage>
   );
 }
