@@ -1,8 +1,7 @@
-import { userCollection, type User } from '@/domain/auth/schemas';
+import { userCollection, type ProfileChanges, type User } from '@/domain/auth/schemas';
 import { normalizeText } from '@/domain/core/text';
+import { preferencesCollection, type Preferences } from '@/domain/settings/schemas';
 import { commitWrites, saveDocument } from './core/writes';
-
-export type ProfileChanges = Partial<Pick<User, 'displayName' | 'units' | 'locale'>>;
 
 export function createProfile(
   profile: Pick<User, 'id' | 'displayName' | 'units' | 'locale'>
@@ -21,4 +20,8 @@ export function updateProfile(userId: string, changes: ProfileChanges): Promise<
   return commitWrites((batch) =>
     batch.update(userCollection, userId, { ...changes, ...searchFields })
   );
+}
+
+export function updatePreferences(userId: string, changes: Partial<Preferences>): Promise<void> {
+  return commitWrites((batch) => batch.merge(preferencesCollection, userId, changes));
 }

@@ -8,13 +8,14 @@ function isProfile(data, userId) {
     && isTimestamp(data.createdAt);
 }
 
+// A switch that was never changed is absent.
 function isPreferences(data, userId) {
-  return hasFields(data, ['id', 'bookingReminders', 'restTimerAlerts', 'noticeAlerts', 'noticeEmails'])
+  return data.keys().hasOnly(['id', 'bookingReminders', 'restTimerAlerts', 'noticeAlerts', 'noticeEmails'])
     && data.id == userId
-    && data.bookingReminders is bool
-    && data.restTimerAlerts is bool
-    && data.noticeAlerts is bool
-    && data.noticeEmails is bool;
+    && data.get('bookingReminders', true) is bool
+    && data.get('restTimerAlerts', true) is bool
+    && data.get('noticeAlerts', true) is bool
+    && data.get('noticeEmails', true) is bool;
 }
 
 match /users/{userId} {

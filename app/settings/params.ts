@@ -1,3 +1,5 @@
 export type SettingsParams = {
   Settings: undefined;
+  ProfileEditor: undefined;
+  NotificationSettings: undefined;
 };

@@ -17,3 +17,5 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 export const userCollection = defineCollection('users', userSchema);
+
+export type ProfileChanges = Partial<Pick<User, 'displayName' | 'units' | 'locale'>>;

@@ -12,3 +12,6 @@ export const preferencesSchema = z.object({
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 export const preferencesCollection = defineCollection('preferences', preferencesSchema);
+
+export const PREFERENCE_NAMES = preferencesSchema.omit({ id: true }).keyof().options;
+export type PreferenceName = (typeof PREFERENCE_NAMES)[number];

@@ -1,6 +1,26 @@
 import { signOutUser } from '@/api/auth';
 import { useAction, type Action } from '@/hooks/core/useAction';
+import { usePendingChangeCount } from '@/hooks/sync/usePendingChanges';
+import { deleteDeviceData } from '@/store/deviceData';
+import { useWorkoutStore } from '@/store/workout';
+import { useIdentity } from './useAccount';
 
-export function useSignOut(): Action<void, void> {
-  return useAction(signOutUser);
+interface SignOutAction extends Action<void, void> {
+  pendingChangeCount: number;
+  hasActiveWorkout: boolean;
+}
+
+/**
+ * Signs out and deletes the account's data from the device. If some of it exists nowhere else, all
+ * of it stays, under keys that only the same account loads.
+ */
+export function useSignOut(): SignOutAction {
+  const { userId } = useIdentity();
+  const pendingChangeCount = usePendingChangeCount();
+  const hasActiveWorkout = useWorkoutStore((state) => state.activeWorkout !== null);
+  const action = useAction(async () => {
+    await signOutUser();
+    if (pendingChangeCount === 0 && !hasActiveWorkout) await deleteDeviceData(userId);
+  });
+  return { ...action, pendingChangeCount, hasActiveWorkout };
 }

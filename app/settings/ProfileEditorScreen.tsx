@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/params';
+import { AvatarEditor } from '@/components/images/AvatarEditor';
+import { DisplayNameField } from '@/components/settings/DisplayNameField';
+import { ErrorBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { FormField } from '@/components/ui/FormField';
+import { Page } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { userSchema } from '@/domain/auth/schemas';
+import { useIdentity, useProfile } from '@/hooks/auth/useAccount';
+import { useZodForm } from '@/hooks/core/useZodForm';
+import { useProfileUpdate } from '@/hooks/settings/useSettings';
+
+const formSchema = userSchema.pick({ displayName: true });
+
+export function ProfileEditorScreen({ navigation }: ScreenProps<'ProfileEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { displayName } = useProfile();
+  const { email } = useIdentity();
+  const form = useZodForm(formSchema, { displayName });
+  const profileUpdate = useProfileUpdate();
+  const { allowExit } = useDiscardGuard(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit(async (values) => {
+    const outcome = await profileUpdate.run(values);
+    if (!outcome.ok) return;
+    allowExit();
+    navigation.goBack();
+  });
+
+  return (
+    <Page
+      title={t('settings.profile.edit')}
+      footer={
+        <>
+          <ErrorBanner error={profileUpdate.error} />
+          <Button
+            label={t('common.save')}
+            isLoading={profileUpdate.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }>
+      <AvatarEditor />
+      <FormField control={form.control} name="displayName">
+        {(field) => <DisplayNameField {...field} />}
+      </FormField>
+      <FieldFrame label={t('auth.email.label')} hint={t('settings.profile.emailHint')}>
+        <Text>{email}</Text>
+      </FieldFrame>
+    </Page>
+  );
+}
