@@ -7,11 +7,12 @@ import { describeExercise } from '@/components/train/exercises/describeExercise'
 import { ExerciseListPage } from '@/components/train/exercises/ExerciseListPage';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { isCustomExercise } from '@/domain/train/catalogue';
-import type { Exercise } from '@/domain/train/schemas';
+import { customExerciseCollection, type Exercise } from '@/domain/train/schemas';
+import { useRecords } from '@/hooks/sync/useRecords';
 
 export function ExercisesScreen({ navigation }: ScreenProps<'Exercises'>): ReactNode {
   const { t } = useTranslation();
+  const customExercises = useRecords(customExerciseCollection);
   const [editedExercise, setEditedExercise] = useState<Exercise | null>(null);
 
   function closeEditor(): void {
@@ -19,14 +20,18 @@ export function ExercisesScreen({ navigation }: ScreenProps<'Exercises'>): React
   }
 
   function renderRow(exercise: Exercise): ReactNode {
+    const customExercise = customExercises.find(({ id }) => id === exercise.id);
     return (
       <Row
         title={exercise.name}
         subtitle={describeExercise(exercise)}
         onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
         actions={
-          isCustomExercise(exercise.id) && (
-            <CustomExerciseMenu exercise={exercise} onEdit={() => setEditedExercise(exercise)} />
+          customExercise && (
+            <CustomExerciseMenu
+              exercise={customExercise}
+              onEdit={() => setEditedExercise(exercise)}
+            />
           )
         }
       />

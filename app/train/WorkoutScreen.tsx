@@ -51,7 +51,7 @@ function RunningWorkout({ navigation }: ScreenProps<'Workout'>): ReactNode {
   function requestFinish(): void {
     const now = Date.now();
     if (needsFinishReview(workout, now)) setReviewOpenedAt(now);
-    else void saveWorkout({ workout, durationSeconds: getElapsedSeconds(workout, now) });
+    else void saveWorkout({ workout, durationSeconds: getElapsedSeconds(workout.startedAt, now) });
   }
 
   async function discardWorkout(): Promise<void> {

@@ -24,12 +24,17 @@ function WorkoutSummary({ log }: { log: WorkoutLog }): ReactNode {
   const { formatDate } = useFormatter();
   const { formatMetric } = useMetricFormatter();
   const records = useHistoryIndex().listLogRecords(log.id);
+  const name = log.name ?? formatDate(log.date, 'long');
 
   return (
     <>
       <SuccessView
         title={t('train.summary.title')}
-        message={log.name ?? formatDate(log.date, 'long')}
+        message={
+          records.length > 0
+            ? `${name} · ${t('activity.recordCount', { count: records.length })}`
+            : name
+        }
       />
       <View className="flex-row rounded-sheet border border-line px-2 py-4">
         <WorkoutStat
@@ -64,15 +69,15 @@ export function WorkoutSummaryScreen({
   const { logId } = route.params;
   const storedLog = useLoadableRecord(workoutLogCollection, logId);
   const footer = (
-    <>
+    <View className="flex-row gap-3">
       <Button
-        variant="plain"
-        size="small"
-        label={t('train.today.viewWorkout')}
+        variant="secondary"
+        label={t('train.summary.details')}
         onPress={() => navigation.replace('LogDetail', { logId })}
+        className="flex-1"
       />
-      <Button label={t('common.done')} onPress={navigation.goBack} />
-    </>
+      <Button label={t('common.done')} onPress={navigation.goBack} className="flex-1" />
+    </View>
   );
 
   return (

@@ -5,6 +5,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { TABULAR_DIGITS } from '@/components/train/textStyles';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
 import { formatClock } from '@/domain/core/duration';
@@ -34,10 +35,10 @@ function ResumeButton({ workout }: { workout: ActiveWorkout }): ReactNode {
         <Text variant="labelStrong" color="white" numberOfLines={1} className="flex-1">
           {name}
         </Text>
-        <Text variant="label" color="white" className="tabular-nums">
+        <Text variant="label" color="white" style={TABULAR_DIGITS}>
           {rest
             ? t('train.rest.duration', { time: formatClock(getRemainingSeconds(rest, now)) })
-            : formatClock(getElapsedSeconds(workout, now))}
+            : formatClock(getElapsedSeconds(workout.startedAt, now))}
         </Text>
         <ChevronUp size={20} color={colors.white} />
       </Pressable>

@@ -1,5 +1,6 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy, sortBy } from 'es-toolkit/array';
 import { memoizeOnLogs } from '@/domain/activity/memoizeOnLogs';
+import { normalizeText } from '@/domain/core/text';
 import { getWeekday } from '@/domain/core/time';
 import type { Routine, WorkoutLog } from './schemas';
 
@@ -25,37 +26,36 @@ export const getLastLogsByRoutineId = memoizeOnLogs((logs) => {
   return lastLogs;
 });
 
-function findScheduledPlan(overviews: RoutineOverview[], today: string): DailyPlan | null {
-  const scheduled = overviews.filter(({ routine }) => routine.weekdays.includes(getWeekday(today)));
-  const overview = scheduled.find(({ lastLog }) => lastLog?.date !== today) ?? scheduled[0];
-  if (!overview) return null;
-  const { routine, lastLog } = overview;
-  return lastLog?.date === today
-    ? { status: 'completed', routine, log: lastLog }
-    : { status: 'scheduled', routine };
+/** Sorts routines through the week, followed by those without weekdays, and then by name. */
+export function sortRoutines(routines: Routine[]): Routine[] {
+  return sortBy(routines, [
+    ({ weekdays }) => Math.min(...weekdays),
+    ({ name }) => normalizeText(name),
+    'id',
+  ]);
 }
 
-function findRestDayPlan(overviews: RoutineOverview[], today: string): DailyPlan | null {
+export function isRoutineDue({ routine, lastLog }: RoutineOverview, today: string): boolean {
+  return routine.weekdays.includes(getWeekday(today)) && lastLog?.date !== today;
+}
+
+export function getDailyPlan(overviews: RoutineOverview[], today: string): DailyPlan {
+  const dueOverview = overviews.find((overview) => isRoutineDue(overview, today));
+  if (dueOverview) return { status: 'scheduled', routine: dueOverview.routine };
+
+  for (const { routine, lastLog } of overviews) {
+    if (lastLog?.date === today) return { status: 'completed', routine, log: lastLog };
+  }
+
   const nextOccurrence = minBy(
     overviews.flatMap(({ routine }) => routine.weekdays.map((weekday) => ({ routine, weekday }))),
     ({ weekday }) => (weekday - getWeekday(today) + 7) % 7
   );
-  return nextOccurrence ? { status: 'restDay', ...nextOccurrence } : null;
-}
+  if (nextOccurrence) return { status: 'restDay', ...nextOccurrence };
 
-/** Without any weekdays, routines rotate: the one performed longest ago is next. */
-function findRotationPlan(overviews: RoutineOverview[], today: string): DailyPlan | null {
-  for (const { routine, lastLog } of overviews) {
-    if (lastLog?.date === today) return { status: 'completed', routine, log: lastLog };
-  }
-  const overview = minBy(overviews, ({ lastLog }) => lastLog?.startedAt ?? 0);
-  return overview ? { status: 'suggested', routine: overview.routine } : null;
-}
-
-export function getDailyPlan(overviews: RoutineOverview[], today: string): DailyPlan {
-  return (
-    findScheduledPlan(overviews, today) ??
-    findRestDayPlan(overviews, today) ??
-    findRotationPlan(overviews, today) ?? { status: 'noRoutines' }
-  );
+  // Without any weekdays, routines rotate: the one performed longest ago is next.
+  const oldestOverview = minBy(overviews, ({ lastLog }) => lastLog?.startedAt ?? 0);
+  return oldestOverview
+    ? { status: 'suggested', routine: oldestOverview.routine }
+    : { status: 'noRoutines' };
 }

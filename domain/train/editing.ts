@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition, takeWhile, without } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
 import {
@@ -27,16 +27,14 @@ function getNextKey(items: { key: number }[]): number {
   return Math.max(-1, ...items.map((item) => item.key)) + 1;
 }
 
+function insertItem<T>(items: T[], item: T, index: number): T[] {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}
+
 function moveItem<T extends { key: number }>(items: T[], key: number, offset: number): T[] {
   const item = items.find((candidate) => candidate.key === key);
   if (!item) return items;
-  const targetIndex = Math.max(0, items.indexOf(item) + offset);
-  const otherItems = items.filter((candidate) => candidate !== item);
-  return [...otherItems.slice(0, targetIndex), item, ...otherItems.slice(targetIndex)];
-}
-
-function insertItem<T extends { key: number }>(items: T[], item: T, index: number): T[] {
-  return [...items.slice(0, index), { ...item, key: getNextKey(items) }, ...items.slice(index)];
+  return insertItem(without(items, item), item, Math.max(0, items.indexOf(item) + offset));
 }
 
 function editSets(exerciseKey: number, mapSets: (sets: DraftSet[]) => DraftSet[]): DraftEdit {
@@ -88,9 +86,10 @@ export function removeExercise(exerciseKey: number): DraftEdit {
   return (exercises) => dissolveSingleSupersets(exercises.filter(({ key }) => key !== exerciseKey));
 }
 
-/** Keeps the set types, and the values that the replacement's kind has a field for. */
+/** Keeps the set types, every logged value, and other values that the new kind has a field for. */
 function convertExercise(exercise: DraftExercise, replacement: Exercise): DraftExercise {
-  const fields = listSetFields(replacement.kind);
+  const completedSets = exercise.sets.filter((set) => set.isCompleted);
+  const fields = listSetFields(replacement.kind, completedSets);
   return {
     ...exercise,
     exerciseId: replacement.id,
@@ -132,6 +131,14 @@ export function addSet(exerciseKey: number): DraftEdit {
   return editSets(exerciseKey, (sets) => [...sets, createDraftSet(getNextKey(sets))]);
 }
 
+/** Inserts a warm-up set before the first working set. */
+export function addWarmupSet(exerciseKey: number): DraftEdit {
+  return editSets(exerciseKey, (sets) => {
+    const index = takeWhile(sets, (set) => set.type === 'warmup').length;
+    return insertItem(sets, createDraftSet(getNextKey(sets), { type: 'warmup' }), index);
+  });
+}
+
 export function updateSet(
   { exerciseKey, setKey }: SetLocation,
   changes: Partial<DraftSet>
@@ -151,5 +158,7 @@ export function removeSet({ exerciseKey, setKey }: SetLocation): DraftEdit {
 
 /** Undoes `removeSet`. */
 export function restoreSet(exerciseKey: number, set: DraftSet, index: number): DraftEdit {
-  return editSets(exerciseKey, (sets) => insertItem(sets, set, index));
+  return editSets(exerciseKey, (sets) =>
+    insertItem(sets, { ...set, key: getNextKey(sets) }, index)
+  );
 }

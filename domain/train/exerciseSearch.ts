@@ -43,7 +43,7 @@ function getSearchableText({ id, name }: Exercise): string {
   return `${name} ${englishName} ${englishName.replaceAll(' ', '')}`;
 }
 
-export function filterExercises(exercises: Exercise[], filter: ExerciseFilter): Exercise[] {
+function filterExercises(exercises: Exercise[], filter: ExerciseFilter): Exercise[] {
   const searchText = normalizeSearchText(filter.searchText);
   return exercises.filter(
     (exercise) =>

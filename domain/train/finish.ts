@@ -30,7 +30,9 @@ export function needsFinishReview(workout: ActiveWorkout, now: number): boolean 
 export function estimateDurationSeconds(workout: ActiveWorkout): number {
   const { lastSetCompletedAt } = workout;
   if (lastSetCompletedAt === null) return HOUR_SECONDS;
-  const minutes = Math.ceil(getElapsedSeconds(workout, lastSetCompletedAt) / MINUTE_SECONDS);
+  const minutes = Math.ceil(
+    getElapsedSeconds(workout.startedAt, lastSetCompletedAt) / MINUTE_SECONDS
+  );
   return Math.max(1, minutes) * MINUTE_SECONDS;
 }
 

@@ -74,9 +74,3 @@ export function applySetDefaults(
     sets: resolveSets(exercise, previousSets).map(({ set, values }) => ({ ...set, ...values })),
   };
 }
-
-/** Returns the weight of the first pending set, or of the last set when all are completed. */
-export function getNextWeight(resolvedSets: ResolvedSet[]): number | null {
-  const nextSet = resolvedSets.find(({ set }) => !set.isCompleted) ?? resolvedSets.at(-1);
-  return nextSet?.values.weightKg ?? null;
-}

@@ -50,6 +50,7 @@ export function linkWithNextExercise(exerciseKey: number): DraftEdit {
     const members = exercises
       .slice(index, index + 2)
       .flatMap((exercise) => listSupersetMembers(exercises, exercise));
+    if (members.length < 2) return exercises;
     const supersetId = Math.max(-1, ...listSupersetIds(exercises)) + 1;
     return exercises.map((exercise) =>
       members.includes(exercise) ? { ...exercise, supersetId } : exercise

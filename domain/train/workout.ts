@@ -72,10 +72,7 @@ export function completeSet(
   };
 }
 
-export function getElapsedSeconds(
-  { startedAt }: Pick<ActiveWorkout, 'startedAt'>,
-  now: number
-): number {
+export function getElapsedSeconds(startedAt: number, now: number): number {
   return Math.max(0, Math.floor((now - startedAt) / SECOND_MS));
 }
 

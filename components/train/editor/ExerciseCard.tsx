@@ -3,14 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PlateCalculatorButton } from '@/components/train/workout/PlateCalculatorButton';
+import { ExerciseTool } from '@/components/train/workout/ExerciseTool';
 import { WeightHintBanner } from '@/components/train/workout/WeightHintBanner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { addSet } from '@/domain/train/editing';
 import { MAX_EXERCISE_SET_COUNT } from '@/domain/train/schemas';
-import { getNextWeight, resolveSets } from '@/domain/train/setDefaults';
+import { resolveSets } from '@/domain/train/setDefaults';
 import { useExercises } from '@/hooks/train/useExercises';
 import { useExerciseUnits } from '@/hooks/train/useExerciseUnits';
 import { ExerciseMenu, type ExerciseMenuProps } from './ExerciseMenu';
@@ -30,20 +30,17 @@ export const ExerciseCard = memo(function ExerciseCard({
   const { exerciseId } = exercise;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { findExercise, getName } = useExercises();
+  const name = useExercises().getName(exercise);
   const { units } = useExerciseUnits(exerciseId);
 
   const isLive = controller.mode === 'workout';
   const previousSets = isLive ? controller.getPreviousSets(exerciseId) : [];
-  const resolvedSets = resolveSets(exercise, previousSets);
-  const equipment = findExercise(exerciseId)?.equipment;
-  const takesPlates =
-    exercise.kind === 'weighted' && (equipment === 'barbell' || equipment === 'machine');
+  const setProps = { exercise, resolvedSets: resolveSets(exercise, previousSets), units };
 
   return (
     <View
       role="group"
-      aria-label={getName(exercise)}
+      aria-label={name}
       className="overflow-hidden rounded-control border border-line bg-white">
       {supersetLetter !== null && (
         <Text variant="captionStrong" color="brand" className="bg-brandTint px-3 py-1">
@@ -54,11 +51,9 @@ export const ExerciseCard = memo(function ExerciseCard({
         <Touchable
           onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}
           className="min-h-11 flex-1 justify-center">
-          <Text variant="strong">{getName(exercise)}</Text>
+          <Text variant="strong">{name}</Text>
         </Touchable>
-        {isLive && takesPlates && (
-          <PlateCalculatorButton weightKg={getNextWeight(resolvedSets)} units={units} />
-        )}
+        {isLive && <ExerciseTool {...setProps} controller={controller} />}
         <ExerciseMenu {...menuProps} />
       </View>
       <View className="flex-row items-start gap-3 px-3">
@@ -73,12 +68,7 @@ export const ExerciseCard = memo(function ExerciseCard({
         units={units}
         onEdit={controller.applyEdit}
       />
-      <SetTable
-        exercise={exercise}
-        resolvedSets={resolvedSets}
-        units={units}
-        controller={controller}
-      />
+      <SetTable {...setProps} controller={controller} />
       {exercise.sets.length < MAX_EXERCISE_SET_COUNT && (
         <Button
           variant="plain"

@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Flame from 'lucide-react-native/icons/flame';
 import Link from 'lucide-react-native/icons/link';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,7 +11,13 @@ import { ActionMenu } from '@/components/ui/ActionMenu';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/core/units';
 import { hasEnteredValues, type DraftExercise } from '@/domain/train/draft';
-import { removeExercise, replaceExercise, replaceRemainingSets } from '@/domain/train/editing';
+import {
+  addWarmupSet,
+  removeExercise,
+  replaceExercise,
+  replaceRemainingSets,
+} from '@/domain/train/editing';
+import { MAX_EXERCISE_SET_COUNT } from '@/domain/train/schemas';
 import { leaveSuperset, linkWithNextExercise } from '@/domain/train/supersets';
 import { useExercises } from '@/hooks/train/useExercises';
 import { useExerciseUnits } from '@/hooks/train/useExerciseUnits';
@@ -62,6 +69,11 @@ export function ExerciseMenu({
     <ActionMenu
       title={name}
       actions={[
+        exercise.sets.length < MAX_EXERCISE_SET_COUNT && {
+          icon: Flame,
+          label: t('train.editor.addWarmup'),
+          onPress: () => applyEdit(addWarmupSet(exercise.key)),
+        },
         { icon: ArrowLeftRight, label: t('train.editor.replace'), onPress: pickReplacement },
         onReorder !== null && {
           icon: ArrowUpDown,

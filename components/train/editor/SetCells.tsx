@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -43,18 +44,30 @@ export function SetNumberButton({ resolvedSet, onPress }: SetCellProps): ReactNo
   );
 }
 
-export function SetCheckbox({ resolvedSet, onPress }: SetCellProps): ReactNode {
+export function SetCheckbox({
+  resolvedSet,
+  isRecord,
+  onPress,
+}: SetCellProps & { isRecord: boolean }): ReactNode {
+  const { t } = useTranslation();
   const { isCompleted } = resolvedSet.set;
-  const surface = isCompleted ? 'border-success bg-success' : 'border-outline bg-white';
+  const setName = getSetName(resolvedSet);
+  const completedSurface = isRecord ? 'border-warning bg-warning' : 'border-success bg-success';
+  const surface = isCompleted ? completedSurface : 'border-outline bg-white';
+  const StateIcon = isRecord ? Trophy : Check;
   return (
     <Pressable
       role="checkbox"
       aria-checked={isCompleted}
-      aria-label={getSetName(resolvedSet)}
+      aria-label={isRecord ? t('train.sets.record', { setName }) : setName}
       onPress={() => onPress()}
       className="h-11 w-11 items-center justify-center active:opacity-60">
       <View className={`h-9 w-9 items-center justify-center rounded-thumbnail border ${surface}`}>
-        <Check size={20} strokeWidth={2.5} color={isCompleted ? colors.white : colors.outline} />
+        <StateIcon
+          size={20}
+          strokeWidth={2.5}
+          color={isCompleted ? colors.white : colors.outline}
+        />
       </View>
     </Pressable>
   );

@@ -18,6 +18,7 @@ import type { DraftController } from './types';
 
 interface SetRowProps {
   resolvedSet: ResolvedSet;
+  isRecord: boolean;
   exerciseKey: number;
   fields: SetField[];
   units: UnitSystem;
@@ -27,6 +28,7 @@ interface SetRowProps {
 
 function SetRowContent({
   resolvedSet,
+  isRecord,
   exerciseKey,
   fields,
   units,
@@ -84,7 +86,7 @@ function SetRowContent({
           />
         ))}
         {isLive ? (
-          <SetCheckbox resolvedSet={resolvedSet} onPress={toggleCompletion} />
+          <SetCheckbox resolvedSet={resolvedSet} isRecord={isRecord} onPress={toggleCompletion} />
         ) : (
           <View className="w-0.5" />
         )}

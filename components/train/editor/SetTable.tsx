@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { DISTANCE_UNITS, WEIGHT_UNITS, type UnitSystem } from '@/domain/core/units';
 import type { DraftExercise, SetField } from '@/domain/train/draft';
+import { listRecordSets } from '@/domain/train/recordSets';
 import type { ResolvedSet } from '@/domain/train/setDefaults';
 import { SetOptionsSheet } from './SetOptionsSheet';
 import { SetRow } from './SetRow';
@@ -33,6 +34,9 @@ export function SetTable({ exercise, resolvedSets, units, controller }: SetTable
   const [selectedSetKey, setSelectedSetKey] = useState<number | null>(null);
   const selectedSet = resolvedSets.find(({ set }) => set.key === selectedSetKey);
   const isLive = controller.mode === 'workout';
+  const recordSets = isLive
+    ? listRecordSets(exercise, controller.getStandingRecords(exercise.exerciseId))
+    : [];
   const fieldTitles: Record<SetField, string> = {
     weightKg: WEIGHT_UNITS[units],
     reps: t('train.setFields.reps'),
@@ -54,6 +58,7 @@ export function SetTable({ exercise, resolvedSets, units, controller }: SetTable
         <SetRow
           key={resolvedSet.set.key}
           resolvedSet={resolvedSet}
+          isRecord={recordSets.includes(resolvedSet.set)}
           exerciseKey={exercise.key}
           fields={exercise.fields}
           units={units}

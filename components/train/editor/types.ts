@@ -1,3 +1,4 @@
+import type { PersonalRecord } from '@/domain/activity/historyIndex';
 import type { DraftEdit, SetLocation, SetValues } from '@/domain/train/draft';
 import type { LoggedSet } from '@/domain/train/schemas';
 
@@ -10,6 +11,7 @@ export interface WorkoutController {
   mode: 'workout';
   applyEdit(edit: DraftEdit): void;
   getPreviousSets(exerciseId: string): LoggedSet[];
+  getStandingRecords(exerciseId: string): PersonalRecord[];
   completeSet(location: SetLocation, values: SetValues): void;
 }
 

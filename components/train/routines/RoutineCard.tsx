@@ -10,7 +10,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getWeekday, WEEKDAYS } from '@/domain/core/time';
-import type { RoutineOverview } from '@/domain/train/dailyPlan';
+import { isRoutineDue, type RoutineOverview } from '@/domain/train/dailyPlan';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useExercises } from '@/hooks/train/useExercises';
 import { useWorkoutStore } from '@/store/workout';
@@ -21,10 +21,8 @@ interface RoutineCardProps {
   today: string;
 }
 
-export function RoutineCard({
-  overview: { routine, lastLog },
-  today,
-}: RoutineCardProps): ReactNode {
+export function RoutineCard({ overview, today }: RoutineCardProps): ReactNode {
+  const { routine, lastLog } = overview;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatWeekday } = useFormatter();
@@ -33,7 +31,6 @@ export function RoutineCard({
   const isRunning = useWorkoutStore((state) => state.activeWorkout?.routineId === routine.id);
   const weekdays = WEEKDAYS.filter((weekday) => routine.weekdays.includes(weekday));
   const currentWeekday = getWeekday(today);
-  const isDue = routine.weekdays.includes(currentWeekday) && lastLog?.date !== today;
 
   return (
     <View role="group" aria-label={routine.name} className="rounded-control border border-line">
@@ -71,7 +68,7 @@ export function RoutineCard({
         </View>
         <Button
           size="small"
-          variant={isRunning || isDue ? 'primary' : 'tinted'}
+          variant={isRunning || isRoutineDue(overview, today) ? 'primary' : 'tinted'}
           icon={Play}
           label={t(isRunning ? 'train.resume' : 'train.start')}
           onPress={() => startWorkout({ routine })}

@@ -4,20 +4,19 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeleteWithUndo } from '@/components/sync/useDeleteWithUndo';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { showErrorToast, showToast } from '@/components/ui/Toast';
 import { copyRoutine } from '@/domain/train/routines';
 import { routineCollection, type Routine } from '@/domain/train/schemas';
-import { useAction } from '@/hooks/core/useAction';
 import { useSaveRoutine } from '@/hooks/train/useRoutines';
-import { deleteRecords } from '@/store/records';
 import { createId } from '@/utility/createId';
 
 export function RoutineMenu({ routine }: { routine: Routine }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saveRoutine = useSaveRoutine();
-  const deleteRoutine = useAction((id: string) => deleteRecords(routineCollection, [id]));
+  const deleteRoutine = useDeleteWithUndo(routineCollection, t('train.routines.deleted'));
 
   async function duplicateRoutine(): Promise<void> {
     const outcome = await saveRoutine.run(
@@ -25,17 +24,6 @@ export function RoutineMenu({ routine }: { routine: Routine }): ReactNode {
     );
     if (outcome.ok) showToast(t('train.routines.duplicated'));
     else showErrorToast(outcome.error);
-  }
-
-  async function restoreRoutine(): Promise<void> {
-    const outcome = await saveRoutine.run(routine);
-    if (!outcome.ok) showErrorToast(outcome.error);
-  }
-
-  async function deleteWithUndo(): Promise<void> {
-    const outcome = await deleteRoutine.run(routine.id);
-    if (!outcome.ok) return showErrorToast(outcome.error);
-    showToast(t('train.routines.deleted'), { label: t('common.undo'), onPress: restoreRoutine });
   }
 
   return (
@@ -48,7 +36,12 @@ export function RoutineMenu({ routine }: { routine: Routine }): ReactNode {
           onPress: () => navigation.navigate('RoutineEditor', { routineId: routine.id }),
         },
         { icon: Copy, label: t('train.routines.duplicate'), onPress: duplicateRoutine },
-        { icon: Trash, label: t('common.delete'), isDestructive: true, onPress: deleteWithUndo },
+        {
+          icon: Trash,
+          label: t('common.delete'),
+          isDestructive: true,
+          onPress: () => deleteRoutine(routine),
+        },
       ]}
     />
   );

@@ -38,7 +38,7 @@ export function FinishForm({
   const { t } = useTranslation();
   const { getPreviousSets } = useWorkoutController();
   const isImplausible = isDurationImplausible(workout, finishedAt);
-  const elapsedSeconds = Math.max(1, getElapsedSeconds(workout, finishedAt));
+  const elapsedSeconds = Math.max(1, getElapsedSeconds(workout.startedAt, finishedAt));
   const { control, handleSubmit } = useZodForm(durationFormSchema, {
     durationSeconds: isImplausible ? estimateDurationSeconds(workout) : elapsedSeconds,
   });

@@ -2,6 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
+import { TABULAR_DIGITS } from '@/components/train/textStyles';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
@@ -33,7 +34,7 @@ function RestCountdown({ rest }: { rest: RestTimer }): ReactNode {
           variant="section"
           color="white"
           allowFontScaling={false}
-          className="tabular-nums">
+          style={TABULAR_DIGITS}>
           {formatClock(remainingTime)}
         </Text>
       )}

@@ -61,14 +61,17 @@ export function WeightHintBanner({
           })}
         </Text>
       </View>
-      <Button
-        variant="plain"
-        size="small"
-        label={t('train.hint.use')}
-        accessibilityLabel={t('train.hint.useWeight', { weight })}
-        isDisabled={setKeys.length === 0}
-        onPress={applyHint}
-      />
+      <View className="min-w-[72px] items-end">
+        {setKeys.length > 0 && (
+          <Button
+            variant="plain"
+            size="small"
+            label={t('train.hint.use')}
+            accessibilityLabel={t('train.hint.useWeight', { weight })}
+            onPress={applyHint}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TABULAR_DIGITS } from '@/components/train/textStyles';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { getVolumeKg } from '@/domain/activity/metrics';
@@ -17,7 +18,11 @@ export function WorkoutStat({ label, value }: { label: string; value: string }):
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <Text variant="section" maxFontSizeMultiplier={1.2} className="text-center tabular-nums">
+      <Text
+        variant="section"
+        maxFontSizeMultiplier={1.2}
+        className="text-center"
+        style={TABULAR_DIGITS}>
         {value}
       </Text>
     </View>
@@ -27,7 +32,7 @@ export function WorkoutStat({ label, value }: { label: string; value: string }):
 /** A component of its own, so that the clock re-renders nothing else. */
 function ElapsedTimeStat({ startedAt }: { startedAt: number }): ReactNode {
   const { t } = useTranslation();
-  const elapsedSeconds = getElapsedSeconds({ startedAt }, useNow(SECOND_MS));
+  const elapsedSeconds = getElapsedSeconds(startedAt, useNow(SECOND_MS));
   return <WorkoutStat label={t('train.stats.duration')} value={formatClock(elapsedSeconds)} />;
 }
 

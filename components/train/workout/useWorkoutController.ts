@@ -11,6 +11,7 @@ export function useWorkoutController(): WorkoutController {
     () => ({
       mode: 'workout',
       getPreviousSets: (exerciseId) => historyIndex.findLastPerformance(exerciseId)?.sets ?? [],
+      getStandingRecords: historyIndex.listExerciseRecords,
       applyEdit: (edit) => updateActiveWorkout(({ exercises }) => ({ exercises: edit(exercises) })),
       completeSet: (location, values) =>
         updateActiveWorkout((workout) => completeSet(workout, location, values, Date.now())),
