@@ -7,6 +7,7 @@ import { CommentRow } from '@/components/community/CommentRow';
 import { PostCard } from '@/components/community/PostCard';
 import { UnavailablePage } from '@/components/community/UnavailablePage';
 import { useCloseScreen } from '@/components/community/useCloseScreen';
+import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
@@ -14,12 +15,16 @@ import { Text } from '@/components/ui/Text';
 import { postCollection, type Post } from '@/domain/community/schemas';
 import { isRefusal } from '@/domain/core/refusal';
 import { useComments } from '@/hooks/community/usePosts';
+import { mapLoadable } from '@/hooks/core/loadable';
 import { useLiveDocument } from '@/hooks/core/useLiveData';
 
 function PostThread({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const comments = useComments(post.id);
+  const { hasMore, loadMore, ...newestComments } = useComments(post.id);
+  const comments = mapLoadable(newestComments, (data) => [...data].reverse());
+  const hasEarlierComments = hasMore && post.commentCount > (comments.data?.length ?? Infinity);
+
   return (
     <List
       source={comments}
@@ -30,6 +35,14 @@ function PostThread({ post }: { post: Post }): ReactNode {
             <Text role="heading" aria-level={2} variant="section">
               {t('community.post.comments', { count: post.commentCount })}
             </Text>
+          )}
+          {hasEarlierComments && (
+            <Button
+              variant="tinted"
+              size="small"
+              label={t('community.comments.showEarlier')}
+              onPress={loadMore}
+            />
           )}
         </>
       }

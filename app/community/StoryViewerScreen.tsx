@@ -5,40 +5,40 @@ import { StoryHeader } from '@/components/community/StoryHeader';
 import { StorySlide } from '@/components/community/StorySlide';
 import { UnavailablePage } from '@/components/community/UnavailablePage';
 import { useCloseScreen } from '@/components/community/useCloseScreen';
-import { LoadableView } from '@/components/ui/LoadableView';
-import { Page } from '@/components/ui/Page';
+import { LoadablePage } from '@/components/ui/LoadablePage';
+import type { Story } from '@/domain/community/schemas';
 import { useStories } from '@/hooks/community/useStories';
 import { markStoryViewed } from '@/store/community';
 
 export function StoryViewerScreen({ navigation, route }: ScreenProps<'StoryViewer'>): ReactNode {
   const { storyId } = route.params;
   const closeScreen = useCloseScreen();
-  const stories = useStories();
+  const source = useStories();
 
   useEffect(() => markStoryViewed(storyId), [storyId]);
 
-  if (!stories.data) {
+  function renderViewer(stories: Story[]): ReactNode {
+    const index = stories.findIndex(({ id }) => id === storyId);
+    const story = stories[index];
+    if (!story) return <UnavailablePage subject="story" />;
+    const previousStory = stories[index - 1];
+    const nextStory = stories[index + 1];
+
     return (
-      <Page>
-        <LoadableView source={stories}>{() => null}</LoadableView>
-      </Page>
+      <DarkPage header={<StoryHeader story={story} onDeleted={closeScreen} />}>
+        <StorySlide
+          story={story}
+          authorStories={stories.filter(({ authorId }) => authorId === story.authorId)}
+          onPrevious={previousStory && (() => navigation.setParams({ storyId: previousStory.id }))}
+          onNext={nextStory ? () => navigation.setParams({ storyId: nextStory.id }) : closeScreen}
+        />
+      </DarkPage>
     );
   }
 
-  const index = stories.data.findIndex(({ id }) => id === storyId);
-  const story = stories.data[index];
-  if (!story) return <UnavailablePage subject="story" />;
-  const previousStory = stories.data[index - 1];
-  const nextStory = stories.data[index + 1];
-
   return (
-    <DarkPage header={<StoryHeader story={story} onDeleted={closeScreen} />}>
-      <StorySlide
-        story={story}
-        authorStories={stories.data.filter(({ authorId }) => authorId === story.authorId)}
-        onPrevious={previousStory && (() => navigation.setParams({ storyId: previousStory.id }))}
-        onNext={nextStory ? () => navigation.setParams({ storyId: nextStory.id }) : closeScreen}
-      />
-    </DarkPage>
+    <LoadablePage title="" source={source}>
+      {renderViewer}
+    </LoadablePage>
   );
 }

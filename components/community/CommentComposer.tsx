@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { MessageInput } from '@/components/ui/MessageInput';
+import { showToast } from '@/components/ui/Toast';
 import { addCommentContract } from '@/domain/community/contracts';
 import { MAX_COMMENT_LENGTH } from '@/domain/community/schemas';
 import { useCallable } from '@/hooks/core/useAction';
@@ -20,6 +21,7 @@ export function CommentComposer({ postId }: { postId: string }): ReactNode {
     if (!outcome.ok) return;
     draft.clear();
     Keyboard.dismiss();
+    showToast(t('community.comments.sent'));
   }
 
   return (

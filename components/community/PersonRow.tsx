@@ -11,7 +11,7 @@ export function PersonRow({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
   const person = usePerson(userId);
   const { isFollowing, toggle } = useFollow(userId);
-  const action = isFollowing ? 'unfollow' : 'follow';
+  const labelKey = isFollowing ? 'following' : 'follow';
 
   async function toggleFollow(): Promise<void> {
     const outcome = await toggle.run();
@@ -26,8 +26,8 @@ export function PersonRow({ userId }: { userId: string }): ReactNode {
         <Button
           size="small"
           variant={isFollowing ? 'secondary' : 'tinted'}
-          label={t(`community.people.${action}`)}
-          accessibilityLabel={t(`community.people.${action}Name`, { name: person.name })}
+          label={t(`community.people.${labelKey}`)}
+          accessibilityLabel={t(`community.people.${labelKey}Name`, { name: person.name })}
           isLoading={toggle.isPending}
           onPress={toggleFollow}
         />

@@ -41,7 +41,8 @@ function AddPhotoTile({ picker, maxCount }: { picker: ImagePicker; maxCount: num
 export function PhotoGrid({ value, onChange, maxCount, ...frame }: PhotoGridProps): ReactNode {
   const { t } = useTranslation();
   const picker = useImagePicker((dataUrls) => onChange([...value, ...dataUrls]));
-  const cellClassName = maxCount === 1 ? 'aspect-square w-full p-1.5' : 'aspect-[4/3] w-1/2 p-1.5';
+  const isSinglePhoto = maxCount === 1;
+  const cellClassName = isSinglePhoto ? 'aspect-square w-full p-1.5' : 'aspect-[4/3] w-1/2 p-1.5';
 
   return (
     <FieldFrame {...frame}>
@@ -51,7 +52,8 @@ export function PhotoGrid({ value, onChange, maxCount, ...frame }: PhotoGridProp
             <StoredImage
               imageUrl={imageUrl}
               label={t('images.photo', { position: index + 1, total: value.length })}
-              className="flex-1 rounded-control"
+              contentFit={isSinglePhoto ? 'contain' : 'cover'}
+              className="flex-1 rounded-control bg-track"
             />
             <View className="absolute right-3 top-3">
               <IconButton

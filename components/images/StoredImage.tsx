@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '@/components/ui/theme';
 import { useImageUri } from '@/hooks/images/useImageUri';
 
@@ -36,6 +36,7 @@ export function StoredImage({
           style={StyleSheet.absoluteFill}
         />
       ) : null}
+      {!uri && !error && <ActivityIndicator aria-hidden color={colors.outline} />}
       {error && <ImageOff size={24} color={colors.outline} />}
     </View>
   );

@@ -12,7 +12,7 @@ import { consumeRateLimit, type RateLimit } from '@/functions/core/rateLimit';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 
 /** Shared by posts, comments, stories, reports, new groups and joins. */
-export const CONTRIBUTION_LIMIT: RateLimit = {
+const CONTRIBUTION_LIMIT: RateLimit = {
   name: 'communityContribution',
   maxCount: 300,
   windowMs: DAY_MS,

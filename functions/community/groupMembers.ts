@@ -11,7 +11,7 @@ import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { authorizeContribution, findGroupMember } from './access';
 import { deleteGroupWithChildren } from './cascade';
 
-/** The caller updates `memberCount`. */
+/** Does not change `memberCount`. */
 export async function addGroupMember(
   work: UnitOfWork,
   group: Group,

@@ -7,7 +7,7 @@ import { createId } from '@/functions/core/documents';
 import { consumeRateLimit, type RateLimit } from '@/functions/core/rateLimit';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 
-export const UPLOAD_LIMIT: RateLimit = { name: 'imageUpload', maxCount: 60, windowMs: DAY_MS };
+const UPLOAD_LIMIT: RateLimit = { name: 'imageUpload', maxCount: 60, windowMs: DAY_MS };
 
 interface UploadTarget extends ImageParent {
   /** The account whose upload limit is consumed. */

@@ -38,6 +38,7 @@ export function useGroupPosts(group: Group | null): PagedLoadable<Post> {
   return useLivePagedQuery(group && { ...buildGroupPostsQuery(group), limit: FEED_PAGE_SIZE });
 }
 
+/** Newest first, so that the first page always includes a new comment. */
 export function useComments(postId: string): PagedLoadable<Comment> {
   return useLivePagedQuery(buildCommentsQuery(postId));
 }
