@@ -1,9 +1,8 @@
 import { userCollection } from '@/domain/auth/schemas';
-import { businessCollection } from '@/domain/business/schemas';
 import type { TextParams } from '@/domain/core/fields';
-import { Refusal } from '@/domain/core/refusal';
 import { DAY_MS, HOUR_MS } from '@/domain/core/time';
 import type { StaffMember } from '@/domain/staff/schemas';
+import { getOpenBusiness } from '@/functions/business/getOpenBusiness';
 import { consumeRateLimit, type RateLimit } from '@/functions/core/rateLimit';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { i18n } from '@/locales/i18n';
@@ -34,8 +33,7 @@ export async function queueInvitationMail(
   sender: StaffMember,
   { to, textKey, params }: InvitationMail
 ): Promise<void> {
-  const business = await work.get(businessCollection, sender.businessId);
-  if (business.status === 'closed') throw new Refusal('business_closed');
+  const business = await getOpenBusiness(work, sender.businessId);
   await consumeInvitationLimits(work, sender, to);
 
   const { locale } = await work.get(userCollection, sender.userId);

@@ -1,5 +1,7 @@
 import type { SubjectFunctions } from '@/functions/core/subject';
 import { changeStaffRole } from './changeStaffRole';
+import { closeBusiness } from './closeBusiness';
+import { resumeClosures } from './closures';
 import { leaveBusiness, removeStaff } from './departures';
 import { getStaffMonth } from './getStaffMonth';
 import { answerInvitation, inviteStaff, revokeInvitation } from './invitations';
@@ -16,6 +18,7 @@ export const staffFunctions: SubjectFunctions = {
     getStaffMonth,
     offerOwnership,
     answerOwnershipOffer,
+    closeBusiness,
   ],
-  jobs: [],
+  jobs: [resumeClosures],
 };

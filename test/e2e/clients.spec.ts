@@ -46,9 +46,10 @@ test('a likely duplicate is shown, and can be saved as a separate client', async
 test('a tag added in the editor filters the list', async ({ page, backend }) => {
   const { business, owner } = await createClub(backend);
   await createClient(backend, business.id, { name: 'Ana Soto' });
-  const client = await createClient(backend, business.id, { name: 'Bruno Soto' });
-  await openApp(page, owner, `/business/clients/${client.id}`, business.id);
+  await createClient(backend, business.id, { name: 'Bruno Soto' });
+  await openApp(page, owner, '/business/clients', business.id);
 
+  await getButton(page, /Bruno Soto/).click();
   await getButton(page, 'Options for Bruno Soto').click();
   await getButton(page, 'Edit').click();
   await getField(page, 'New tags (optional)').fill('League, VIP');

@@ -1,14 +1,13 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
+import { ClientBookings } from '@/components/bookings/ClientBookings';
 import { ClientContactSection } from '@/components/clients/ClientContactSection';
 import { ClientMenu } from '@/components/clients/ClientMenu';
 import { ClientNotes } from '@/components/clients/ClientNotes';
 import { ClientSummary } from '@/components/clients/ClientSummary';
 import { useSetArchived } from '@/components/clients/useSetArchived';
+import { ClientMemberships } from '@/components/memberships/ClientMemberships';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { LoadableView } from '@/components/ui/LoadableView';
@@ -27,21 +26,10 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
       return <Button label={t('common.restore')} onPress={() => setArchived(client, false)} />;
     }
     return (
-      <View className="flex-row gap-3">
-        <Button
-          className="flex-1"
-          variant="secondary"
-          icon={Ticket}
-          label={t('clients.detail.sell')}
-          onPress={() => navigation.navigate('SellPlan', { clientId })}
-        />
-        <Button
-          className="flex-1"
-          icon={CalendarPlus}
-          label={t('clients.detail.book')}
-          onPress={() => navigation.navigate('WalkIn', { clientId })}
-        />
-      </View>
+      <Button
+        label={t('clients.detail.book')}
+        onPress={() => navigation.navigate('WalkIn', { clientId })}
+      />
     );
   }
 
@@ -56,10 +44,12 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
           <Columns>
             <>
               <ClientSummary client={client} />
+              <ClientMemberships client={client} />
               <ClientContactSection client={client} />
             </>
             <>
               <ClientNotes client={client} />
+              <ClientBookings client={client} />
             </>
           </Columns>
         )}
