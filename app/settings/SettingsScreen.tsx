@@ -18,10 +18,10 @@ import { Section } from '@/components/ui/Section';
 import { useWorkspaceStore } from '@/store/workspace';
 
 const MEMBER_LINKS = [
-  { screen: 'Goals', icon: Target },
-  { screen: 'MyBookings', icon: CalendarCheck },
-  { screen: 'MyMemberships', icon: IdCard },
-  { screen: 'ImportHistory', icon: FileUp },
+  { screen: 'Goals', icon: Target, labelKey: 'nutrition.goals.title' },
+  { screen: 'MyBookings', icon: CalendarCheck, labelKey: 'bookings.mine.title' },
+  { screen: 'MyMemberships', icon: IdCard, labelKey: 'memberships.mine.title' },
+  { screen: 'ImportHistory', icon: FileUp, labelKey: 'settings.importAndExport' },
 ] as const;
 
 function PayoutsSection(): ReactNode {
@@ -32,7 +32,7 @@ function PayoutsSection(): ReactNode {
   if (ownedClubs.length === 0) return null;
 
   return (
-    <Section title={t('settings.payouts.title')}>
+    <Section title={t('payments.payouts.title')}>
       <DividedList>
         {ownedClubs.map(({ business }) => (
           <MenuRow
@@ -54,11 +54,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
     <Page title={t('common.workspace.settings')}>
       <ProfileBanner onEdit={() => navigation.navigate('ProfileEditor')} />
       <DividedList>
-        {MEMBER_LINKS.map(({ screen, icon }) => (
+        {MEMBER_LINKS.map(({ screen, icon, labelKey }) => (
           <MenuRow
             key={screen}
             icon={icon}
-            label={t(`settings.links.${screen}`)}
+            label={t(labelKey)}
             onPress={() => navigation.navigate(screen)}
           />
         ))}

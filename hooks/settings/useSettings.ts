@@ -1,13 +1,20 @@
+import { callFunction } from '@/api/core/callable';
 import { updatePreferences, updateProfile } from '@/api/settings';
 import type { ProfileChanges } from '@/domain/auth/schemas';
+import { refreshStaffNameContract } from '@/domain/settings/contracts';
 import type { PreferenceName } from '@/domain/settings/schemas';
 import { useIdentity, usePreferences } from '@/hooks/auth/useAccount';
 import { useAction, type Action } from '@/hooks/core/useAction';
 import { useProfileStore } from '@/store/account';
+import { useWorkspaceStore } from '@/store/workspace';
 
 export function useProfileUpdate(): Action<ProfileChanges, void> {
   const { userId } = useIdentity();
-  return useAction((changes) => updateProfile(userId, changes));
+  const isStaff = useWorkspaceStore((state) => state.clubs.length > 0);
+  return useAction(async (changes) => {
+    await updateProfile(userId, changes);
+    if (isStaff && changes.displayName) await callFunction(refreshStaffNameContract, {});
+  });
 }
 
 /** Applies a switch on the device at once, and reverts it if the server does not store it. */
