@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { CoachIntro } from '@/components/coach/CoachIntro';
@@ -17,6 +17,12 @@ export function CoachScreen(): ReactNode {
   const { t } = useTranslation();
   const chat = useCoachChat();
   const now = useNow();
+  const threadList = useRef<FlatList<CoachMessage>>(null);
+
+  function sendDraft(): void {
+    chat.sendQuestion(chat.draftText);
+    threadList.current?.scrollToOffset({ offset: 0 });
+  }
 
   function renderMessage(message: CoachMessage): ReactElement {
     if (message.role === 'coach') return <ReplyBubble message={message} />;
@@ -36,11 +42,13 @@ export function CoachScreen(): ReactNode {
     }
     return (
       <FlatList
+        ref={threadList}
         inverted
         tabIndex={0}
         data={messages}
         renderItem={({ item }) => renderMessage(item)}
         onEndReached={chat.messages.loadMore}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
     );
@@ -61,7 +69,7 @@ export function CoachScreen(): ReactNode {
             isSending={chat.isSending}
             isSendDisabled={false}
             onChange={chat.setDraftText}
-            onSend={() => chat.sendQuestion(chat.draftText)}
+            onSend={sendDraft}
           />
         </>
       }>

@@ -1,10 +1,12 @@
 import Apple from 'lucide-react-native/icons/apple';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { PortionForm } from '@/components/nutrition/PortionForm';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
@@ -14,11 +16,15 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import type { PortionValues } from '@/domain/nutrition/forms';
 import type { FoodSuggestion } from '@/domain/nutrition/meals';
+import { useFormatter } from '@/hooks/core/useFormatter';
+import { useToday } from '@/hooks/core/useNow';
 import { useFoodSearch } from '@/hooks/nutrition/useFoodSearch';
 import { useAddMeal, useMealTarget } from '@/hooks/nutrition/useMeals';
 
 export function AddMealScreen({ navigation, route }: ScreenProps<'AddMeal'>): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const today = useToday();
   const { date, slot } = useMealTarget(route.params);
   const [searchText, setSearchText] = useState('');
   const [selectedFood, setSelectedFood] = useState<FoodSuggestion | null>(null);
@@ -57,11 +63,19 @@ export function AddMealScreen({ navigation, route }: ScreenProps<'AddMeal'>): Re
       layout="fill"
       title={t(`nutrition.addTo.${slot}`)}
       toolbar={
-        <SearchField
-          label={t('nutrition.food.search')}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <>
+          {date !== today && (
+            <Banner
+              icon={Calendar}
+              message={t('nutrition.day.otherDay', { date: formatDate(date, 'long') })}
+            />
+          )}
+          <SearchField
+            label={t('nutrition.food.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </>
       }
       footer={
         <Button

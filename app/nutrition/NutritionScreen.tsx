@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import Target from 'lucide-react-native/icons/target';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MealEntrySheet } from '@/components/nutrition/MealEntrySheet';
@@ -52,11 +52,21 @@ function DayMeals({ date, meals }: { date: string; meals: MealEntry[] }): ReactN
 export function NutritionScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const today = useToday();
   // Null follows the current day, also past midnight.
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const date = selectedDate ?? today;
   const dayMeals = useDayMeals(date);
+
+  // Switching tabs returns to today, so that a later meal is not logged on a day viewed earlier.
+  useEffect(
+    () =>
+      navigation.addListener('state', ({ data: { state } }) => {
+        if (state.routes[state.index]?.key !== route.key) setSelectedDate(null);
+      }),
+    [navigation, route.key]
+  );
 
   function selectDate(nextDate: string): void {
     setSelectedDate(nextDate === today ? null : nextDate);

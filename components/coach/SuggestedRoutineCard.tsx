@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { DividedList } from '@/components/ui/DividedList';
 import { Text } from '@/components/ui/Text';
 import type { SuggestedRoutine } from '@/domain/coach/schemas';
@@ -32,7 +31,8 @@ export function SuggestedRoutineCard({ routineId, routine }: SuggestedRoutineCar
 
   /** The sets of a suggested exercise are all equal. */
   function formatSets(sets: PlannedSet[]): string {
-    return sets[0] ? `${sets.length} × ${formatSet(sets[0], formatter)}` : '';
+    const setCountText = t('train.setCount', { count: sets.length });
+    return sets[0] ? `${setCountText} · ${formatSet(sets[0], formatter)}` : setCountText;
   }
 
   return (
@@ -40,7 +40,12 @@ export function SuggestedRoutineCard({ routineId, routine }: SuggestedRoutineCar
       <Text variant="strong">{routine.name}</Text>
       <DividedList>
         {routine.exercises.map((exercise, index) => (
-          <DetailRow key={index} label={getName(exercise)} value={formatSets(exercise.sets)} />
+          <View key={index} className="py-2">
+            <Text variant="labelStrong">{getName(exercise)}</Text>
+            <Text variant="label" color="muted">
+              {formatSets(exercise.sets)}
+            </Text>
+          </View>
         ))}
       </DividedList>
       <ErrorBanner error={saveRoutine.error} />

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeleteWithUndo } from '@/components/sync/useDeleteWithUndo';
 import { Button } from '@/components/ui/Button';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
 import type { Collection } from '@/domain/core/collection';
 import type { SyncedRecord } from '@/domain/sync/schemas';
-import { useAction } from '@/hooks/core/useAction';
-import { useSaveRecord } from '@/hooks/sync/useSaveRecord';
-import { deleteRecords } from '@/store/records';
 
 interface DeleteRecordButtonProps<T extends SyncedRecord> {
   collection: Collection<T>;
@@ -15,7 +12,6 @@ interface DeleteRecordButtonProps<T extends SyncedRecord> {
   onDeleted(): void;
 }
 
-/** Deletes at once, and offers undo in a toast. */
 export function DeleteRecordButton<T extends SyncedRecord>({
   collection,
   record,
@@ -23,19 +19,10 @@ export function DeleteRecordButton<T extends SyncedRecord>({
   onDeleted,
 }: DeleteRecordButtonProps<T>): ReactNode {
   const { t } = useTranslation();
-  const deletion = useAction(() => deleteRecords(collection, [record.id]));
-  const restoration = useSaveRecord(collection);
-
-  async function restoreRecord(): Promise<void> {
-    const outcome = await restoration.run(record);
-    if (!outcome.ok) showErrorToast(outcome.error);
-  }
+  const deleteWithUndo = useDeleteWithUndo(collection, deletedMessage);
 
   async function deleteRecord(): Promise<void> {
-    const outcome = await deletion.run();
-    if (!outcome.ok) return showErrorToast(outcome.error);
-    onDeleted();
-    showToast(deletedMessage, { label: t('common.undo'), onPress: restoreRecord });
+    if (await deleteWithUndo(record)) onDeleted();
   }
 
   return <Button variant="plain" size="small" label={t('common.delete')} onPress={deleteRecord} />;

@@ -9,6 +9,8 @@ import type { MealEntry } from '@/domain/nutrition/schemas';
 import { useGoal } from '@/hooks/activity/useGoal';
 import { useFormatter } from '@/hooks/core/useFormatter';
 
+const MAX_LARGE_TEXT_KCAL = 9999;
+
 interface RingProps {
   amount: number;
   target: number;
@@ -20,7 +22,7 @@ function KcalRing({ amount, target }: RingProps): ReactNode {
   return (
     <View accessible role="img" aria-label={t('nutrition.rings.kcal', { amount, target })}>
       <ProgressRing ratio={amount / target} size={108} color={colors.brand}>
-        <Text variant="title" allowFontScaling={false}>
+        <Text variant={amount > MAX_LARGE_TEXT_KCAL ? 'section' : 'title'} allowFontScaling={false}>
           {formatNumber(amount)}
         </Text>
         <Text variant="caption" color="muted" allowFontScaling={false}>

@@ -10,7 +10,7 @@ import { useGoal } from '@/hooks/activity/useGoal';
 import { useProfile } from '@/hooks/auth/useAccount';
 import { useFormatter } from '@/hooks/core/useFormatter';
 
-const MONTH_COUNTS = [1, 3, 12];
+const MONTH_COUNTS = [1, 3];
 
 /** `entries` is newest first. The chosen period ends at the newest entry. */
 export function WeightTrend({ entries }: { entries: WeightEntry[] }): ReactNode {

@@ -40,6 +40,11 @@ export function useCoachChat(): CoachChat {
     if (isDraftInThread) clearDraft();
   }, [isDraftInThread, clearDraft]);
 
+  function setDraftText(text: string): void {
+    setDraft({ text, messageId: null });
+    if (askCoach.error) askCoach.reset();
+  }
+
   function submitMessage({ id, text }: Pick<CoachMessage, 'id' | 'text'>): void {
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
     void askCoach.run({ messageId: id, text, timeZone });
@@ -56,7 +61,7 @@ export function useCoachChat(): CoachChat {
     draftText: draft.text,
     isSending: askCoach.isPending,
     error: askCoach.error,
-    setDraftText: (text) => setDraft({ text, messageId: null }),
+    setDraftText,
     sendQuestion,
     retryQuestion: submitMessage,
   };
