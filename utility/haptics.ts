@@ -10,3 +10,7 @@ export function playTapHaptic(): void {
 export function playSuccessHaptic(): void {
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(noop);
 }
+
+export function playErrorHaptic(): void {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(noop);
+}

@@ -1,0 +1,75 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BookingStatusPill } from '@/components/bookings/BookingStatusPill';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadableView } from '@/components/ui/LoadableView';
+import { Row } from '@/components/ui/Row';
+import type { Booking } from '@/domain/bookings/schemas';
+import { useFormatter } from '@/hooks/core/useFormatter';
+import { useArrivalSearch } from '@/hooks/desk/useArrivalSearch';
+
+const MAX_MATCH_COUNT = 10;
+
+interface ArrivalMatchesProps {
+  searchText: string;
+  onSelect(booking: Booking): void;
+}
+
+export function ArrivalMatches({ searchText, onSelect }: ArrivalMatchesProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const matches = useArrivalSearch(searchText);
+
+  function renderMatch(booking: Booking): ReactNode {
+    const { id, clientName, sessionName, startsAt, timeZone } = booking;
+    const rowProps = {
+      leading: <Avatar name={clientName} />,
+      title: clientName,
+      subtitle: `${formatTime(startsAt, timeZone)} · ${sessionName}`,
+    };
+    if (booking.status !== 'confirmed') {
+      return (
+        <Row
+          key={id}
+          {...rowProps}
+          trailing={<BookingStatusPill booking={booking} />}
+          onPress={() => onSelect(booking)}
+        />
+      );
+    }
+    const label = t('desk.actions.checkInNamed', { name: clientName });
+    return (
+      <Row
+        key={id}
+        {...rowProps}
+        actions={
+          <Button
+            size="small"
+            label={t('desk.actions.checkIn')}
+            accessibilityLabel={label}
+            onPress={() => onSelect(booking)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <LoadableView source={matches}>
+      {(bookings) =>
+        bookings.length > 0 ? (
+          bookings.slice(0, MAX_MATCH_COUNT).map(renderMatch)
+        ) : (
+          <EmptyState
+            icon={SearchX}
+            title={t('desk.scanner.noMatch')}
+            message={t('desk.scanner.noMatchHint')}
+          />
+        )
+      }
+    </LoadableView>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { getRefundDeadline, getRefundKind, isRefundable } from '@/domain/bookings/refunds';
+import type { Booking } from '@/domain/bookings/schemas';
+import { hasRole } from '@/domain/core/roles';
+import { SECOND_MS } from '@/domain/core/time';
+import { cancelClientBookingContract } from '@/domain/desk/contracts';
+import { useClub } from '@/hooks/business/useClub';
+import { useCallable } from '@/hooks/core/useAction';
+import { useNow } from '@/hooks/core/useNow';
+
+export function CancelClientBookingSheet({
+  booking,
+  onClose,
+}: {
+  booking: Booking;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isManager = hasRole(useClub().staff.role, 'manager');
+  const cancelBooking = useCallable(cancelClientBookingContract);
+  const [waivesLateLoss, setWaivesLateLoss] = useState(false);
+
+  const refundKind = getRefundKind(booking);
+  const isLate = !isRefundable(booking, useNow(SECOND_MS)) && refundKind !== 'none';
+  const isForfeited = isLate && !waivesLateLoss;
+  const textParams = {
+    amountCents: booking.priceCents,
+    deadline: getRefundDeadline(booking.startsAt),
+    timeZone: booking.timeZone,
+  };
+
+  async function confirmCancellation(): Promise<void> {
+    const outcome = await cancelBooking.run({
+      businessId: booking.businessId,
+      bookingId: booking.id,
+      waivesLateLoss,
+    });
+    if (outcome.ok) onClose();
+  }
+
+  return (
+    <Sheet isOpen title={t('desk.cancel.title', { name: booking.clientName })} onClose={onClose}>
+      <Banner
+        tone={isForfeited ? 'warning' : 'neutral'}
+        message={t(`desk.cancel.refunds.${isForfeited ? 'forfeited' : refundKind}`, textParams)}
+      />
+      {isLate && isManager && (
+        <SwitchRow
+          label={t('desk.cancel.waive')}
+          value={waivesLateLoss}
+          onChange={setWaivesLateLoss}
+        />
+      )}
+      <ErrorBanner error={cancelBooking.error} />
+      <Button
+        label={t('bookings.cancel.action')}
+        isLoading={cancelBooking.isPending}
+        onPress={confirmCancellation}
+      />
+    </Sheet>
+  );
+}

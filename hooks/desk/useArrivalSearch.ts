@@ -1,0 +1,52 @@
+import { sortBy } from 'es-toolkit/array';
+import { buildSessionsQuery } from '@/api/catalogue';
+import { buildBookingsInRangeQuery, buildSessionBookingsQuery } from '@/api/desk';
+import type { Booking } from '@/domain/bookings/schemas';
+import { hasRole } from '@/domain/core/roles';
+import { matchesSearch } from '@/domain/core/text';
+import { HOUR_MS } from '@/domain/core/time';
+import { useClub } from '@/hooks/business/useClub';
+import { mapLoadable, type Loadable } from '@/hooks/core/loadable';
+import { useLiveQuery } from '@/hooks/core/useLiveData';
+import { useNow } from '@/hooks/core/useNow';
+
+const SEARCH_RADIUS_MS = 2 * HOUR_MS;
+
+/** The rules look up each session, and allow ten look-ups in a query. */
+const MAX_INSTRUCTOR_SESSION_COUNT = 8;
+
+/** Searches by name the bookings that start within about two hours of now, nearest first. */
+export function useArrivalSearch(searchText: string): Loadable<Booking[]> {
+  const { business, staff } = useClub();
+  const now = useNow();
+  const isManager = hasRole(staff.role, 'manager');
+
+  // Rounded, so that the listeners restart hourly instead of every minute.
+  const hourStart = now - (now % HOUR_MS);
+  const bounds = {
+    start: hourStart - SEARCH_RADIUS_MS,
+    end: hourStart + HOUR_MS + SEARCH_RADIUS_MS,
+  };
+  const ownSessions = useLiveQuery(
+    isManager ? null : buildSessionsQuery(business.id, bounds, staff.userId)
+  );
+
+  function sortByProximity<T extends { startsAt: number }>(items: T[]): T[] {
+    return sortBy(items, [({ startsAt }) => Math.abs(startsAt - now)]);
+  }
+
+  const sessionIds = sortByProximity(ownSessions.data ?? [])
+    .slice(0, MAX_INSTRUCTOR_SESSION_COUNT)
+    .map(({ id }) => id)
+    .sort();
+  const instructorQuery =
+    sessionIds.length > 0 ? buildSessionBookingsQuery(business.id, sessionIds) : null;
+  const bookings = useLiveQuery(
+    isManager ? buildBookingsInRangeQuery(business.id, bounds) : instructorQuery
+  );
+
+  if (!isManager && !instructorQuery) return mapLoadable(ownSessions, () => []);
+  return mapLoadable(bookings, (data) =>
+    sortByProximity(data.filter(({ clientName }) => matchesSearch(clientName, searchText)))
+  );
+}
