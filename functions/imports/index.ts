@@ -1,3 +1,4 @@
 import type { SubjectFunctions } from '@/functions/core/subject';
+import { importClients } from './importClients';
 
-export const importsFunctions: SubjectFunctions = { callables: [], jobs: [] };
+export const importsFunctions: SubjectFunctions = { callables: [importClients], jobs: [] };

@@ -1,0 +1,39 @@
+import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { exportHistory } from '@/domain/imports/history/exportHistory';
+import { workoutLogCollection } from '@/domain/train/schemas';
+import { useAction } from '@/hooks/core/useAction';
+import { useToday } from '@/hooks/core/useNow';
+import { useRecords } from '@/hooks/sync/useRecords';
+import { shareCsv } from '@/utility/shareCsv';
+
+export function HistoryExport(): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const logs = useRecords(workoutLogCollection);
+  const shareHistory = useAction(() =>
+    shareCsv(t('imports.export.fileName', { date: today }), exportHistory(logs))
+  );
+  if (logs.length === 0) return null;
+
+  return (
+    <Section title={t('imports.export.section')}>
+      <Text variant="label" color="muted">
+        {t('imports.export.description', { count: logs.length })}
+      </Text>
+      <ErrorBanner error={shareHistory.error} />
+      <Button
+        variant="secondary"
+        icon={Download}
+        label={t('imports.export.action')}
+        isLoading={shareHistory.isPending}
+        onPress={shareHistory.run}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ImportedLog } from '@/domain/imports/history/importedLog';
+import { planHistoryImport, type HistoryImportPlan } from '@/domain/imports/history/planImport';
+import { useHistoryImport, useTrainingRecords } from '@/hooks/imports/useHistoryImport';
+import { PreviewPage } from './PreviewPage';
+
+interface LogImportPageProps {
+  /** Undefined while the file is being read. */
+  logs: ImportedLog[] | undefined;
+  isFinal: boolean;
+  onImported(plan: HistoryImportPlan): void;
+  onCancel(): void;
+  children(plan: HistoryImportPlan): ReactNode;
+}
+
+/** Compares logs from a file with the history, and imports those that are new. */
+export function LogImportPage({
+  logs,
+  isFinal,
+  onImported,
+  onCancel,
+  children,
+}: LogImportPageProps): ReactNode {
+  const { t } = useTranslation();
+  const records = useTrainingRecords();
+  const historyImport = useHistoryImport();
+  // Fixed during the import, since every saved batch changes `records`.
+  const [runningPlan, setRunningPlan] = useState<HistoryImportPlan | null>(null);
+  const plan = useMemo(
+    () => runningPlan ?? planHistoryImport(logs ?? [], records),
+    [runningPlan, logs, records]
+  );
+  const emptyMessage = plan.newLogs.length === 0 ? t('imports.preview.nothingNew') : null;
+
+  async function importLogs(): Promise<void> {
+    setRunningPlan(plan);
+    const outcome = await historyImport.run(plan);
+    if (outcome.ok) onImported(plan);
+    else setRunningPlan(null);
+  }
+
+  return (
+    <PreviewPage
+      importState={historyImport}
+      importLabel={t('imports.history.import', { count: plan.newLogs.length })}
+      blockingMessage={isFinal ? emptyMessage : t('imports.preview.answerFirst')}
+      onImport={importLogs}
+      onCancel={onCancel}>
+      {children(plan)}
+    </PreviewPage>
+  );
+}

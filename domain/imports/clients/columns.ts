@@ -1,0 +1,60 @@
+import { guessColumns, type ColumnMapping, type ColumnRule } from '@/domain/imports/columns';
+
+export const CLIENT_FIELDS = [
+  'name',
+  'lastName',
+  'secondLastName',
+  'email',
+  'phone',
+  'tags',
+  'plan',
+  'creditsLeft',
+  'expiry',
+  'note',
+] as const;
+export type ClientField = (typeof CLIENT_FIELDS)[number];
+
+const CLIENT_RULES: ColumnRule<ClientField | 'firstName' | 'person'>[] = [
+  [
+    null,
+    /emergenc|parent|guardian|tutor|user ?name|usuario|birth|nacimiento|opt in|consent|\bcard\b|tarjeta/,
+  ],
+  ['email', /mail|correo/],
+  ['phone', /phone|mobile|\bcell|telefono|movil|celular|whatsapp|^(tel|telf|tlf|tfno)\b/],
+  ['note', /\bnot[ea]s?\b|comment|comentario|observacion|remarks/],
+  ['expiry', /expir|caduc|venc|\b(until|hasta|ends?|fin)\b|renew|renovacion|validez/],
+  [
+    null,
+    /\b(id|no|nr|number|numero|status|estado|since|desde|start|inicio|alta|date|fecha|price|precio|used|usad\w+|attended|total|balance due)\b/,
+  ],
+  [
+    'creditsLeft',
+    /credit|\b(left|remaining|restantes?|pendientes|disponibles)\b|^(sessions|sesiones|classes|clases)$/,
+  ],
+  [
+    'plan',
+    /\bplan\b|membership|subscription|\bpack|\bpass\b|membresia|suscripcion|tarifa|\ba?bono\b/,
+  ],
+  ['tags', /\b(tags?|labels?|etiquetas?|groups?|grupos?)\b/],
+  [
+    'name',
+    /(nombre|name) (y|and) (apellido|surname)|apellidos? (y )?nombre|full ?name|nombre completo/,
+  ],
+  ['secondLastName', /apellido|surname/, /2|segundo|second/],
+  ['lastName', /last ?name|surname|family name|apellido/],
+  ['firstName', /first ?name|given name|forename|^first$/],
+  ['lastName', /^last$/],
+  [
+    'name',
+    /^((client|customer|member|student|contact) )?name$|^nombres?( (del? )?(cliente|socio|alumno))?$/,
+  ],
+  ['person', /^(cliente?|customer|member|student|socio|alumno|miembro)( a)?$/],
+];
+
+export function guessClientColumns(header: string[]): ColumnMapping<ClientField> {
+  const { firstName, person, ...columns } = guessColumns(header, CLIENT_RULES);
+  // A column titled "Member" often holds a number, so any titled "Name" takes precedence.
+  const preferredName = columns.lastName === undefined ? columns.name : firstName;
+  const name = preferredName ?? columns.name ?? firstName ?? person;
+  return name === undefined ? columns : { ...columns, name };
+}

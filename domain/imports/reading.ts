@@ -1,0 +1,42 @@
+import type { DateOrder } from './dates';
+import type { RowProblem } from './rowProblem';
+
+export const WEIGHT_UNIT_ANSWERS = ['kg', 'lb'] as const;
+export const DISTANCE_UNIT_ANSWERS = ['km', 'mi', 'm'] as const;
+
+/** The user's answers to what a file leaves open. */
+export interface ImportAnswers {
+  weightUnit?: (typeof WEIGHT_UNIT_ANSWERS)[number];
+  distanceUnit?: (typeof DISTANCE_UNIT_ANSWERS)[number];
+  dateOrder?: DateOrder;
+}
+
+/** What a file leaves open. A reading is provisional until each of these is answered. */
+export interface ImportQuestions {
+  needsWeightUnit: boolean;
+  needsDistanceUnit: boolean;
+  ambiguousDate: string | null;
+}
+
+export const NO_QUESTIONS: ImportQuestions = {
+  needsWeightUnit: false,
+  needsDistanceUnit: false,
+  ambiguousDate: null,
+};
+
+/** What every reader returns. Each row of the file is in `records` or in `unreadableRows`. */
+export interface Reading<ImportedRecord> {
+  records: ImportedRecord[];
+  unreadableRows: RowProblem[];
+  /** Rows that were read with an assumption. */
+  adjustedRows: RowProblem[];
+  questions: ImportQuestions;
+}
+
+export function hasOpenQuestions(questions: ImportQuestions, answers: ImportAnswers): boolean {
+  return (
+    (questions.needsWeightUnit && !answers.weightUnit) ||
+    (questions.needsDistanceUnit && !answers.distanceUnit) ||
+    (questions.ambiguousDate !== null && !answers.dateOrder)
+  );
+}

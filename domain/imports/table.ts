@@ -1,0 +1,86 @@
+import { maxBy } from 'es-toolkit/array';
+import Papa from 'papaparse';
+import { Refusal } from '@/domain/core/refusal';
+import type { ColumnMapping } from './columns';
+
+/** XML, JSON, PDF, or binary data. */
+const OTHER_FILE_FORMAT = /^\s*([<{]|\[\s*[{"[]|%PDF)|\0/;
+
+/** On a tie the earlier wins, so a delimiter with a space precedes the same one without. */
+const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const HEADER_SEARCH_LINE_COUNT = 30;
+const MAX_HEADER_LENGTH = 10_000;
+
+export interface TableRow {
+  rowNumber: number;
+  cells: string[];
+  /** A misplaced quote joined several lines into this row. */
+  hasMisplacedQuote: boolean;
+}
+
+export interface Table {
+  header: string[];
+  rows: TableRow[];
+}
+
+interface HeaderLocation {
+  lineIndex: number;
+  delimiter: string;
+  score: number;
+}
+
+type ColumnGuesser = (header: string[]) => ColumnMapping<string>;
+
+function locateHeader(lines: string[], guessColumns: ColumnGuesser): HeaderLocation | undefined {
+  const candidates = lines.flatMap((line, lineIndex) =>
+    DELIMITERS.map((delimiter) => {
+      const [cells = []] = Papa.parse<string[]>(line.slice(0, MAX_HEADER_LENGTH), {
+        delimiter,
+      }).data;
+      // The fraction prefers a real header to a title that happens to contain a known word.
+      const score =
+        Object.keys(guessColumns(cells)).length + (cells.filter(Boolean).length > 1 ? 0.5 : 0);
+      return { lineIndex, delimiter, score };
+    })
+  );
+  return maxBy(candidates, ({ score }) => score);
+}
+
+function parseRows(text: string, { lineIndex, delimiter }: HeaderLocation): TableRow[] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const unclosedQuote = errors.find(({ code }) => code === 'MissingQuotes');
+  if (unclosedQuote) {
+    throw new Refusal('import_unclosed_quote', {
+      rowNumber: lineIndex + (unclosedQuote.row ?? 0) + 1,
+    });
+  }
+
+  const malformedRowIndexes = new Set(errors.map((error) => error.row));
+  return data.map((cells, index) => ({
+    rowNumber: lineIndex + index + 1,
+    cells,
+    hasMisplacedQuote: malformedRowIndexes.has(index) && cells.some((cell) => cell.includes('\n')),
+  }));
+}
+
+/** Parses delimited text from its most recognizable header on. */
+export function parseTable(fileText: string, guessColumns: ColumnGuesser): Table {
+  const text = fileText.replace(/\r*\n|\r/g, '\n');
+  const firstLines = text.split('\n', HEADER_SEARCH_LINE_COUNT);
+  const location = locateHeader(firstLines, guessColumns);
+  if (!location || OTHER_FILE_FORMAT.test(text)) throw new Refusal('import_not_csv');
+
+  const headerOffset = firstLines.slice(0, location.lineIndex).join('').length + location.lineIndex;
+  const [headerRow, ...rows] = parseRows(text.slice(headerOffset), location);
+  const header = (headerRow?.cells ?? []).map((cell) => cell.trim());
+
+  function isDataRow({ cells }: TableRow): boolean {
+    const isBlank = cells.every((cell) => cell.trim() === '');
+    const repeatsHeader = header.every((title, index) => cells[index]?.trim() === title);
+    return !isBlank && !repeatsHeader;
+  }
+
+  const dataRows = rows.filter(isDataRow);
+  if (dataRows.length === 0) throw new Refusal('import_empty');
+  return { header, rows: dataRows };
+}

@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs';
+import { guessClientColumns } from '@/domain/imports/clients/columns';
+import { parseClientTable, readClients } from '@/domain/imports/clients/readClients';
+import { decodeFileText } from '@/domain/imports/fileText';
+import { guessHistoryColumns } from '@/domain/imports/history/columns';
+import { parseHistoryTable, readHistory } from '@/domain/imports/history/readHistory';
+import { resolveFromRoot } from '@/scripts/paths';
+
+export function getFixturePath(fileName) {
+  return resolveFromRoot('test/fixtures', fileName);
+}
+
+export function readFixture(fileName) {
+  return decodeFileText(readFileSync(getFixturePath(fileName)));
+}
+
+export async function readHistoryText(text, answers = {}, timeZone = 'Europe/Madrid') {
+  const table = parseHistoryTable(text);
+  return readHistory(table, guessHistoryColumns(table.header), {
+    timeZone,
+    now: Date.UTC(2027, 0, 1),
+    answers,
+  });
+}
+
+export async function readClientsText(text, answers = {}) {
+  const table = parseClientTable(text);
+  return readClients(table, guessClientColumns(table.header), answers);
+}
