@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -23,30 +24,26 @@ import { Section } from '@/components/ui/Section';
 import { hasRole } from '@/domain/core/roles';
 import { useClub } from '@/hooks/business/useClub';
 
-const ICONS_BY_SCREEN = {
-  DayBookings: ClipboardList,
-  WalkIn: UserPlus,
-  Renewals: RefreshCw,
-  BusinessProfile: Store,
-  Catalogue: LayoutGrid,
-  Plans: Ticket,
-  Staff: IdCard,
-  Finances: Wallet,
-  AuditLog: ScrollText,
-  Ownership: KeyRound,
-  Settings,
-};
+const MENU_ITEMS = {
+  DayBookings: { icon: ClipboardList, textKey: 'business.menu.dayBookings' },
+  WalkIn: { icon: UserPlus, textKey: 'business.menu.walkIn' },
+  Renewals: { icon: RefreshCw, textKey: 'memberships.renewals.title' },
+  OwedRefunds: { icon: HandCoins, textKey: 'payments.owed.title' },
+  BusinessProfile: { icon: Store, textKey: 'business.profile.title' },
+  Catalogue: { icon: LayoutGrid, textKey: 'catalogue.title' },
+  Plans: { icon: Ticket, textKey: 'memberships.plans.title' },
+  Staff: { icon: IdCard, textKey: 'staff.title' },
+  Finances: { icon: Wallet, textKey: 'finances.title' },
+  AuditLog: { icon: ScrollText, textKey: 'audit.title' },
+  Ownership: { icon: KeyRound, textKey: 'staff.ownership' },
+  Settings: { icon: Settings, textKey: 'common.workspace.settings' },
+} as const;
 
-function ScreenRow({ screen }: { screen: keyof typeof ICONS_BY_SCREEN }): ReactNode {
+function ScreenRow({ screen }: { screen: keyof typeof MENU_ITEMS }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return (
-    <MenuRow
-      icon={ICONS_BY_SCREEN[screen]}
-      label={t(`business.menu.${screen}`)}
-      onPress={() => navigation.navigate(screen)}
-    />
-  );
+  const { icon, textKey } = MENU_ITEMS[screen];
+  return <MenuRow icon={icon} label={t(textKey)} onPress={() => navigation.navigate(screen)} />;
 }
 
 function MenuGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -88,7 +85,7 @@ export function BusinessMenuScreen(): ReactNode {
               <ScreenRow screen="Finances" />
               <MenuRow
                 icon={Landmark}
-                label={t('business.menu.Payouts')}
+                label={t('payments.payouts.title')}
                 description={
                   business.payoutsEnabled ? undefined : t('refusals.payments_unavailable')
                 }

@@ -25,12 +25,12 @@ import {
 import { MAX_BUSINESS_PHOTO_COUNT, setBusinessPhotosContract } from '@/domain/images/contracts';
 import { useClub } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
-import { useZodForm } from '@/hooks/core/useZodForm';
+import { useLiveZodForm } from '@/hooks/core/useZodForm';
 
 export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfile'>): ReactNode {
   const { t } = useTranslation();
   const { business } = useClub();
-  const form = useZodForm(businessFormSchema, buildFormValues(business));
+  const form = useLiveZodForm(businessFormSchema, buildFormValues(business));
   const [editedPhotos, setEditedPhotos] = useState<string[] | null>(null);
   const detailsUpdate = useCallable(updateBusinessContract);
   const photosUpdate = useCallable(setBusinessPhotosContract);
@@ -52,7 +52,7 @@ export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfi
   return (
     <Page
       isWide
-      title={t('business.menu.BusinessProfile')}
+      title={t('business.profile.title')}
       actions={
         <IconButton
           icon={Eye}

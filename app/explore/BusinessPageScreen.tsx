@@ -7,9 +7,11 @@ import { BusinessFacilities } from '@/components/explore/BusinessFacilities';
 import { BusinessHours } from '@/components/explore/BusinessHours';
 import { BusinessOverview } from '@/components/explore/BusinessOverview';
 import { ClassSchedule } from '@/components/explore/ClassSchedule';
+import { BusinessPlans } from '@/components/memberships/BusinessPlans';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
+import { Section } from '@/components/ui/Section';
 import { businessCollection, type Business } from '@/domain/business/schemas';
 import { useLiveDocument } from '@/hooks/core/useLiveData';
 
@@ -25,6 +27,9 @@ function BusinessSections({ business }: { business: Business }): ReactNode {
       <BusinessOverview business={business} />
       <ClassSchedule business={business} />
       <BusinessFacilities business={business} />
+      <Section title={t('memberships.plans.title')}>
+        <BusinessPlans business={business} />
+      </Section>
       <BusinessActivities businessId={business.id} />
       <BusinessHours calendar={business} />
     </>

@@ -3,6 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AccountLinks } from '@/components/explore/AccountLinks';
 import { IS_MAP_AVAILABLE } from '@/components/explore/BusinessMap';
 import { OriginPicker } from '@/components/explore/OriginPicker';
 import { SearchResults } from '@/components/explore/SearchResults';
@@ -29,7 +30,7 @@ export function ExploreScreen(): ReactNode {
           </Text>
         </View>
         <OriginPicker />
-        {isLocating && <Spinner />}
+        {isLocating ? <Spinner /> : <AccountLinks />}
       </Page>
     );
   }

@@ -19,6 +19,11 @@ export function AboutFields({ form: { control } }: BusinessFieldsProps): ReactNo
           <TextField {...field} label={t('business.fields.name')} autoCapitalize="words" />
         )}
       </FormField>
+      <FormField control={control} name="sports">
+        {(field) => (
+          <MultiChoiceField {...field} label={t('business.fields.sports')} options={sportOptions} />
+        )}
+      </FormField>
       <FormField control={control} name="description">
         {(field) => (
           <TextField
@@ -27,11 +32,6 @@ export function AboutFields({ form: { control } }: BusinessFieldsProps): ReactNo
             label={t('business.fields.description')}
             placeholder={t('business.fields.descriptionPlaceholder')}
           />
-        )}
-      </FormField>
-      <FormField control={control} name="sports">
-        {(field) => (
-          <MultiChoiceField {...field} label={t('business.fields.sports')} options={sportOptions} />
         )}
       </FormField>
     </>

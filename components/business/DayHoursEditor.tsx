@@ -1,28 +1,23 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
-import { IconButton } from '@/components/ui/IconButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import {
   DEFAULT_OPENING_TIMES,
   isOvernight,
   MAX_SPANS_PER_DAY,
-  suggestNextSpan,
+  splitAtBreak,
 } from '@/domain/business/openingHours';
 import type { OpeningSpan } from '@/domain/business/schemas';
 
 interface SpanFieldsProps {
   span: OpeningSpan;
   onChange(span: OpeningSpan): void;
-  onRemove?: () => void;
 }
 
-function SpanFields({ span, onChange, onRemove }: SpanFieldsProps): ReactNode {
+function SpanFields({ span, onChange }: SpanFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-end gap-2">
@@ -40,16 +35,6 @@ function SpanFields({ span, onChange, onRemove }: SpanFieldsProps): ReactNode {
         value={span.closesAt}
         onChange={(closesAt) => onChange({ ...span, closesAt })}
       />
-      {onRemove && (
-        <View className="pb-1.5">
-          <IconButton
-            icon={X}
-            variant="muted"
-            label={t('business.hours.remove')}
-            onPress={onRemove}
-          />
-        </View>
-      )}
     </View>
   );
 }
@@ -69,10 +54,9 @@ export function DayHoursEditor({
 }: DayHoursEditorProps): ReactNode {
   const { t } = useTranslation();
   const lastSpan = spans.at(-1);
-
-  function replaceSpan(index: number, replacements: OpeningSpan[]): void {
-    onChange([...spans.slice(0, index), ...replacements, ...spans.slice(index + 1)]);
-  }
+  const previousSpan = spans.at(-2);
+  const splitSpans = lastSpan && spans.length < MAX_SPANS_PER_DAY ? splitAtBreak(lastSpan) : null;
+  const mergedSpan = previousSpan && lastSpan && { ...previousSpan, closesAt: lastSpan.closesAt };
 
   return (
     <View className="mb-3 gap-3 rounded-control bg-surface p-3 pt-1">
@@ -85,24 +69,30 @@ export function DayHoursEditor({
         <SpanFields
           key={index}
           span={span}
-          onChange={(changedSpan) => replaceSpan(index, [changedSpan])}
-          onRemove={spans.length > 1 ? () => replaceSpan(index, []) : undefined}
+          onChange={(changed) => onChange(spans.map((other) => (other === span ? changed : other)))}
         />
       ))}
       {lastSpan && (
         <View className="flex-row flex-wrap gap-2">
+          {splitSpans && (
+            <Button
+              variant="tinted"
+              size="small"
+              label={t('business.hours.addBreak')}
+              onPress={() => onChange([...spans.slice(0, -1), ...splitSpans])}
+            />
+          )}
+          {mergedSpan && (
+            <Button
+              variant="tinted"
+              size="small"
+              label={t('business.hours.removeBreak')}
+              onPress={() => onChange([...spans.slice(0, -2), mergedSpan])}
+            />
+          )}
           <Button
             variant="tinted"
             size="small"
-            icon={Plus}
-            label={t('business.hours.add')}
-            isDisabled={spans.length >= MAX_SPANS_PER_DAY}
-            onPress={() => onChange([...spans, suggestNextSpan(lastSpan)])}
-          />
-          <Button
-            variant="tinted"
-            size="small"
-            icon={Copy}
             label={t('business.hours.copy')}
             onPress={onCopyToAllDays}
           />

@@ -29,7 +29,7 @@ import { useClub } from '@/hooks/business/useClub';
 import type { ClassResources } from '@/hooks/catalogue/useClassResources';
 import { useCallable } from '@/hooks/core/useAction';
 import { useNow } from '@/hooks/core/useNow';
-import { useZodForm } from '@/hooks/core/useZodForm';
+import { useLiveZodForm } from '@/hooks/core/useZodForm';
 import { CancelSessionButton } from './CancelSessionButton';
 import { ImpactSheet } from './ImpactSheet';
 import { SessionFields } from './SessionFields';
@@ -78,7 +78,7 @@ export function EditSessionForm({
   const { t } = useTranslation();
   const { id: businessId, timeZone } = useClub().business;
   const now = useNow();
-  const form = useZodForm(sessionDetailsSchema, readSessionDetails(session, timeZone));
+  const form = useLiveZodForm(sessionDetailsSchema, readSessionDetails(session, timeZone));
   const { data: validDetails } = sessionDetailsSchema.safeParse(
     useWatch({ control: form.control })
   );

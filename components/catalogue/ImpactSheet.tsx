@@ -6,7 +6,10 @@ import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { getSessionImpactContract } from '@/domain/bookings/contracts';
+import { useClub } from '@/hooks/business/useClub';
 import type { Action } from '@/hooks/core/useAction';
+import { useCallableQuery } from '@/hooks/core/useFetchedData';
 
 interface ImpactSheetProps {
   change: 'cancel' | 'move';
@@ -28,7 +31,11 @@ export function ImpactSheet({
   onClose,
 }: ImpactSheetProps): ReactNode {
   const { t } = useTranslation();
+  const businessId = useClub().business.id;
+  // Shares its request with SessionImpact. Nothing can be confirmed before the impact is shown.
+  const impact = useCallableQuery(getSessionImpactContract, { businessId, sessionIds });
   const count = sessionIds.length;
+
   return (
     <Sheet isOpen title={t(`catalogue.impact.${change}.title`, { count })} onClose={onClose}>
       {message ? <Text color="muted">{message}</Text> : null}
@@ -37,6 +44,7 @@ export function ImpactSheet({
       <View className="gap-2">
         <Button
           label={t(`catalogue.impact.${change}.confirm`, { count })}
+          isDisabled={impact.data === undefined}
           isLoading={action.isPending}
           onPress={onConfirm}
         />

@@ -14,6 +14,7 @@ import { mapLoadable } from '@/hooks/core/loadable';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useNow } from '@/hooks/core/useNow';
 import { useNearbyBusinesses } from '@/hooks/explore/useNearbyBusinesses';
+import { AccountLinks } from './AccountLinks';
 import { BusinessMap } from './BusinessMap';
 import { BusinessRow } from './BusinessRow';
 import { DEFAULT_FILTERS, ExploreFilters, WIDEST_FILTERS } from './ExploreFilters';
@@ -91,6 +92,7 @@ export function SearchResults({
         <List
           source={matches}
           renderItem={renderRow}
+          footer={<AccountLinks />}
           empty={{
             icon: SearchX,
             title: t('explore.empty.title'),

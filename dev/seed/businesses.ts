@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit/math';
 import { createAccount } from '@/dev/fixtures/auth';
 import { createClub } from '@/dev/fixtures/business';
 import { createActivity, createFacility } from '@/dev/fixtures/catalogue';
@@ -15,7 +14,6 @@ import type { SampleClass, SampleClub } from './clubs/sampleClub';
 import { MAIN_BUSINESS_ID, TEST_LOGINS } from './logins';
 
 const HISTORY_WEEKS = 2;
-const PHOTOS_PER_CLUB = 2;
 
 function buildSampleSeries(club: SampleClub, sampleClass: SampleClass, today: string): Series[] {
   const { activity, instructor = club.owner, facilityId = null } = sampleClass;
@@ -38,14 +36,11 @@ function buildSampleSeries(club: SampleClub, sampleClass: SampleClass, today: st
   );
 }
 
-function createPhotos(ports: Ports, businessId: string, firstVariant: number): Promise<string[]> {
-  const parent = { parentType: 'business', parentId: businessId } as const;
-  const variants = range(firstVariant, firstVariant + PHOTOS_PER_CLUB);
-  return Promise.all(variants.map((variant) => createImage(ports, parent, variant)));
-}
-
-async function seedClub(ports: Ports, club: SampleClub, clubIndex: number): Promise<void> {
-  const photos = await createPhotos(ports, club.business.id, clubIndex);
+async function seedClub(ports: Ports, club: SampleClub): Promise<void> {
+  const parent = { parentType: 'business', parentId: club.business.id } as const;
+  const photos = await Promise.all(
+    club.photoVariants.map((variant) => createImage(ports, parent, variant))
+  );
   const { business } = await createClub(ports, { ...club.business, photos }, club.owner);
   const today = toLocalDate(ports.clock.now(), business.timeZone);
   for (const facility of club.facilities) await createFacility(ports, business.id, facility);
@@ -65,7 +60,7 @@ async function seedClub(ports: Ports, club: SampleClub, clubIndex: number): Prom
 export async function seedBusinesses(ports: Ports): Promise<void> {
   const newAccounts = [...MAIN_CLUB_COACHES, ...OTHER_CLUBS.map((club) => club.owner)];
   await Promise.all(newAccounts.map((account) => createAccount(ports, account)));
-  await Promise.all([MAIN_CLUB, ...OTHER_CLUBS].map((club, index) => seedClub(ports, club, index)));
+  await Promise.all([MAIN_CLUB, ...OTHER_CLUBS].map((club) => seedClub(ports, club)));
 
   await addStaffMember(ports, MAIN_BUSINESS_ID, TEST_LOGINS.manager, 'manager');
   for (const instructor of [TEST_LOGINS.instructor, ...MAIN_CLUB_COACHES]) {

@@ -1,4 +1,4 @@
-import { isOpenAt, listOverlappingSpans } from './openingHours';
+import { isOpenAt, listOverlappingSpans, splitAtBreak } from './openingHours';
 
 function buildSpan(weekday, opensAt, closesAt) {
   return { weekday, opensAt, closesAt };
@@ -54,5 +54,18 @@ describe('listOverlappingSpans', () => {
     const spans = [buildSpan(7, '00:00', '00:00'), buildSpan(1, '00:00', '00:00')];
 
     expect(listOverlappingSpans(spans)).toEqual([]);
+  });
+});
+
+describe('splitAtBreak', () => {
+  test('puts the break of an overnight span before midnight', () => {
+    expect(splitAtBreak(buildSpan(1, '18:00', '06:00'))).toEqual([
+      buildSpan(1, '18:00', '21:00'),
+      buildSpan(1, '22:00', '06:00'),
+    ]);
+  });
+
+  test('returns null for a span without room for a break', () => {
+    expect(splitAtBreak(buildSpan(1, '09:00', '11:00'))).toBeNull();
   });
 });

@@ -54,14 +54,20 @@ export function listOverlappingSpans(spans: OpeningSpan[]): OpeningSpan[] {
   );
 }
 
-/** Proposes a second shift of three hours, after a break of two. */
-export function suggestNextSpan({ weekday, closesAt }: OpeningSpan): OpeningSpan {
-  const closingOffsetMs = toDayOffsetMs(closesAt);
-  return {
-    weekday,
-    opensAt: toLocalTime(closingOffsetMs + 2 * HOUR_MS, 'utc'),
-    closesAt: toLocalTime(closingOffsetMs + 5 * HOUR_MS, 'utc'),
-  };
+/**
+ * Splits a span around a break in its middle, or returns null if it is too short. The break lies
+ * before midnight, so that both parts open on the same weekday.
+ */
+export function splitAtBreak(span: OpeningSpan): OpeningSpan[] | null {
+  const startMs = toDayOffsetMs(span.opensAt);
+  const endMs = isOvernight(span) ? DAY_MS : toDayOffsetMs(span.closesAt);
+  const breakStartMs = Math.floor((startMs + endMs) / 2 / HOUR_MS) * HOUR_MS;
+  const breakEndMs = breakStartMs + HOUR_MS;
+  if (breakStartMs <= startMs || breakEndMs >= endMs) return null;
+  return [
+    { ...span, closesAt: toLocalTime(breakStartMs, 'utc') },
+    { ...span, opensAt: toLocalTime(breakEndMs, 'utc') },
+  ];
 }
 
 /** Lists the periods that start on `localDate`. An overnight period belongs to its opening date. */

@@ -27,7 +27,8 @@ export function searchTimeZones(
   currentZone: string,
   searchText: string
 ): string[] {
-  return [...new Set([currentZone, ...SUGGESTED_TIME_ZONES, ...timeZones])]
+  const otherZones = searchText.trim() === '' ? [] : timeZones;
+  return [...new Set([currentZone, ...SUGGESTED_TIME_ZONES, ...otherZones])]
     .filter((timeZone) => matchesSearch(timeZone, searchText))
     .slice(0, MAX_RESULT_COUNT)
     .filter((timeZone) => IANAZone.create(timeZone).isValid);

@@ -1,23 +1,29 @@
 import type { OpeningCalendar } from '@/domain/business/openingHours';
 import type { TimeSpan } from '@/domain/business/timeSpan';
 import { addToDate, countDays, MINUTE_MS, toTimestamp } from '@/domain/core/time';
+import { MAX_ADVANCE_DAYS } from './limits';
 import type { Activity, Series, Session } from './schemas';
 
 /** How far ahead the sessions of a series exist. */
 export const SERIES_HORIZON_WEEKS = 12;
 
-export type ClassTemplate = Pick<
+type ClassTemplate = Pick<
   Series,
   'facilityId' | 'instructorId' | 'instructorName' | 'startTime' | 'durationMin' | 'capacity'
 >;
 
-export interface Occurrence extends TimeSpan {
+interface Occurrence extends TimeSpan {
   index: number;
   date: string;
 }
 
 export function getHorizonDate(localDate: string): string {
   return addToDate(localDate, { weeks: SERIES_HORIZON_WEEKS });
+}
+
+/** The latest date on which a session can exist: the horizon of a series that starts latest. */
+export function getLastReservableDate(today: string): string {
+  return getHorizonDate(addToDate(today, { days: MAX_ADVANCE_DAYS }));
 }
 
 /** The start is wall-clock time in `timeZone`; the duration is elapsed time. */

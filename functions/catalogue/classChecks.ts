@@ -2,7 +2,7 @@ import type { Business } from '@/domain/business/schemas';
 import type { TimeSpan } from '@/domain/business/timeSpan';
 import { MAX_ADVANCE_DAYS } from '@/domain/catalogue/limits';
 import type { Series } from '@/domain/catalogue/schemas';
-import { getHorizonDate, listPendingOccurrences } from '@/domain/catalogue/series';
+import { getLastReservableDate, listPendingOccurrences } from '@/domain/catalogue/series';
 import type { Collection } from '@/domain/core/collection';
 import { Refusal } from '@/domain/core/refusal';
 import { addToDate, toLocalDate } from '@/domain/core/time';
@@ -29,13 +29,10 @@ export async function resolveInstructorName(
   return staff.displayName;
 }
 
-function getLatestStartDate({ timeZone }: Business, now: number): string {
-  return addToDate(toLocalDate(now, timeZone), { days: MAX_ADVANCE_DAYS });
-}
-
 export function requirePlannableDate(business: Business, date: string, now: number): void {
-  if (date < toLocalDate(now, business.timeZone)) throw new Refusal('start_in_past');
-  if (date > getLatestStartDate(business, now)) throw new Refusal('start_too_far_ahead');
+  const today = toLocalDate(now, business.timeZone);
+  if (date < today) throw new Refusal('start_in_past');
+  if (date > addToDate(today, { days: MAX_ADVANCE_DAYS })) throw new Refusal('start_too_far_ahead');
 }
 
 export function requireValidStart(business: Business, startsAt: number, now: number): void {
@@ -46,6 +43,6 @@ export function requireValidStart(business: Business, startsAt: number, now: num
 
 /** Lists the pending occurrences of `series` as far ahead as any other session can exist. */
 export function listReservedSpans(series: Series, business: Business, now: number): TimeSpan[] {
-  const lastDate = getHorizonDate(getLatestStartDate(business, now));
+  const lastDate = getLastReservableDate(toLocalDate(now, business.timeZone));
   return listPendingOccurrences(series, lastDate, business.timeZone);
 }

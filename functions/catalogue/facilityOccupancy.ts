@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { businessCollection } from '@/domain/business/schemas';
 import { getEnclosingSpan, hasOverlap, type TimeSpan } from '@/domain/business/timeSpan';
 import { seriesCollection, sessionCollection } from '@/domain/catalogue/schemas';
-import { listPendingOccurrences } from '@/domain/catalogue/series';
+import { getLastReservableDate, listPendingOccurrences } from '@/domain/catalogue/series';
 import { getEarliestOverlappingStart, isActiveSession } from '@/domain/catalogue/sessions';
 import { defineCollection } from '@/domain/core/collection';
 import { idSchema } from '@/domain/core/fields';
@@ -72,8 +72,13 @@ export async function requireFacilityFree(
   if (request.spans.length === 0) return;
   await lockFacility(work, request.facilityId);
   const { timeZone } = await work.get(businessCollection, request.businessId);
-  const occupiedSpans = await listOccupiedSpans(work, request, timeZone);
+  // A new series is checked only this far ahead, so nothing may be reserved beyond it.
+  const latestStart = Math.max(...request.spans.map((span) => span.startsAt));
+  if (toLocalDate(latestStart, timeZone) > getLastReservableDate(toLocalDate(work.now, timeZone))) {
+    throw new Refusal('start_too_far_ahead');
+  }
 
+  const occupiedSpans = await listOccupiedSpans(work, request, timeZone);
   for (const span of request.spans) {
     const conflict = occupiedSpans.find((occupiedSpan) => hasOverlap(occupiedSpan, span));
     if (conflict) throw new Refusal('facility_occupied', { startsAt: conflict.startsAt, timeZone });

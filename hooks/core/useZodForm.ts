@@ -13,3 +13,15 @@ export function useZodForm<Input extends FieldValues, Output>(
     defaultValues,
   });
 }
+
+/** A form over live data: the fields that the user has not edited follow `values`. */
+export function useLiveZodForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  values: DefaultValues<NoInfer<Input>>
+): UseFormReturn<Input, unknown, Output> {
+  return useForm({
+    resolver: zodResolver(schema, { error: describeIssue }),
+    values: values as Input,
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
+  });
+}

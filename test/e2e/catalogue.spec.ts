@@ -2,6 +2,7 @@ import { createAccount } from '@/dev/fixtures/auth';
 import { createBooking } from '@/dev/fixtures/bookings';
 import { createClub } from '@/dev/fixtures/business';
 import { createActivity, createSession } from '@/dev/fixtures/catalogue';
+import { insertDocument } from '@/dev/fixtures/insertDocuments';
 import { createStaffAccount } from '@/dev/fixtures/staff';
 import { publishClassContract } from '@/domain/catalogue/contracts';
 import { suggestNewClass } from '@/domain/catalogue/planClass';
@@ -124,4 +125,21 @@ test('an instructor sees only their own classes, and cannot add one', async ({ p
   await expect(getButton(page, /^Pilates/)).toBeVisible();
   await expect(getButton(page, /^Spinning/)).toHaveCount(0);
   await expect(getButton(page, 'New session')).toHaveCount(0);
+});
+
+test("saving a session keeps a colleague's simultaneous change", async ({ page, backend }) => {
+  const { business, owner } = await createClub(backend);
+  const session = await createSession(backend, business.id, { startsAt: STARTS_AT });
+  await openApp(page, owner, getEditorPath(session), business.id);
+  await getField(page, 'Start time').fill('11:30');
+
+  await insertDocument(backend, sessionCollection, { ...session, capacity: 20 });
+  await expect(getField(page, 'Seats')).toHaveValue('20');
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'Session saved')).toBeVisible();
+  expect(await backend.findDocument(sessionCollection, session.id)).toMatchObject({
+    startsAt: toTimestamp(DATE, '11:30', TIME_ZONE),
+    capacity: 20,
+  });
 });

@@ -4,24 +4,25 @@ import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
 import { ClubSportField } from '@/components/catalogue/ClubSportField';
 import { ItemEditorPage } from '@/components/catalogue/ItemEditorPage';
+import { PriceField } from '@/components/catalogue/PriceField';
 import { Banner } from '@/components/ui/Banner';
 import { FormField } from '@/components/ui/FormField';
 import { LoadablePage } from '@/components/ui/LoadablePage';
-import { IntegerField, MoneyField } from '@/components/ui/NumberField';
+import { IntegerField } from '@/components/ui/NumberField';
 import { TextField } from '@/components/ui/TextField';
 import { activityDetailsSchema, saveActivityContract } from '@/domain/catalogue/contracts';
 import { activityCollection, type Activity } from '@/domain/catalogue/schemas';
 import { useClub } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
 import { useLiveDocument } from '@/hooks/core/useLiveData';
-import { useZodForm } from '@/hooks/core/useZodForm';
+import { useLiveZodForm } from '@/hooks/core/useZodForm';
 
 const NEW_ACTIVITY = { name: '', durationMin: 60, capacity: 12, archived: false };
 
 function ActivityForm({ activity }: { activity?: Activity }): ReactNode {
   const { t } = useTranslation();
   const { business } = useClub();
-  const form = useZodForm(
+  const form = useLiveZodForm(
     activityDetailsSchema,
     activity ?? { ...NEW_ACTIVITY, sport: business.sports[0] }
   );
@@ -67,13 +68,7 @@ function ActivityForm({ activity }: { activity?: Activity }): ReactNode {
         </FormField>
       </View>
       <FormField control={control} name="priceCents">
-        {(field) => (
-          <MoneyField
-            {...field}
-            label={t('catalogue.fields.price')}
-            hint={t('catalogue.fields.priceHint')}
-          />
-        )}
+        {(field) => <PriceField {...field} label={t('catalogue.fields.price')} />}
       </FormField>
       {activity && <Banner message={t('catalogue.activity.editHint')} />}
     </ItemEditorPage>

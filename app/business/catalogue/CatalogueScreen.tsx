@@ -25,7 +25,7 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>): React
   });
 
   return (
-    <Page isWide title={t('business.menu.Catalogue')}>
+    <Page isWide title={t('catalogue.title')}>
       <LoadableView source={catalogue}>
         {({ activities, facilities }) => (
           <Columns>
@@ -46,7 +46,7 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>): React
                 describeItem={describeFacility}
                 onOpenEditor={(facilityId) => navigation.navigate('FacilityEditor', { facilityId })}
               />
-              <Section title={t('business.menu.Plans')}>
+              <Section title={t('memberships.plans.title')}>
                 <Row
                   title={t('catalogue.plansLink')}
                   leading={<IconTile icon={Ticket} />}

@@ -3,23 +3,24 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { ClubSportField } from '@/components/catalogue/ClubSportField';
 import { ItemEditorPage } from '@/components/catalogue/ItemEditorPage';
+import { PriceField } from '@/components/catalogue/PriceField';
 import { FormField } from '@/components/ui/FormField';
 import { LoadablePage } from '@/components/ui/LoadablePage';
-import { IntegerField, MoneyField } from '@/components/ui/NumberField';
+import { IntegerField } from '@/components/ui/NumberField';
 import { TextField } from '@/components/ui/TextField';
 import { facilityDetailsSchema, saveFacilityContract } from '@/domain/catalogue/contracts';
 import { facilityCollection, type Facility } from '@/domain/catalogue/schemas';
 import { useClub } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
 import { useLiveDocument } from '@/hooks/core/useLiveData';
-import { useZodForm } from '@/hooks/core/useZodForm';
+import { useLiveZodForm } from '@/hooks/core/useZodForm';
 
 const NEW_FACILITY = { name: '', slotMinutes: 60, archived: false };
 
 function FacilityForm({ facility }: { facility?: Facility }): ReactNode {
   const { t } = useTranslation();
   const { business } = useClub();
-  const form = useZodForm(
+  const form = useLiveZodForm(
     facilityDetailsSchema,
     facility ?? { ...NEW_FACILITY, sport: business.sports[0] }
   );
@@ -58,13 +59,7 @@ function FacilityForm({ facility }: { facility?: Facility }): ReactNode {
         )}
       </FormField>
       <FormField control={control} name="pricePerSlotCents">
-        {(field) => (
-          <MoneyField
-            {...field}
-            label={t('catalogue.fields.slotPrice')}
-            hint={t('catalogue.fields.priceHint')}
-          />
-        )}
+        {(field) => <PriceField {...field} label={t('catalogue.fields.slotPrice')} />}
       </FormField>
     </ItemEditorPage>
   );

@@ -63,7 +63,7 @@ export function TimetableScreen(): ReactNode {
       <IconButton
         icon={ClipboardList}
         variant="tinted"
-        label={t('business.menu.DayBookings')}
+        label={t('business.menu.dayBookings')}
         onPress={() => navigation.navigate('DayBookings', { date })}
       />
       <IconButton icon={Plus} variant="filled" {...addAction} />

@@ -17,6 +17,7 @@ export const OTHER_CLUBS: SampleClub[] = [
       ],
     },
     owner: buildAccount('ruben', 'Rubén Ortega'),
+    photoVariants: [],
     facilities: [],
     classes: [
       {
@@ -57,6 +58,7 @@ export const OTHER_CLUBS: SampleClub[] = [
       payoutsEnabled: false,
     },
     owner: buildAccount('noa', 'Noa Ferrer'),
+    photoVariants: [0],
     facilities: [],
     classes: [
       {
@@ -98,6 +100,7 @@ export const OTHER_CLUBS: SampleClub[] = [
       ],
     },
     owner: buildAccount('alvaro', 'Álvaro Prieto'),
+    photoVariants: [1, 2],
     facilities: [
       {
         id: 'seed-clay-court',
@@ -134,6 +137,7 @@ export const OTHER_CLUBS: SampleClub[] = [
       lng: -6.0001,
     },
     owner: buildAccount('rocio', 'Rocío Vargas'),
+    photoVariants: [3, 4],
     facilities: [],
     classes: [
       {

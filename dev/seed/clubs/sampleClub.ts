@@ -13,6 +13,8 @@ export interface SampleClass {
 export interface SampleClub {
   business: Partial<Business> & Pick<Business, 'id'>;
   owner: Account;
+  /** Variants of `drawPicture`. */
+  photoVariants: number[];
   facilities: Omit<Facility, 'businessId' | 'archived'>[];
   classes: SampleClass[];
 }

@@ -97,3 +97,7 @@ test.each(['2027-03-02', '2027-03-09', '2027-03-16'])(
     expect(formatStart(moved)).toBe(`${date} 09:30`);
   }
 );
+
+test('a rental beyond the reach of series checks is refused', async () => {
+  await expectRefusal(studio.rentSlot(studio.court, '2029-03-06', '09:00'), 'start_too_far_ahead');
+});
