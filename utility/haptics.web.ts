@@ -10,3 +10,7 @@ export function playTapHaptic(): void {
 export function playSuccessHaptic(): void {
   playVibration([60, 100, 60]);
 }
+
+export function playErrorHaptic(): void {
+  playVibration([250]);
+}

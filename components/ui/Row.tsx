@@ -35,7 +35,7 @@ export function Row({
       <Touchable onPress={onPress} className="min-h-14 flex-1 flex-row items-center gap-3 p-3">
         {leading}
         <View className="flex-1 gap-0.5">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
           {subtitle ? (

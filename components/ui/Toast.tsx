@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { Refusal } from '@/domain/core/refusal';
@@ -9,6 +9,10 @@ import { Touchable } from './Touchable';
 
 /** Clears the tab bar and a page's bottom action. */
 const BOTTOM_OFFSET = 152;
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+});
 
 interface ToastAction {
   label: string;
@@ -65,10 +69,13 @@ function renderToast({
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={{ message: renderToast }}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    // The hidden toast rests below the window, which would otherwise make the page scrollable.
+    <View style={styles.overlay}>
+      <Toast
+        config={{ message: renderToast }}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      />
+    </View>
   );
 }

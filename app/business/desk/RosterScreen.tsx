@@ -15,7 +15,8 @@ import { List } from '@/components/ui/List';
 import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
 import { StatCard } from '@/components/ui/StatCard';
-import { isRental, needsSubstitute } from '@/domain/catalogue/sessions';
+import { isEditable } from '@/domain/catalogue/sessionEdits';
+import { needsSubstitute } from '@/domain/catalogue/sessions';
 import { hasRole } from '@/domain/core/roles';
 import { SECOND_MS } from '@/domain/core/time';
 import { getCheckInWindow } from '@/domain/desk/attendance';
@@ -69,10 +70,7 @@ function RosterPage({ roster }: { roster: Roster }): ReactNode {
   const navigation = useNavigation();
   const now = useNow(CLOCK_INTERVAL_MS);
   const { session } = roster;
-  const canEdit =
-    hasRole(useClub().staff.role, 'manager') &&
-    !isRental(session) &&
-    session.status === 'scheduled';
+  const canEdit = hasRole(useClub().staff.role, 'manager') && isEditable(session, now);
   const editButton = (
     <IconButton
       icon={Pencil}
