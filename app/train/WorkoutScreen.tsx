@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { DraftEditor } from '@/components/train/editor/DraftEditor';
@@ -33,6 +34,13 @@ function RunningWorkout({ navigation }: ScreenProps<'Workout'>): ReactNode {
   const validateDraft = useDraftValidation();
   const finishWorkout = useFinishWorkout();
   const [reviewOpenedAt, setReviewOpenedAt] = useState<number | null>(null);
+
+  // A link can open a second copy of this screen, in which the workout may then be ended.
+  useFocusEffect(
+    useCallback(() => {
+      if (!useWorkoutStore.getState().activeWorkout) navigation.goBack();
+    }, [navigation])
+  );
 
   function closeReview(): void {
     setReviewOpenedAt(null);

@@ -10,11 +10,11 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { listExerciseItems, type ExerciseFilter } from '@/domain/train/exerciseSearch';
-import { EQUIPMENT, MUSCLES, type Exercise } from '@/domain/train/schemas';
+import type { Exercise } from '@/domain/train/schemas';
 import { useHistoryIndex } from '@/hooks/activity/useHistoryIndex';
 import { useExercises } from '@/hooks/train/useExercises';
 import { CustomExerciseForm } from './CustomExerciseForm';
-import { FilterSelect } from './FilterSelect';
+import { ExerciseFilters } from './ExerciseFilters';
 
 const EMPTY_FILTER: ExerciseFilter = { searchText: '', muscle: null, equipment: null };
 
@@ -44,36 +44,12 @@ export function ExerciseListPage({
     onCreated?.(exercise);
   }
 
-  const toolbar = (
-    <>
-      <SearchField
-        label={t('train.exercises.search')}
-        value={filter.searchText}
-        onChange={(searchText) => setFilter({ ...filter, searchText })}
-      />
-      <View className="flex-row gap-2">
-        <FilterSelect
-          label={t('train.exercises.muscle')}
-          options={MUSCLES.map((value) => ({ value, label: t(`train.muscles.${value}`) }))}
-          value={filter.muscle}
-          onChange={(muscle) => setFilter({ ...filter, muscle })}
-        />
-        <FilterSelect
-          label={t('train.exercises.equipment')}
-          options={EQUIPMENT.map((value) => ({ value, label: t(`train.equipment.${value}`) }))}
-          value={filter.equipment}
-          onChange={(equipment) => setFilter({ ...filter, equipment })}
-        />
-      </View>
-    </>
-  );
-
   return (
     <Page
       title={title}
       layout="fill"
       actions={<IconButton icon={Plus} variant="tinted" {...createAction} />}
-      toolbar={toolbar}
+      toolbar={<ExerciseFilters filter={filter} onChange={setFilter} />}
       footer={footer}>
       <List
         // A new filter starts at the top of its results.
