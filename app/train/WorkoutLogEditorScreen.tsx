@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
+import { LogStartFields } from '@/components/activity/LogStartFields';
 import { DraftEditor } from '@/components/train/editor/DraftEditor';
 import { useDraftValidation } from '@/components/train/editor/useDraftValidation';
 import { useExerciseDraft } from '@/components/train/editor/useExerciseDraft';
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { DateTimeField } from '@/components/ui/DateTimeField';
 import { DurationField } from '@/components/ui/DurationField';
 import { FormField } from '@/components/ui/FormField';
 import { LoadablePage } from '@/components/ui/LoadablePage';
@@ -81,29 +80,7 @@ function WorkoutLogForm({ log, onSaved }: { log: WorkoutLog; onSaved(): void }):
           />
         )}
       </FormField>
-      <View className="flex-row gap-3">
-        <FormField control={control} name="date">
-          {(field) => (
-            <DateTimeField
-              {...field}
-              mode="date"
-              label={t('train.log.date')}
-              maximumDate={toLocalDate(now, timeZone)}
-              className="flex-[4]"
-            />
-          )}
-        </FormField>
-        <FormField control={control} name="time">
-          {(field) => (
-            <DateTimeField
-              {...field}
-              mode="time"
-              label={t('train.log.time')}
-              className="flex-[3]"
-            />
-          )}
-        </FormField>
-      </View>
+      <LogStartFields control={control} today={toLocalDate(now, timeZone)} />
       <FormField control={control} name="durationSeconds">
         {(field) => <DurationField {...field} label={t('train.stats.duration')} />}
       </FormField>

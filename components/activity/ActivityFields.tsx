@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { DateTimeField } from '@/components/ui/DateTimeField';
 import { DistanceField } from '@/components/ui/DistanceField';
 import { DurationField } from '@/components/ui/DurationField';
 import { FormField } from '@/components/ui/FormField';
@@ -16,6 +14,7 @@ import { formatPaceOrSpeed } from '@/domain/activity/pace';
 import { SPORTS } from '@/domain/core/sports';
 import { useProfile } from '@/hooks/auth/useAccount';
 import { useFormatter } from '@/hooks/core/useFormatter';
+import { LogStartFields } from './LogStartFields';
 
 interface ActivityFieldsProps {
   control: Control<ActivityForm, unknown, ActivityForm>;
@@ -46,29 +45,7 @@ export function ActivityFields({ control, today, hasMovingTime }: ActivityFields
           <SelectField {...field} label={t('activity.editor.sport')} options={sportOptions} />
         )}
       </FormField>
-      <View className="flex-row gap-3">
-        <FormField control={control} name="date">
-          {(field) => (
-            <DateTimeField
-              {...field}
-              mode="date"
-              label={t('activity.editor.date')}
-              maximumDate={today}
-              className="flex-[4]"
-            />
-          )}
-        </FormField>
-        <FormField control={control} name="time">
-          {(field) => (
-            <DateTimeField
-              {...field}
-              mode="time"
-              label={t('activity.editor.time')}
-              className="flex-[3]"
-            />
-          )}
-        </FormField>
-      </View>
+      <LogStartFields control={control} today={today} />
       <FormField control={control} name="durationSeconds">
         {(field) => <DurationField {...field} label={t('activity.figures.duration')} />}
       </FormField>

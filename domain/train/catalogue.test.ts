@@ -1,5 +1,6 @@
 import { LOCALES } from '@/domain/core/locale';
-import { findCatalogueExercise, getExerciseName, listCatalogueExercises } from './catalogue';
+import { findCatalogueExercise, listCatalogueExercises } from './catalogue';
+import { getExerciseLibrary } from './exerciseLibrary';
 import { exerciseSchema } from './schemas';
 
 describe.each(LOCALES)('the catalogue in %s', (locale) => {
@@ -21,9 +22,11 @@ test('an unknown ID finds no exercise', () => {
 test('a catalogue exercise is named in the requested locale', () => {
   const entry = { exerciseId: 'bench-press-barbell', name: 'Bench Press (Barbell)' };
 
-  expect(getExerciseName(entry, 'es')).toBe('Press de banca (barra)');
+  expect(getExerciseLibrary([], 'es').getName(entry)).toBe('Press de banca (barra)');
 });
 
-test('a custom exercise keeps its stored name', () => {
-  expect(getExerciseName({ exerciseId: 'custom', name: 'Tyre Flip' }, 'es')).toBe('Tyre Flip');
+test('a deleted custom exercise keeps its stored name', () => {
+  const entry = { exerciseId: 'custom', name: 'Tyre Flip' };
+
+  expect(getExerciseLibrary([], 'es').getName(entry)).toBe('Tyre Flip');
 });

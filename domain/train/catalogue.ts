@@ -1,6 +1,6 @@
 import catalogueData from '@/assets/exercises.json';
 import type { Locale } from '@/domain/core/locale';
-import type { Exercise, ExerciseEntry } from './schemas';
+import type { Exercise } from './schemas';
 
 interface CatalogueEntry extends Omit<Exercise, 'name'> {
   names: Record<Locale, string>;
@@ -21,14 +21,6 @@ export function listCatalogueExercises(locale: Locale = 'en'): Exercise[] {
 export function findCatalogueExercise(exerciseId: string, locale: Locale = 'en'): Exercise | null {
   const entry = entriesById.get(exerciseId);
   return entry ? toExercise(entry, locale) : null;
-}
-
-/** Returns the catalogue's name in `locale`, or the stored name of any other exercise. */
-export function getExerciseName(
-  { exerciseId, name }: Pick<ExerciseEntry, 'exerciseId' | 'name'>,
-  locale: Locale
-): string {
-  return entriesById.get(exerciseId)?.names[locale] ?? name;
 }
 
 export function isCustomExercise(exerciseId: string): boolean {

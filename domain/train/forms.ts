@@ -35,7 +35,7 @@ export type LogForm = z.infer<typeof logFormSchema>;
 export function createLogFormSchema(timeZone: string, now: number): typeof logFormSchema {
   return logFormSchema.refine(({ date, time }) => toTimestamp(date, time, timeZone) <= now, {
     path: ['time'],
-    params: { textKey: 'train.validation.future' },
+    params: { textKey: 'activity.editor.futureStart' },
   });
 }
 

@@ -17,7 +17,7 @@ export function truncateRoutineName(name: string): string {
 /** Returns what `log` recorded as a plan, without the exercises that have no sets. */
 export function createPlanFromLog(
   log: WorkoutLog,
-  getRestSeconds: (exerciseId: string) => number = () => DEFAULT_REST_SECONDS
+  getRestSeconds: (exerciseId: string) => number
 ): RoutineExercise[] {
   return log.exercises
     .map((entry, exerciseIndex) => ({
@@ -29,14 +29,6 @@ export function createPlanFromLog(
         .map((set) => omit(set, ['exerciseIndex', 'rpe'])),
     }))
     .filter(({ sets }) => sets.length > 0);
-}
-
-/** `log` must have at least one set, since a routine needs an exercise. */
-export function createRoutineFromLog(
-  log: WorkoutLog,
-  { id, name }: Pick<Routine, 'id' | 'name'>
-): RecordDraft<Routine> {
-  return { id, name: truncateRoutineName(name), exercises: createPlanFromLog(log), weekdays: [] };
 }
 
 /** Shortens the name where needed, so that `suffix` always fits. */

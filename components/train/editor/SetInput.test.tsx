@@ -9,7 +9,15 @@ function StatefulInput({ field = 'weightKg', units = 'metric', mountKey }) {
   const [value, setValue] = useState(null);
   return (
     <I18nextProvider i18n={i18n}>
-      <SetInput key={mountKey} field={field} label="Value" units={units} value={value} defaultValue={null} onChange={setValue} />
+      <SetInput
+        key={mountKey}
+        field={field}
+        label="Value"
+        units={units}
+        value={value}
+        defaultValue={null}
+        onChange={setValue}
+      />
     </I18nextProvider>
   );
 }
@@ -19,7 +27,9 @@ function getInput() {
 }
 
 function typeText(text) {
-  for (const character of text) fireEvent.changeText(getInput(), getInput().props.value + character);
+  for (const character of text) {
+    fireEvent.changeText(getInput(), getInput().props.value + character);
+  }
 }
 
 test('a typed weight is converted when the units change', () => {

@@ -28,7 +28,10 @@ export function ExerciseFilters({ filter, onChange }: ExerciseFiltersProps): Rea
           label={t('train.exercises.muscle')}
           text={muscle ? t(`train.muscles.${muscle}`) : t('train.exercises.muscle')}
           isActive={muscle !== null}
-          options={[allOption, ...MUSCLES.map((value) => ({ value, label: t(`train.muscles.${value}`) }))]}
+          options={[
+            allOption,
+            ...MUSCLES.map((value) => ({ value, label: t(`train.muscles.${value}`) })),
+          ]}
           value={muscle}
           onChange={(value) => onChange({ ...filter, muscle: value })}
         />
@@ -36,7 +39,10 @@ export function ExerciseFilters({ filter, onChange }: ExerciseFiltersProps): Rea
           label={t('train.exercises.equipment')}
           text={equipment ? t(`train.equipment.${equipment}`) : t('train.exercises.equipment')}
           isActive={equipment !== null}
-          options={[allOption, ...EQUIPMENT.map((value) => ({ value, label: t(`train.equipment.${value}`) }))]}
+          options={[
+            allOption,
+            ...EQUIPMENT.map((value) => ({ value, label: t(`train.equipment.${value}`) })),
+          ]}
           value={equipment}
           onChange={(value) => onChange({ ...filter, equipment: value })}
         />

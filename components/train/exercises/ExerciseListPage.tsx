@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
-import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { listExerciseItems, type ExerciseFilter } from '@/domain/train/exerciseSearch';

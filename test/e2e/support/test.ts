@@ -7,10 +7,14 @@ const config = getTestConfig();
 /** What Chromium and Firestore log while a test has switched the network off. */
 const OFFLINE_MESSAGE = /ERR_INTERNET_DISCONNECTED|Could not reach Cloud Firestore backend/;
 
+/** Firestore requests this image after a dropped connection. Its host does not resolve in tests. */
+const CONNECTIVITY_PROBE_PATH = '/images/cleardot.gif';
+
 function collectConsoleErrors(context, errors) {
   context.on('weberror', (webError) => errors.push(webError.error().stack));
   context.on('console', (message) => {
     if (message.type() !== 'error' || OFFLINE_MESSAGE.test(message.text())) return;
+    if (message.location().url.includes(CONNECTIVITY_PROBE_PATH)) return;
     // A coded refusal is an HTTP 4xx response, which Chromium logs as an error.
     const isRefusal =
       message.location().url.includes(`:${config.ports.functions}/`) &&
