@@ -7,22 +7,24 @@ import { DayStrip } from '@/components/ui/DayStrip';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
+import { getFirstRentalDate } from '@/domain/bookings/rentalDates';
 import type { Business } from '@/domain/business/schemas';
 import { facilityCollection, type Facility } from '@/domain/catalogue/schemas';
 import { useWithBusiness } from '@/hooks/bookings/useWithBusiness';
 import { useFormatter } from '@/hooks/core/useFormatter';
-import { useToday } from '@/hooks/core/useNow';
+import { useNow, useToday } from '@/hooks/core/useNow';
 
 function SlotPicker({ business, facility }: { business: Business; facility: Facility }): ReactNode {
   const { t } = useTranslation();
   const today = useToday(business.timeZone);
-  const [date, setDate] = useState(today);
+  const firstDate = getFirstRentalDate(business, facility, useNow());
+  const [date, setDate] = useState(firstDate);
 
   if (business.status === 'closed') return <Banner message={t('refusals.business_closed')} />;
   if (facility.archived) return <Banner message={t('refusals.not_found')} />;
   return (
     <>
-      <DayStrip date={date} today={today} minimumDate={today} onChange={setDate} />
+      <DayStrip date={date} today={today} minimumDate={firstDate} onChange={setDate} />
       <SlotGrid business={business} facility={facility} date={date} />
     </>
   );

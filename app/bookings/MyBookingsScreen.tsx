@@ -8,11 +8,13 @@ import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { usePastBookings, useUpcomingItems } from '@/hooks/bookings/useMyBookings';
+import { selectActiveClub, useWorkspaceStore } from '@/store/workspace';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
 function UpcomingList({ onExplore }: { onExplore(): void }): ReactNode {
   const { t } = useTranslation();
+  const hasExploreTab = useWorkspaceStore(selectActiveClub) === null;
   return (
     <List
       source={useUpcomingItems()}
@@ -21,7 +23,9 @@ function UpcomingList({ onExplore }: { onExplore(): void }): ReactNode {
         icon: CalendarPlus,
         title: t('bookings.mine.noUpcoming'),
         message: t('bookings.mine.noUpcomingHint'),
-        action: { label: t('bookings.mine.explore'), onPress: onExplore },
+        action: hasExploreTab
+          ? { label: t('bookings.mine.explore'), onPress: onExplore }
+          : undefined,
       }}
     />
   );

@@ -1,13 +1,21 @@
+import { maxBy } from 'es-toolkit/array';
 import type { Business } from '@/domain/business/schemas';
 import type { Session } from '@/domain/catalogue/schemas';
 import { isRental } from '@/domain/catalogue/sessions';
 import type { RefusalCode } from '@/domain/core/codes';
 import type { Booking, WaitlistEntry } from './schemas';
-import { countAvailableSeats, findBookingRestriction, isUpcoming } from './seats';
+import {
+  countAvailableSeats,
+  findBookingRestriction,
+  getDisplayStatus,
+  isHoldExpired,
+  isUpcoming,
+} from './seats';
 
 /** Where a member stands with one session. */
 export type SeatState =
-  | { kind: 'available' | 'full' }
+  | { kind: 'available'; seatCount: number; hasExpiredHold: boolean }
+  | { kind: 'full' }
   | { kind: 'closed'; reason: RefusalCode }
   | { kind: 'booked' | 'held'; booking: Booking }
   | { kind: 'waiting' | 'offered'; entry: WaitlistEntry };
@@ -23,7 +31,8 @@ export function getSeatState(
   { bookings, entries }: MemberRecords,
   now: number
 ): SeatState {
-  const booking = bookings.find((item) => item.sessionId === session.id && isUpcoming(item, now));
+  const sessionBookings = bookings.filter(({ sessionId }) => sessionId === session.id);
+  const booking = sessionBookings.find((item) => isUpcoming(item, now));
   if (booking && booking.status !== 'pending_payment') return { kind: 'booked', booking };
 
   const reason = findBookingRestriction(session, business, now);
@@ -32,7 +41,16 @@ export function getSeatState(
 
   const entry = entries.find((item) => item.sessionId === session.id && item.expiresAt > now);
   if (entry) return { kind: entry.status, entry };
-  if (countAvailableSeats(session) > 0) return { kind: 'available' };
+
+  // The member's expired hold stays in `bookedCount` until the server reclaims it.
+  const expiredHoldCount = sessionBookings.filter((item) => isHoldExpired(item, now)).length;
+  const bookedCount = session.bookedCount - expiredHoldCount;
+  const seatCount = countAvailableSeats({ ...session, bookedCount });
+  if (seatCount > 0) {
+    const lastBooking = maxBy(sessionBookings, ({ createdAt }) => createdAt);
+    const lastStatus = lastBooking && getDisplayStatus(lastBooking, now);
+    return { kind: 'available', seatCount, hasExpiredHold: lastStatus === 'expired' };
+  }
   return isRental(session) ? { kind: 'closed', reason: 'slot_taken' } : { kind: 'full' };
 }
 

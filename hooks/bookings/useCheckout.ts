@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { hasCardPayments } from '@/api/bookings';
 import type { MemberPayment } from '@/domain/bookings/contracts';
+import { isBeforeRefundDeadline } from '@/domain/bookings/refunds';
 import { getSeatState, type SeatState } from '@/domain/bookings/seatState';
 import type { Business } from '@/domain/business/schemas';
 import type { Session } from '@/domain/catalogue/schemas';
@@ -20,6 +21,10 @@ export interface Checkout {
   acceptsCards: boolean;
   /** The card was charged, but the server has not confirmed the hold yet. */
   hasPendingReceipt: boolean;
+  /** From the waitlist, a freed seat would be booked instead of offered. */
+  isPromotedAutomatically: boolean;
+  /** Booking takes money or a limited credit. */
+  hasCost: boolean;
   payWith: MemberPayment;
   setPayWith(payWith: MemberPayment): void;
 }
@@ -47,6 +52,10 @@ export function useCheckout(session: Session, business: Business): Loadable<Chec
       credit,
       acceptsCards: business.payoutsEnabled && hasCardPayments(),
       hasPendingReceipt: seat.kind === 'held' && seat.booking.id in pendingReceipts,
+      isPromotedAutomatically:
+        (priceCents === 0 || credit.membership !== null) &&
+        isBeforeRefundDeadline(session.startsAt, now),
+      hasCost: priceCents > 0 && (payment === 'card' || credit.membership?.creditsLeft !== null),
       payWith: priceCents === 0 ? 'free' : payment,
       setPayWith,
     };

@@ -41,7 +41,7 @@ export function useMyWaitlistEntries(): Loadable<WaitlistEntry[]> {
   return useLiveQuery(buildMyWaitlistQuery(useIdentity().userId));
 }
 
-/** Watches upcoming bookings and waitlist entries: offers first, then in order of their start. */
+/** Watches upcoming bookings and waitlist entries: offers and holds first, then by start. */
 export function useUpcomingItems(): Loadable<(Booking | WaitlistEntry)[]> {
   const now = useNow();
   const entries = useMyWaitlistEntries().data ?? [];
@@ -51,7 +51,7 @@ export function useUpcomingItems(): Loadable<(Booking | WaitlistEntry)[]> {
         ...bookings.filter((booking) => isUpcoming(booking, now)),
         ...entries.filter((entry) => entry.expiresAt > now),
       ],
-      [({ status }) => status !== 'offered', 'startsAt']
+      [({ status }) => status !== 'offered' && status !== 'pending_payment', 'startsAt']
     )
   );
 }

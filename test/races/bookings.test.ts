@@ -1,5 +1,5 @@
 import { countBy } from 'es-toolkit/array';
-import { createAccount } from '@/dev/fixtures/auth';
+import { createAccount, createAccounts } from '@/dev/fixtures/auth';
 import { createBooking, createBookingReceipt, requestSeat } from '@/dev/fixtures/bookings';
 import { createClub } from '@/dev/fixtures/business';
 import { createFacility, createSession } from '@/dev/fixtures/catalogue';
@@ -16,7 +16,6 @@ import { UnitOfWork } from '@/functions/core/unitOfWork';
 import {
   cancelBooking,
   cancelSession,
-  createAccounts,
   createClubWithSession,
   createCreditHolder,
   expectConsistentSession,

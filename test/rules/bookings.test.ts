@@ -1,10 +1,10 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { createAccounts } from '@/dev/fixtures/auth';
 import { createBooking } from '@/dev/fixtures/bookings';
 import { createClub } from '@/dev/fixtures/business';
 import { createSession } from '@/dev/fixtures/catalogue';
 import { createStaffAccount } from '@/dev/fixtures/staff';
 import { joinWaitlistContract } from '@/domain/bookings/contracts';
-import { createAccounts } from '@/test/support/bookings';
 import { setUpBackend } from '@/test/support/setUpBackend';
 import { setUpRules } from '@/test/support/setUpRules';
 

@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit/math';
-import { createAccount } from '@/dev/fixtures/auth';
 import { createClub } from '@/dev/fixtures/business';
 import { createSession } from '@/dev/fixtures/catalogue';
 import { createMember } from '@/dev/fixtures/clients';
@@ -21,10 +20,6 @@ import { runUnitOfWork } from '@/functions/core/transaction';
 export async function createClubWithSession(backend, sessionOverrides = {}, clubOverrides = {}) {
   const { business, owner } = await createClub(backend, clubOverrides);
   return { business, owner, session: await createSession(backend, business.id, sessionOverrides) };
-}
-
-export function createAccounts(backend, accountCount) {
-  return Promise.all(Array.from({ length: accountCount }, () => createAccount(backend)));
 }
 
 export async function createCreditHolder(backend, businessId, creditsLeft = 1) {

@@ -28,14 +28,15 @@ function RequestButton({ request, ...buttonProps }: RequestButtonProps): ReactNo
   );
 }
 
-/** The action of each seat state other than booking: join, leave, decline, release or show. */
-export function SeatActionButton({
-  sessionId,
-  seat,
-}: {
+interface SeatActionButtonProps {
   sessionId: string;
   seat: SeatState;
-}): ReactNode {
+  /** Called when the member starts a change. */
+  onStart(): void;
+}
+
+/** The action of each seat state other than booking: join, leave, decline, release or show. */
+export function SeatActionButton({ sessionId, seat, onStart }: SeatActionButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const join = useCallable(joinWaitlistContract);
@@ -43,11 +44,13 @@ export function SeatActionButton({
   const release = useCallable(cancelBookingContract);
 
   async function joinWaitlist(): Promise<void> {
+    onStart();
     const outcome = await join.run({ sessionId });
     if (outcome.ok) localNotifications.requestPermission();
   }
 
   async function leaveWaitlist(): Promise<void> {
+    onStart();
     const isConfirmed = await requestConfirmation({
       title: t('bookings.waitlist.leaveTitle'),
       message: t('bookings.waitlist.leaveMessage'),
@@ -57,18 +60,32 @@ export function SeatActionButton({
     if (isConfirmed) await leave.run({ sessionId });
   }
 
+  async function releaseHold(bookingId: string): Promise<void> {
+    onStart();
+    await release.run({ bookingId, acceptsNoRefund: false });
+  }
+
   switch (seat.kind) {
     case 'full':
       return (
         <RequestButton request={join} label={t('bookings.waitlist.join')} onPress={joinWaitlist} />
       );
     case 'waiting':
-    case 'offered':
       return (
         <RequestButton
           request={leave}
           variant="secondary"
-          label={t(`bookings.waitlist.${seat.kind === 'offered' ? 'decline' : 'leave'}`)}
+          label={t('bookings.waitlist.leave')}
+          onPress={leaveWaitlist}
+        />
+      );
+    case 'offered':
+      return (
+        <RequestButton
+          request={leave}
+          variant="plain"
+          size="small"
+          label={t('bookings.waitlist.decline')}
           onPress={leaveWaitlist}
         />
       );
@@ -76,9 +93,10 @@ export function SeatActionButton({
       return (
         <RequestButton
           request={release}
-          variant="secondary"
+          variant="plain"
+          size="small"
           label={t('bookings.hold.release')}
-          onPress={() => release.run({ bookingId: seat.booking.id, acceptsNoRefund: false })}
+          onPress={() => releaseHold(seat.booking.id)}
         />
       );
     case 'booked':

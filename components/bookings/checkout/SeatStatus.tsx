@@ -35,22 +35,23 @@ function CountdownRow({ title, subtitle, remainingMs }: CountdownRowProps): Reac
 /** Explains the member's hold, offer, waitlist position or booking for one session. */
 export function SeatStatus({ checkout }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation();
-  const { seat, now, hasPendingReceipt } = checkout;
+  const { seat, now, hasPendingReceipt, isPromotedAutomatically } = checkout;
+  const waitlistHint = t(`bookings.waitlist.${isPromotedAutomatically ? 'willBook' : 'willOffer'}`);
 
   switch (seat.kind) {
     case 'available':
-      return null;
+      return seat.hasExpiredHold && <Banner icon={Timer} message={t('bookings.hold.expired')} />;
     case 'closed':
       return <Banner tone="warning" message={t(`refusals.${seat.reason}`)} />;
     case 'booked':
       return <Banner tone="success" icon={CircleCheck} message={t('bookings.checkout.booked')} />;
     case 'full':
-      return <Banner icon={ListOrdered} message={t('bookings.waitlist.explanation')} />;
+      return <Banner icon={ListOrdered} message={waitlistHint} />;
     case 'waiting':
       return (
         <Row
           title={t('bookings.waitlist.position', { position: seat.entry.position })}
-          subtitle={t('bookings.waitlist.explanation')}
+          subtitle={waitlistHint}
           leading={<IconTile icon={ListOrdered} tone="warning" />}
         />
       );

@@ -5,7 +5,6 @@ import { useSpanFormatter } from '@/components/bookings/useSpanFormatter';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { DividedList } from '@/components/ui/DividedList';
 import { HeroCard } from '@/components/ui/HeroCard';
-import { countAvailableSeats } from '@/domain/bookings/seats';
 import type { Business } from '@/domain/business/schemas';
 import type { Session } from '@/domain/catalogue/schemas';
 import { isRental } from '@/domain/catalogue/sessions';
@@ -29,7 +28,7 @@ export function SessionOverview({ session, business, checkout }: SessionOverview
   function getSeatBadge(): string | undefined {
     if (seat.kind === 'full' || seat.kind === 'waiting') return t('refusals.session_full');
     if (seat.kind !== 'available' || isRental(session)) return undefined;
-    return t('bookings.checkout.seatsLeft', { count: countAvailableSeats(session) });
+    return t('bookings.checkout.seatsLeft', { count: seat.seatCount });
   }
 
   return (
@@ -53,7 +52,7 @@ export function SessionOverview({ session, business, checkout }: SessionOverview
           label={t('bookings.checkout.price')}
           value={priceCents === 0 ? t('bookings.payments.free') : formatMoney(priceCents)}
         />
-        {priceCents > 0 && seat.kind !== 'closed' && seat.kind !== 'booked' && (
+        {checkout.hasCost && seat.kind !== 'closed' && seat.kind !== 'booked' && (
           <RefundDeadlineRow startsAt={session.startsAt} timeZone={timeZone} now={now} />
         )}
       </DividedList>

@@ -1,4 +1,4 @@
-import { createAccount } from '@/dev/fixtures/auth';
+import { createAccount, createAccounts } from '@/dev/fixtures/auth';
 import { createBooking, requestSeat } from '@/dev/fixtures/bookings';
 import { createClub } from '@/dev/fixtures/business';
 import { createClient, createMember } from '@/dev/fixtures/clients';
@@ -13,7 +13,6 @@ import { createId } from '@/functions/core/documents';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import {
   cancelBooking,
-  createAccounts,
   createClubWithSession,
   createCreditHolder,
   getBookedCount,

@@ -1,4 +1,4 @@
-import { createAccount } from '@/dev/fixtures/auth';
+import { createAccount, createAccounts } from '@/dev/fixtures/auth';
 import { createBooking } from '@/dev/fixtures/bookings';
 import { createClub } from '@/dev/fixtures/business';
 import { getSessionImpactContract, joinWaitlistContract } from '@/domain/bookings/contracts';
@@ -10,7 +10,6 @@ import { runUnitOfWork } from '@/functions/core/transaction';
 import {
   cancelBooking,
   cancelSession,
-  createAccounts,
   createClubWithSession,
   createCreditHolder,
   getBookedCount,

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
+import { createAccounts } from '@/dev/fixtures/auth';
 import { createBooking, requestSeat } from '@/dev/fixtures/bookings';
 import { joinWaitlistContract, leaveWaitlistContract } from '@/domain/bookings/contracts';
 import { bookingCollection } from '@/domain/bookings/schemas';
@@ -7,7 +8,6 @@ import { MINUTE_MS } from '@/domain/core/time';
 import { paymentCollection } from '@/domain/payments/schemas';
 import {
   cancelBooking,
-  createAccounts,
   createClubWithSession,
   createCreditHolder,
   expectConsistentSession,

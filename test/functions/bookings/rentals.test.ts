@@ -1,9 +1,10 @@
+import { createAccounts } from '@/dev/fixtures/auth';
 import { requestSeat } from '@/dev/fixtures/bookings';
 import { createClub } from '@/dev/fixtures/business';
 import { createFacility, createSession } from '@/dev/fixtures/catalogue';
 import { sessionCollection } from '@/domain/catalogue/schemas';
 import { MINUTE_MS, toTimestamp } from '@/domain/core/time';
-import { cancelBooking, createAccounts, rentSlot } from '@/test/support/bookings';
+import { cancelBooking, rentSlot } from '@/test/support/bookings';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();

@@ -1,4 +1,4 @@
-import { createAccount } from '@/dev/fixtures/auth';
+import { createAccount, createAccounts } from '@/dev/fixtures/auth';
 import { createBooking, requestSeat } from '@/dev/fixtures/bookings';
 import { joinWaitlistContract, leaveWaitlistContract } from '@/domain/bookings/contracts';
 import { bookingCollection, waitlistCollection } from '@/domain/bookings/schemas';
@@ -6,7 +6,6 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/core/time';
 import { expireWaitlistEntries } from '@/functions/bookings/expiry';
 import {
   cancelBooking,
-  createAccounts,
   createClubWithSession,
   createCreditHolder,
   getCreditsLeft,
