@@ -1,5 +1,5 @@
 import { joinWaitlistContract } from '@/domain/bookings/contracts';
-import { waitlistCollection } from '@/domain/bookings/schemas';
+import { waitlistCollection, type WaitlistEntry } from '@/domain/bookings/schemas';
 import {
   countAvailableSeats,
   findBookingRestriction,
@@ -11,14 +11,20 @@ import { isRental } from '@/domain/catalogue/sessions';
 import { Refusal } from '@/domain/core/refusal';
 import { resolveMemberClient } from '@/functions/clients/resolveMemberClient';
 import { defineCallable } from '@/functions/core/callable';
+import type { Caller } from '@/functions/core/context';
 import { createId } from '@/functions/core/documents';
-import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
+import { createGroupCommit } from './createGroupCommit';
 import { reclaimExpiredSeats } from './expiry';
 import { findWaitlistEntry, listLiveBookings } from './queries';
 
 const MAX_WAITLIST_LENGTH = 50;
 const MAX_WAITLISTS_PER_USER = 10;
+
+interface JoinRequest {
+  sessionId: string;
+  caller: Caller;
+}
 
 async function requireWaitlistOpen(
   work: UnitOfWork,
@@ -37,32 +43,44 @@ async function requireWaitlistOpen(
   }
 }
 
-export const joinWaitlist = defineCallable(joinWaitlistContract, ({ sessionId }, context) =>
-  runUnitOfWork(context, async (work) => {
-    const { userId } = context.caller;
-    const session = await reclaimExpiredSeats(work, sessionId);
-    const business = await work.get(businessCollection, session.businessId);
-    const restriction = findBookingRestriction(session, business, work.now);
-    if (restriction) throw new Refusal(restriction);
+async function appendEntry(
+  work: UnitOfWork,
+  { sessionId, caller }: JoinRequest
+): Promise<WaitlistEntry> {
+  const { userId } = caller;
+  const session = await reclaimExpiredSeats(work, sessionId);
+  const business = await work.get(businessCollection, session.businessId);
+  const restriction = findBookingRestriction(session, business, work.now);
+  if (restriction) throw new Refusal(restriction);
 
-    const existingEntry = await findWaitlistEntry(work, sessionId, userId);
-    if (existingEntry) return { position: existingEntry.position };
-    await requireWaitlistOpen(work, session, userId);
+  const existingEntry = await findWaitlistEntry(work, sessionId, userId);
+  if (existingEntry) return existingEntry;
+  await requireWaitlistOpen(work, session, userId);
 
-    const client = await resolveMemberClient(work, business.id, context.caller);
-    const position = session.waitlistCount + 1;
-    work.update(sessionCollection, sessionId, { waitlistCount: position });
-    work.save(waitlistCollection, {
-      ...summarizeSession(session, business),
-      id: createId(),
-      userId,
-      clientId: client.id,
-      clientName: client.name,
-      position,
-      status: 'waiting',
-      expiresAt: session.startsAt,
-      createdAt: work.now,
-    });
-    return { position };
-  })
-);
+  const client = await resolveMemberClient(work, business.id, caller);
+  const position = session.waitlistCount + 1;
+  work.update(sessionCollection, sessionId, { waitlistCount: position });
+  return work.save(waitlistCollection, {
+    ...summarizeSession(session, business),
+    id: createId(),
+    userId,
+    clientId: client.id,
+    clientName: client.name,
+    position,
+    status: 'waiting',
+    expiresAt: session.startsAt,
+    createdAt: work.now,
+  });
+}
+
+async function countVacancies(work: UnitOfWork, { sessionId }: JoinRequest): Promise<number> {
+  const { waitlistCount } = await work.get(sessionCollection, sessionId);
+  return MAX_WAITLIST_LENGTH - waitlistCount;
+}
+
+const submitRequest = createGroupCommit({ applyRequest: appendEntry, countVacancies });
+
+export const joinWaitlist = defineCallable(joinWaitlistContract, async ({ sessionId }, context) => {
+  const entry = await submitRequest(context, sessionId, { sessionId, caller: context.caller });
+  return { position: entry.position };
+});

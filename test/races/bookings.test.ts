@@ -4,7 +4,7 @@ import { createBooking, createBookingReceipt, requestSeat } from '@/dev/fixtures
 import { createClub } from '@/dev/fixtures/business';
 import { createFacility, createSession } from '@/dev/fixtures/catalogue';
 import { freezeClock } from '@/dev/invokeCallable';
-import { confirmBookingPaymentContract } from '@/domain/bookings/contracts';
+import { confirmBookingPaymentContract, joinWaitlistContract } from '@/domain/bookings/contracts';
 import { bookingCollection } from '@/domain/bookings/schemas';
 import { DAY_MS } from '@/domain/core/time';
 import { membershipCollection } from '@/domain/memberships/schemas';
@@ -96,6 +96,21 @@ test('of two members on an untouched court slot, one wins', async () => {
   const requests = await raceTwoInstances(runUnitOfWork, business.id, target);
 
   expect(await countOutcomes(requests)).toEqual({ confirmed: 1, slot_taken: 1 });
+});
+
+test('members who join a waitlist at once get consecutive positions', async () => {
+  const { owner, session } = await createClubWithSession(backend, { capacity: 1 });
+  await createBooking(backend, owner, session);
+  const accounts = await createAccounts(backend, 5);
+
+  const entries = await Promise.all(
+    accounts.map((account) =>
+      backend.call(account, joinWaitlistContract, { sessionId: session.id })
+    )
+  );
+
+  expect(entries.map((entry) => entry.position)).toEqual([1, 2, 3, 4, 5]);
+  await expectConsistentSession(backend, session);
 });
 
 test('one credit pays for only one of two classes booked at once', async () => {
