@@ -6,7 +6,6 @@ import { clientsFunctions } from './clients';
 import { coachFunctions } from './coach';
 import { communityFunctions } from './community';
 import { coreFunctions } from './core';
-import { dashboardFunctions } from './dashboard';
 import { deskFunctions } from './desk';
 import { financesFunctions } from './finances';
 import { imagesFunctions } from './images';
@@ -26,7 +25,6 @@ const subjects = [
   coachFunctions,
   communityFunctions,
   coreFunctions,
-  dashboardFunctions,
   deskFunctions,
   financesFunctions,
   imagesFunctions,

@@ -14,7 +14,7 @@ import { planCollection, type MembershipPlan, type PlanTerms } from '@/domain/me
 import { useClub } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
 import { useLiveDocument } from '@/hooks/core/useLiveData';
-import { useZodForm } from '@/hooks/core/useZodForm';
+import { useLiveZodForm } from '@/hooks/core/useZodForm';
 
 const NEW_PLAN_TERMS: Partial<PlanTerms> = {
   name: '',
@@ -30,7 +30,7 @@ function PlanEditor({ plan }: { plan: MembershipPlan | null }): ReactNode {
   const navigation = useNavigation();
   const { business } = useClub();
   const save = useCallable(savePlanContract);
-  const form = useZodForm(planInputSchema, plan ?? NEW_PLAN_TERMS);
+  const form = useLiveZodForm(planInputSchema, plan ?? NEW_PLAN_TERMS);
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
 
   async function savePlan(terms: PlanTerms): Promise<void> {

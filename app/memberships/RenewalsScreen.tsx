@@ -24,9 +24,10 @@ function getTone({ status, dueAt, cardChargeId }: Membership): Tone {
 function RenewalRow({ membership }: { membership: Membership }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, clientName, terms, dueAt, cardChargeId, creditsLeft } = membership;
+  const { id, clientName, dueAt, cardChargeId, creditsLeft } = membership;
+  const { terms } = dueAt === null ? membership : getRenewalPlan(membership);
   const amountText = t(`memberships.renewals.${cardChargeId === null ? 'atDesk' : 'byCard'}`, {
-    amountCents: getRenewalPlan(membership).terms.priceCents,
+    amountCents: terms.priceCents,
   });
 
   return (

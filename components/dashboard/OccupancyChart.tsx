@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Section } from '@/components/ui/Section';
 import type { Session } from '@/domain/catalogue/schemas';
+import { getOccupancyRatio } from '@/domain/catalogue/sessions';
 import { getWeekday, toLocalDate, WEEKDAYS } from '@/domain/core/time';
-import { getOccupancy } from '@/domain/dashboard/occupancy';
 import { useClub } from '@/hooks/business/useClub';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useCurrentSessions } from '@/hooks/dashboard/useDashboard';
@@ -30,7 +30,7 @@ export function OccupancyChart(): ReactNode {
       getWeekday(toLocalDate(startsAt, timeZone))
     );
     return WEEKDAYS.map((weekday) => {
-      const { ratio } = getOccupancy(sessionsByWeekday[weekday] ?? []);
+      const ratio = getOccupancyRatio(sessionsByWeekday[weekday] ?? []) ?? 0;
       return {
         label: formatWeekday(weekday, 'short'),
         value: ratio,

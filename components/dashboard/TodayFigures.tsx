@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { StatCard } from '@/components/ui/StatCard';
 import type { Session } from '@/domain/catalogue/schemas';
-import { getOccupancy } from '@/domain/dashboard/occupancy';
+import { getOccupancyRatio, isScheduledClass } from '@/domain/catalogue/sessions';
 import { useClub } from '@/hooks/business/useClub';
 import { useClientCount } from '@/hooks/clients/useClients';
 import { useFormatter } from '@/hooks/core/useFormatter';
@@ -29,8 +29,11 @@ function useOccupancyFigure(sessions: Session[]): Figure {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPercent } = useFormatter();
-  const { bookedCount, capacity, ratio } = getOccupancy(sessions);
-  const hasClasses = capacity > 0;
+  const classes = sessions.filter(isScheduledClass);
+  const bookedCount = sumBy(classes, (session) => session.bookedCount);
+  const capacity = sumBy(classes, (session) => session.capacity);
+  const ratio = getOccupancyRatio(classes);
+  const hasClasses = ratio !== null;
   return {
     label: t('dashboard.occupancy.title'),
     value: hasClasses ? formatPercent(ratio) : MISSING_VALUE,

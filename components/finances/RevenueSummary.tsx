@@ -5,11 +5,24 @@ import { Columns } from '@/components/ui/Columns';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
-import { StatCard } from '@/components/ui/StatCard';
 import { Text } from '@/components/ui/Text';
 import { REVENUE_METHODS, sumRevenue } from '@/domain/finances/revenue';
 import type { RevenueTotal } from '@/domain/finances/schemas';
 import { useFormatter } from '@/hooks/core/useFormatter';
+
+function Subtotal({ label, cents }: { label: string; cents: number }): ReactNode {
+  const { formatMoney } = useFormatter();
+  return (
+    <View className="flex-1">
+      <Text variant="label" color="white">
+        {label}
+      </Text>
+      <Text variant="section" color="white">
+        {formatMoney(cents)}
+      </Text>
+    </View>
+  );
+}
 
 function MethodBreakdown({ totals }: { totals: RevenueTotal[] }): ReactNode {
   const { t } = useTranslation();
@@ -47,13 +60,12 @@ export function RevenueSummary({ totals }: { totals: RevenueTotal[] }): ReactNod
 
   return (
     <Columns>
-      <View className="gap-3">
-        <HeroCard label={t('finances.net')} figure={formatMoney(netCents)} />
-        <View className="flex-row gap-3">
-          <StatCard label={t('finances.gross')} value={formatMoney(grossCents)} />
-          <StatCard label={t('finances.refunds')} value={formatMoney(refundCents)} />
+      <HeroCard label={t('finances.net')} figure={formatMoney(netCents)}>
+        <View className="flex-row gap-3 border-t border-white/30 pt-3">
+          <Subtotal label={t('finances.gross')} cents={grossCents} />
+          <Subtotal label={t('finances.refunds')} cents={refundCents} />
         </View>
-      </View>
+      </HeroCard>
       {totals.length > 0 && <MethodBreakdown totals={totals} />}
     </Columns>
   );

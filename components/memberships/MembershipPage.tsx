@@ -40,7 +40,13 @@ export function MembershipPage({
   const { t } = useTranslation();
   const ledger = useLedger(membership);
   const buttons = actions.map((action) => (
-    <Button key={action.label} {...action} size="small" variant="tinted" className="grow" />
+    <Button
+      key={action.label}
+      {...action}
+      size="small"
+      variant="tinted"
+      className="min-w-[45%] grow"
+    />
   ));
 
   return (

@@ -32,7 +32,7 @@ export function PlanFields({ form }: { form: UseFormReturn<PlanTerms> }): ReactN
     if (selectedInterval === interval) return;
     const isPack = selectedInterval === null;
     form.setValue('interval', selectedInterval, { shouldDirty: true });
-    form.setValue('validityDays', isPack ? DEFAULT_VALIDITY_DAYS : null);
+    form.setValue('validityDays', isPack ? DEFAULT_VALIDITY_DAYS : null, { shouldDirty: true });
     if (isPack && isUnlimited) setIsUnlimited(false);
   }
 

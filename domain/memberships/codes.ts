@@ -17,6 +17,7 @@ export const membershipsCodes = {
     'membership_not_renewable',
     'pause_exists',
     'pause_outside_membership',
+    'credits_unlimited',
     'credit_balance_out_of_range',
   ],
   noticeTypes: [

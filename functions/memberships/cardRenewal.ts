@@ -53,11 +53,12 @@ async function recordChargeResult(
   result: RenewalResult
 ): Promise<void> {
   const sale = buildRenewalSale(membership);
+  const wasCancelledMeanwhile = membership.dueAt === null;
   await updateMembership(work, membership.id, { pendingCharge: null });
 
   if (result.status === 'declined') {
     await recordDeclinedCharge(work, sale);
-    if (membership.status === 'active' && !membership.cancelAtPeriodEnd) {
+    if (membership.status === 'active' && !wasCancelledMeanwhile) {
       await markPastDue(work, membership, 'renewal_failed');
     }
     return;
@@ -65,7 +66,7 @@ async function recordChargeResult(
 
   const source = { method: 'card', chargeId: result.chargeId } as const;
   const payment = await recordPayment(work, { ...sale, source });
-  if (membership.status === 'cancelled') {
+  if (wasCancelledMeanwhile) {
     await refundPayment(work, payment.id);
     return;
   }

@@ -102,7 +102,7 @@ async function adjustCredits(
   { direction, creditCount, reason }: CreditAdjustment
 ): Promise<void> {
   const { id, creditsLeft } = request.membership;
-  if (creditsLeft === null) throw new Refusal('invalid_input', { field: 'change.kind' });
+  if (creditsLeft === null) throw new Refusal('credits_unlimited');
   const isAddition = direction === 'add';
   const balance = creditsLeft + (isAddition ? creditCount : -creditCount);
   if (balance < 0 || balance > MAX_CREDITS) {

@@ -64,16 +64,16 @@ export async function expireCredits(work: UnitOfWork, membershipId: string): Pro
   if (creditsLeft) await setBalance(work, membershipId, { kind: 'expiry', balance: 0 });
 }
 
-/** Spends one credit of a membership that `chooseMembership` selected. */
+/** Spends one credit of a membership that `chooseMembership` selected, unless it is unlimited. */
 export async function spendCredit(
   work: UnitOfWork,
   membershipId: string,
   booking: BookingReference
 ): Promise<void> {
   const { creditsLeft } = await work.get(membershipCollection, membershipId);
+  if (creditsLeft === null) return;
   if (creditsLeft === 0) throw new Refusal('no_credits_left');
-  const balance = creditsLeft === null ? null : creditsLeft - 1;
-  await setBalance(work, membershipId, { kind: 'booking', balance, booking });
+  await setBalance(work, membershipId, { kind: 'booking', balance: creditsLeft - 1, booking });
 }
 
 /** Returns one credit to the current balance. On an ended membership it expires at once. */
@@ -83,7 +83,7 @@ export async function returnCredit(
   booking: BookingReference
 ): Promise<void> {
   const { creditsLeft, status } = await work.get(membershipCollection, membershipId);
-  const balance = creditsLeft === null ? null : creditsLeft + 1;
-  await setBalance(work, membershipId, { kind: 'return', balance, booking });
+  if (creditsLeft === null) return;
+  await setBalance(work, membershipId, { kind: 'return', balance: creditsLeft + 1, booking });
   if (status === 'cancelled') await expireCredits(work, membershipId);
 }

@@ -1,7 +1,7 @@
-import { businessCollection } from '@/domain/business/schemas';
 import { Refusal } from '@/domain/core/refusal';
 import { sellPlanContract } from '@/domain/memberships/contracts';
 import { findHeldMembership } from '@/domain/memberships/renewals';
+import { getOpenBusiness } from '@/functions/business/getOpenBusiness';
 import { getClient } from '@/functions/clients/queries';
 import { defineCallable } from '@/functions/core/callable';
 import { runOnce } from '@/functions/core/idempotency';
@@ -14,9 +14,7 @@ export const sellPlan = defineCallable(
   sellPlanContract,
   ({ businessId, requestId, clientId, planId, method }, context) =>
     runOnce(context, requestId, async (work) => {
-      const business = await work.get(businessCollection, businessId);
-      if (business.status === 'closed') throw new Refusal('business_closed');
-
+      await getOpenBusiness(work, businessId);
       const client = await getClient(work, businessId, clientId);
       const plan = await getPlanOnSale(work, planId, businessId);
       if (findHeldMembership(await listLiveMemberships(work, clientId), plan)) {

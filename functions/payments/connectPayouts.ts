@@ -2,6 +2,7 @@ import { businessCollection } from '@/domain/business/schemas';
 import { Refusal } from '@/domain/core/refusal';
 import { connectPayoutsContract } from '@/domain/payments/contracts';
 import { recordAudit } from '@/functions/audit/recordAudit';
+import { getOpenBusiness } from '@/functions/business/getOpenBusiness';
 import { defineCallable } from '@/functions/core/callable';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import { callGateway } from './callGateway';
@@ -17,8 +18,7 @@ export const connectPayouts = defineCallable(
 
     return runUnitOfWork(context, async (work) => {
       // The business may have been closed or transferred during the gateway request.
-      const business = await work.get(businessCollection, businessId);
-      if (business.status === 'closed') throw new Refusal('business_closed');
+      const business = await getOpenBusiness(work, businessId);
       if (business.ownerId !== ownerId) throw new Refusal('forbidden');
       if (business.payoutsEnabled) return null;
 

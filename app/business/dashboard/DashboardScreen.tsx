@@ -8,7 +8,8 @@ import { InstructorHero, OccupancyHero, TodayStats } from '@/components/dashboar
 import { TodaySessions } from '@/components/dashboard/TodaySessions';
 import { GreetingHeader } from '@/components/navigation/GreetingHeader';
 import { OwedRefundsBanner } from '@/components/payments/OwedRefundsBanner';
-import { Columns } from '@/components/ui/Columns';
+import { PendingInvitations } from '@/components/staff/PendingInvitations';
+import { Columns, useIsWideWindow } from '@/components/ui/Columns';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
 import type { Session } from '@/domain/catalogue/schemas';
@@ -27,7 +28,9 @@ interface ClubOverviewProps {
 }
 
 function ClubOverview({ sessions, hero, chart }: ClubOverviewProps): ReactNode {
+  const isWideWindow = useIsWideWindow();
   useCountRefresh();
+
   return (
     <>
       <SetupChecklist />
@@ -36,15 +39,14 @@ function ClubOverview({ sessions, hero, chart }: ClubOverviewProps): ReactNode {
         <>
           {hero}
           <TodayStats sessions={sessions} />
+          {isWideWindow && chart}
         </>
         <>
           <QuickActions />
           <TodaySessions sessions={sessions} />
+          {!isWideWindow && chart}
+          <RecentCheckIns />
         </>
-      </Columns>
-      <Columns>
-        {chart}
-        <RecentCheckIns />
       </Columns>
     </>
   );
@@ -109,6 +111,7 @@ export function DashboardScreen(): ReactNode {
   const Dashboard = DASHBOARD_BY_ROLE[useClub().staff.role];
   return (
     <Page header={<GreetingHeader />} isWide>
+      <PendingInvitations />
       <Dashboard />
     </Page>
   );

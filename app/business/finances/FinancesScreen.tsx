@@ -66,7 +66,7 @@ export function FinancesScreen(): ReactNode {
           />
         </>
       }>
-      {isReportRange(range) && <Report range={range} />}
+      {isReportRange(range) && <Report key={`${range.from}/${range.to}`} range={range} />}
     </Page>
   );
 }

@@ -54,9 +54,14 @@ function buildSubscriber(clientId: string, index: number, method: PaymentMethod)
   };
 }
 
-function buildOneOffBuyer(name: string, plan: MembershipPlan, monthOffset: number): Subscriber {
+function buildOneOffBuyer(
+  name: string,
+  plan: MembershipPlan,
+  monthOffset: number,
+  dayOffset = 19
+): Subscriber {
   const subscriber = buildSubscriber(getSeedClientId(name), 0, 'terminal');
-  return { ...subscriber, plan, monthOffsets: [monthOffset], dayOffset: monthOffset ? 19 : 2 };
+  return { ...subscriber, plan, monthOffsets: [monthOffset], dayOffset };
 }
 
 function listSubscribers(): Subscriber[] {
@@ -72,11 +77,11 @@ function listSubscribers(): Subscriber[] {
       .map((id, index) => buildSubscriber(id, index, 'cash'))
       .map((subscriber) => ({ ...subscriber, monthOffsets: [-4, -3], hasCancelled: true })),
     buildOneOffBuyer(memberName, pack, -4),
-    buildOneOffBuyer('Ioana Popescu', yearly, -2),
+    buildOneOffBuyer('Ioana Popescu', yearly, 0),
     buildOneOffBuyer('Gonzalo Arias', pack, -1),
     buildOneOffBuyer('Mercedes Cano', pack, -1),
-    buildOneOffBuyer('Mateo Silva', pack, 0),
-    buildOneOffBuyer('Emma Lindqvist', pack, 0),
+    buildOneOffBuyer('Mateo Silva', pack, 0, 2),
+    buildOneOffBuyer('Emma Lindqvist', pack, 0, 2),
   ];
 }
 
