@@ -36,8 +36,8 @@ const PERMISSION_PLUGINS = [
 /** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
 module.exports = function createAppConfig({ projectRoot }) {
   // Expo resolves paths from `projectRoot`, which is dev/ for the development entry.
-  function getImagePath(fileName) {
-    return `./${path.relative(projectRoot, path.join(__dirname, 'assets/brand', fileName))}`;
+  function getImagePath(fileName, baseDirectory = projectRoot) {
+    return `./${path.relative(baseDirectory, path.join(__dirname, 'assets/brand', fileName))}`;
   }
 
   return {
@@ -72,7 +72,12 @@ module.exports = function createAppConfig({ projectRoot }) {
         { action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: { scheme: applicationId } },
       ],
     },
-    web: { bundler: 'metro', output: 'single', favicon: getImagePath('favicon.png') },
+    // Expo reads the favicon, unlike the other images, from the working directory.
+    web: {
+      bundler: 'metro',
+      output: 'single',
+      favicon: getImagePath('favicon.png', process.cwd()),
+    },
     plugins: [
       ...PERMISSION_PLUGINS,
       'expo-web-browser',
