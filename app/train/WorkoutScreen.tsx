@@ -62,16 +62,20 @@ function RunningWorkout({ navigation }: ScreenProps<'Workout'>): ReactNode {
     else void saveWorkout({ workout, durationSeconds: getElapsedSeconds(workout.startedAt, now) });
   }
 
-  async function discardWorkout(): Promise<void> {
+  function discardWorkout(): void {
+    closeReview();
+    setActiveWorkout(null);
+    navigation.goBack();
+  }
+
+  async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('train.workout.discardTitle'),
       message: t('train.workout.discardMessage'),
       confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('train.workout.keepTraining'),
     });
-    if (!isConfirmed) return;
-    setActiveWorkout(null);
-    navigation.goBack();
+    if (isConfirmed) discardWorkout();
   }
 
   return (
@@ -93,13 +97,14 @@ function RunningWorkout({ navigation }: ScreenProps<'Workout'>): ReactNode {
         />
       )}
       <DraftEditor key={workout.id} exercises={workout.exercises} controller={controller} />
-      <Button variant="plain" label={t('train.workout.discard')} onPress={discardWorkout} />
+      <Button variant="plain" label={t('train.workout.discard')} onPress={confirmDiscard} />
       {reviewOpenedAt !== null && (
         <Sheet isOpen title={t('train.finish.title')} onClose={closeReview}>
           <FinishForm
             workout={workout}
             finishedAt={reviewOpenedAt}
             onFinish={saveWorkout}
+            onDiscard={discardWorkout}
             onCancel={closeReview}
           />
         </Sheet>

@@ -30,7 +30,7 @@ export function LogStartFields<Values extends LogStart>({
             mode="date"
             label={t('activity.editor.date')}
             maximumDate={today}
-            className="flex-[4]"
+            className="flex-[8]"
           />
         )}
       </FormField>
@@ -40,7 +40,7 @@ export function LogStartFields<Values extends LogStart>({
             {...field}
             mode="time"
             label={t('activity.editor.time')}
-            className="flex-[3]"
+            className="flex-[7]"
           />
         )}
       </FormField>

@@ -94,6 +94,15 @@ describe('replacing an exercise', () => {
     expect(exercise.sets[0].plannedValues).toMatchObject({ weightKg: null, reps: 5 });
   });
 
+  test('drops a weight that was typed into a pending set', () => {
+    const [exercise] = applyEdits([
+      updateSet(FIRST_SET, { weightKg: 85 }),
+      replaceRemainingSets(0, dumbbellPress),
+    ]);
+
+    expect(exercise.sets[0].weightKg).toBeNull();
+  });
+
   test('leaves the completed sets with the original exercise', () => {
     const [original, replacement] = replaceRemainingSets(0, dumbbellPress)(partlyCompleted);
 

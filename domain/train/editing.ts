@@ -100,7 +100,8 @@ function convertExercise(exercise: DraftExercise, replacement: Exercise): DraftE
       ...set,
       ...BLANK_VALUES,
       ...pick(set, fields),
-      // The planned weight belongs to the replaced exercise.
+      // A weight that has not been lifted yet was chosen for the replaced exercise.
+      ...(!set.isCompleted && { weightKg: null }),
       plannedValues: { ...BLANK_VALUES, ...pick(set.plannedValues, fields), weightKg: null },
     })),
   };

@@ -25,6 +25,7 @@ interface FinishFormProps {
   /** When Finish was pressed. */
   finishedAt: number;
   onFinish(request: FinishRequest): void;
+  onDiscard(): void;
   onCancel(): void;
 }
 
@@ -33,6 +34,7 @@ export function FinishForm({
   workout,
   finishedAt,
   onFinish,
+  onDiscard,
   onCancel,
 }: FinishFormProps): ReactNode {
   const { t } = useTranslation();
@@ -87,6 +89,9 @@ export function FinishForm({
           />
         )}
         <Button variant="secondary" label={t('train.workout.keepTraining')} onPress={onCancel} />
+        {completedCount === 0 && (
+          <Button variant="plain" label={t('train.workout.discard')} onPress={onDiscard} />
+        )}
       </View>
     </>
   );
