@@ -40,7 +40,7 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
             <Text variant="labelStrong" numberOfLines={1} className="shrink">
               {author.name}
             </Text>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" className="shrink-0">
               {ageText}
             </Text>
           </View>

@@ -33,7 +33,7 @@ export function PostHeader({ post, hasGroupLink }: PostHeaderProps): ReactNode {
           {author.name}
         </Text>
         <View className="flex-row items-center gap-1">
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" className="shrink-0">
             {group ? `${ageText} ·` : ageText}
           </Text>
           {group?.visibility === 'private' && (
