@@ -1,4 +1,5 @@
-import { createAccounts, createPost } from '@/dev/fixtures/community';
+import { createAccounts } from '@/dev/fixtures/auth';
+import { createPost } from '@/dev/fixtures/community';
 import { reportPostContract, setLikeContract } from '@/domain/community/contracts';
 import { postCollection } from '@/domain/community/schemas';
 import { setUpBackend } from '../support/setUpBackend';

@@ -1,7 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { createAccount } from '@/dev/fixtures/auth';
+import { createAccount, createAccounts } from '@/dev/fixtures/auth';
 import {
-  createAccounts,
   createFollows,
   createGroup,
   createPost,

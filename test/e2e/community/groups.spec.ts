@@ -1,4 +1,5 @@
-import { createAccounts, createGroup, createPost } from '@/dev/fixtures/community';
+import { createAccounts } from '@/dev/fixtures/auth';
+import { createGroup, createPost } from '@/dev/fixtures/community';
 import { joinGroupContract } from '@/domain/community/contracts';
 import { createId } from '@/functions/core/documents';
 import { openApp } from '../support/app';

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { decode, encode } from 'jpeg-js';
-import { createAccount } from '@/dev/fixtures/auth';
-import { createAccounts, createFollows, createPost, reportPost } from '@/dev/fixtures/community';
+import { createAccount, createAccounts } from '@/dev/fixtures/auth';
+import { createFollows, createPost, reportPost } from '@/dev/fixtures/community';
 import { drawPicture } from '@/dev/fixtures/drawPicture';
 import { postCollection } from '@/domain/community/schemas';
 import { imageCollection } from '@/domain/images/schemas';

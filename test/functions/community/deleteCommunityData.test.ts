@@ -1,5 +1,5 @@
+import { createAccounts } from '@/dev/fixtures/auth';
 import {
-  createAccounts,
   createFollows,
   createGroup,
   createPost,

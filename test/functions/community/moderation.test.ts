@@ -1,5 +1,5 @@
-import { createAccount } from '@/dev/fixtures/auth';
-import { createAccounts, createPost, reportPost } from '@/dev/fixtures/community';
+import { createAccount, createAccounts } from '@/dev/fixtures/auth';
+import { createPost, reportPost } from '@/dev/fixtures/community';
 import { addCommentContract, reviewPostContract } from '@/domain/community/contracts';
 import { postCollection, reportCollection } from '@/domain/community/schemas';
 import { expectRefusal, setUpBackend } from '../../support/setUpBackend';

@@ -1,4 +1,5 @@
-import { createAccounts, createGroup, createPost, createStory } from '@/dev/fixtures/community';
+import { createAccounts } from '@/dev/fixtures/auth';
+import { createGroup, createPost, createStory } from '@/dev/fixtures/community';
 import { buildImageUpload } from '@/dev/fixtures/images';
 import { insertDocument } from '@/dev/fixtures/insertDocuments';
 import {
