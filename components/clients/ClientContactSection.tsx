@@ -22,14 +22,16 @@ export function ClientContactSection({ client }: { client: Client }): ReactNode 
     <Section title={t('clients.detail.contact')}>
       {phone !== null && (
         <Row
-          title={phone}
+          title={t('clients.detail.call')}
+          subtitle={phone}
           leading={<IconTile icon={Phone} />}
           onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
         />
       )}
       {email !== null && (
         <Row
-          title={email}
+          title={t('clients.detail.sendEmail')}
+          subtitle={email}
           leading={<IconTile icon={Mail} />}
           onPress={() => openLink(`mailto:${email}`)}
         />

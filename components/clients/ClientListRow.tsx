@@ -5,48 +5,63 @@ import { View } from 'react-native';
 import { useIsWideWindow } from '@/components/ui/Columns';
 import { Text } from '@/components/ui/Text';
 import type { Client } from '@/domain/clients/schemas';
+import type { Segment } from '@/domain/clients/segments';
 import { toLocalDate } from '@/domain/core/time';
 import { useClub } from '@/hooks/business/useClub';
-import { useFormatter } from '@/hooks/core/useFormatter';
+import { ClientPills } from './ClientPills';
 import { ClientRow } from './ClientRow';
 
 interface ClientListRowProps {
   client: Client;
-  /** A search result shows the contact details, which tell namesakes apart. */
-  isSearchResult: boolean;
+  /** Null for a search result, which shows the contact details that tell namesakes apart. */
+  segment: Segment | null;
 }
 
-/** A row of the Clients tab. A wide window has room for the phone number and visits as columns. */
-export function ClientListRow({ client, isSearchResult }: ClientListRowProps): ReactNode {
+/** Describes the date that matters in `segment`: the plan's last day, or else the last visit. */
+function useKeyDateText({ client, segment }: ClientListRowProps): string {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const navigation = useNavigation();
   const { timeZone } = useClub().business;
+  if (segment === 'expiring' && client.planExpiresAt !== null) {
+    return t('clients.list.validThrough', {
+      date: toLocalDate(client.planExpiresAt - 1, timeZone),
+    });
+  }
+  if (client.lastVisitAt === null) return t('clients.list.noVisits');
+  return t('clients.list.lastVisit', { date: toLocalDate(client.lastVisitAt, timeZone) });
+}
+
+/** A row of the Clients tab. On a wide window its details are columns. */
+export function ClientListRow({ client, segment }: ClientListRowProps): ReactNode {
+  const navigation = useNavigation();
   const isWideWindow = useIsWideWindow();
-  const lastVisitText =
-    client.lastVisitAt === null
-      ? t('clients.list.noVisits')
-      : t('clients.list.lastVisit', {
-          date: formatDate(toLocalDate(client.lastVisitAt, timeZone)),
-        });
+  const dateText = useKeyDateText({ client, segment });
+  const openClient = (): void => navigation.navigate('ClientDetail', { clientId: client.id });
+
+  if (!isWideWindow) {
+    return (
+      <ClientRow client={client} subtitle={segment ? dateText : undefined} onPress={openClient} />
+    );
+  }
 
   const columns = (
-    <View className="flex-row gap-4">
-      <Text variant="label" className="w-36">
+    <View className="w-3/5 flex-row items-center gap-4">
+      <View className="flex-1 flex-row flex-wrap gap-1.5">
+        <ClientPills client={client} />
+      </View>
+      <Text variant="label" className="w-1/4">
         {client.phone}
       </Text>
-      <Text variant="label" color="muted" className="w-48">
-        {lastVisitText}
+      <Text variant="label" color="muted" className="w-[30%]">
+        {dateText}
       </Text>
     </View>
   );
-
   return (
     <ClientRow
       client={client}
-      subtitle={isWideWindow || isSearchResult ? undefined : lastVisitText}
-      trailing={isWideWindow ? columns : undefined}
-      onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+      subtitle={client.email ?? ''}
+      columns={columns}
+      onPress={openClient}
     />
   );
 }

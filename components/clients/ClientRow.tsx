@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 import type { Client } from '@/domain/clients/schemas';
@@ -8,18 +9,22 @@ interface ClientRowProps {
   client: Client;
   /** Defaults to the client's email address or phone number. */
   subtitle?: string;
-  trailing?: ReactNode;
+  /** Details at the right, which replace the pills below the name. */
+  columns?: ReactNode;
   onPress?: () => void;
 }
 
-export function ClientRow({ client, subtitle, ...rowProps }: ClientRowProps): ReactNode {
+export function ClientRow({ client, subtitle, columns, onPress }: ClientRowProps): ReactNode {
+  const { t } = useTranslation();
+  const name = client.name || t('common.deletedUser');
   return (
     <Row
-      {...rowProps}
-      title={client.name}
+      title={name}
       subtitle={subtitle ?? client.email ?? client.phone}
-      leading={<Avatar name={client.name} />}>
-      <ClientPills client={client} />
+      leading={<Avatar name={name} />}
+      trailing={columns}
+      onPress={onPress}>
+      {!columns && <ClientPills client={client} />}
     </Row>
   );
 }

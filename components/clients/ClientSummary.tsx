@@ -42,7 +42,7 @@ export function ClientSummary({ client }: { client: Client }): ReactNode {
   return (
     <>
       <PersonHeader
-        name={client.name}
+        name={client.name || t('common.deletedUser')}
         subtitle={t('clients.detail.since', { date: formatDate(createdOn) })}>
         <ClientPills client={client} />
         {client.tags.map((tag) => (

@@ -9,6 +9,8 @@ import { combineClients } from '@/domain/clients/merge';
 import type { Client } from '@/domain/clients/schemas';
 import { ClientRow } from './ClientRow';
 
+const EMPTY_VALUE = '–';
+
 interface MergePreviewProps {
   client: Client;
   duplicate: Client;
@@ -22,7 +24,6 @@ export function MergePreview({
 }: MergePreviewProps): ReactNode {
   const { t } = useTranslation();
   const merged = combineClients(client, duplicate);
-  const noValue = t('common.none');
 
   return (
     <>
@@ -35,11 +36,11 @@ export function MergePreview({
         <Card>
           <DividedList>
             <DetailRow label={t('clients.columns.name')} value={merged.name} />
-            <DetailRow label={t('clients.columns.email')} value={merged.email ?? noValue} />
-            <DetailRow label={t('clients.columns.phone')} value={merged.phone ?? noValue} />
+            <DetailRow label={t('clients.columns.email')} value={merged.email ?? EMPTY_VALUE} />
+            <DetailRow label={t('clients.columns.phone')} value={merged.phone ?? EMPTY_VALUE} />
             <DetailRow
               label={t('clients.columns.tags')}
-              value={merged.tags.join(', ') || noValue}
+              value={merged.tags.join(', ') || EMPTY_VALUE}
             />
             <DetailRow label={t('clients.columns.visits')} value={String(merged.visitCount)} />
           </DividedList>

@@ -16,7 +16,6 @@ import { useClub } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useNow } from '@/hooks/core/useNow';
-import { RolePill } from './RolePill';
 
 function ExpiryPill({ expiresAt }: { expiresAt: number }): ReactNode {
   const { t } = useTranslation();
@@ -62,10 +61,10 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
 
   return (
     <Row
-      title={email}
+      title={t(`common.roles.${role}`)}
+      subtitle={email}
       leading={<IconTile icon={Mail} tone="neutral" />}
       actions={<ActionMenu title={email} actions={actions} />}>
-      <RolePill staffRole={role} />
       <ExpiryPill expiresAt={invitation.expiresAt} />
     </Row>
   );

@@ -37,7 +37,7 @@ function toSlug(name: string): string {
 }
 
 function buildEmail(name: string): string {
-  return `${toSlug(name).split('-').slice(0, 2).join('.')}@example.com`;
+  return `${toSlug(name).replaceAll('-', '.')}@example.com`;
 }
 
 export function getSeedClientId(name: string): string {

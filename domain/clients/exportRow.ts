@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import type { z } from 'zod';
 import type { CsvCell } from '@/domain/core/csv';
 import { toLocalDate } from '@/domain/core/time';
-import type { Membership } from '@/domain/memberships/schemas';
+import { membershipSchema } from '@/domain/memberships/schemas';
 import { clientSchema } from './schemas';
 
 export const EXPORT_COLUMNS = [
@@ -21,12 +21,18 @@ export const EXPORT_COLUMNS = [
 
 /** Leaves out the search tokens, which are most of a client document's size. */
 export const exportedClientSchema = clientSchema.omit({ searchTokens: true });
-export type ExportedClient = z.infer<typeof exportedClientSchema>;
+
+export const exportedMembershipSchema = membershipSchema.pick({
+  clientId: true,
+  terms: true,
+  creditsLeft: true,
+  dueAt: true,
+});
 
 /** Returns the cells of `EXPORT_COLUMNS`. The expiry is the last date that is paid for. */
 export function buildExportRow(
-  client: ExportedClient,
-  liveMemberships: Membership[],
+  client: z.infer<typeof exportedClientSchema>,
+  liveMemberships: z.infer<typeof exportedMembershipSchema>[],
   timeZone: string
 ): CsvCell[] {
   const plan = liveMemberships.find(({ terms }) => terms.name === client.planName);

@@ -1,72 +1,69 @@
-import { chunk, groupBy } from 'es-toolkit/array';
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import { groupBy } from 'es-toolkit/array';
+import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { z } from 'zod';
 import { businessCollection } from '@/domain/business/schemas';
 import { exportClientsContract } from '@/domain/clients/contracts';
 import {
   buildExportRow,
   EXPORT_COLUMNS,
   exportedClientSchema,
-  type ExportedClient,
+  exportedMembershipSchema,
 } from '@/domain/clients/exportRow';
 import { clientCollection } from '@/domain/clients/schemas';
 import { buildSegmentQuery, getSegmentBounds, type SegmentQuery } from '@/domain/clients/segments';
-import { formatCsv, type CsvCell } from '@/domain/core/csv';
+import { formatCsv } from '@/domain/core/csv';
 import { Refusal } from '@/domain/core/refusal';
 import { toLocalDate } from '@/domain/core/time';
-import { LIVE_STATUSES, membershipCollection, type Membership } from '@/domain/memberships/schemas';
-import { iteratePages } from '@/functions/core/batches';
+import { LIVE_STATUSES, membershipCollection } from '@/domain/memberships/schemas';
 import { defineCallable } from '@/functions/core/callable';
-import { getCollection, getDocument, listDocuments } from '@/functions/core/documents';
+import { getDocument } from '@/functions/core/documents';
 import { i18n } from '@/locales/i18n';
 
 /** Keeps the file well below the 32 MB limit of a function's response. */
 const MAX_ROW_COUNT = 100_000;
-const PAGE_SIZE = 1000;
 
-/** A query has at most 30 disjunctions: one for each pair of client and status. */
-const CLIENTS_PER_MEMBERSHIP_QUERY = 30 / LIVE_STATUSES.length;
-
-function toFirestoreQuery(db: Firestore, { where, orderBy }: SegmentQuery): Query {
+function buildClientsQuery(db: Firestore, { where, orderBy }: SegmentQuery): Query {
   let query = db.collection(clientCollection.name).orderBy(...orderBy);
   for (const condition of where) query = query.where(...condition);
-  return query.select(...Object.keys(exportedClientSchema.shape));
+  return query.limit(MAX_ROW_COUNT + 1);
 }
 
-async function fetchMembershipsByClient(
-  db: Firestore,
-  clients: ExportedClient[]
-): Promise<Record<string, Membership[]>> {
-  const clientIds = clients.filter((client) => client.planStatus !== 'none').map(({ id }) => id);
-  const liveMemberships = getCollection(db, membershipCollection).where(
-    'status',
-    'in',
-    LIVE_STATUSES
-  );
-  const results = await Promise.all(
-    chunk(clientIds, CLIENTS_PER_MEMBERSHIP_QUERY).map((ids) =>
-      listDocuments(liveMemberships.where('clientId', 'in', ids))
-    )
-  );
-  return groupBy(results.flat(), (membership) => membership.clientId);
+function buildMembershipsQuery(db: Firestore, businessId: string): Query {
+  return db
+    .collection(membershipCollection.name)
+    .where('businessId', '==', businessId)
+    .where('status', 'in', LIVE_STATUSES);
+}
+
+/** Streams only the fields of `schema`, so that no snapshot stays in memory. */
+async function fetchProjection<Schema extends z.ZodObject>(
+  query: Query,
+  schema: Schema
+): Promise<z.output<Schema>[]> {
+  const stream: AsyncIterable<unknown> = query.select(...Object.keys(schema.shape)).stream();
+  const documents: z.output<Schema>[] = [];
+  for await (const snapshot of stream as AsyncIterable<QueryDocumentSnapshot>) {
+    documents.push(schema.parse(snapshot.data()));
+  }
+  return documents;
 }
 
 export const exportClients = defineCallable(exportClientsContract, async (input, { db, clock }) => {
-  const { timeZone } = await getDocument(db, businessCollection, input.businessId);
-  const bounds = getSegmentBounds(clock.now(), timeZone);
-  const query = toFirestoreQuery(db, buildSegmentQuery(input.businessId, input.filter, bounds));
+  const { businessId, filter, locale } = input;
+  const { timeZone } = await getDocument(db, businessCollection, businessId);
+  const segment = buildSegmentQuery(businessId, filter, getSegmentBounds(clock.now(), timeZone));
+  const [clients, memberships] = await Promise.all([
+    fetchProjection(buildClientsQuery(db, segment), exportedClientSchema),
+    fetchProjection(buildMembershipsQuery(db, businessId), exportedMembershipSchema),
+  ]);
+  if (clients.length > MAX_ROW_COUNT) throw new Refusal('limit_reached', { limit: MAX_ROW_COUNT });
 
-  const rows: CsvCell[][] = [];
-  for await (const page of iteratePages(query, PAGE_SIZE)) {
-    const clients = page.map((snapshot) => exportedClientSchema.parse(snapshot.data()));
-    const memberships = await fetchMembershipsByClient(db, clients);
-    for (const client of clients) {
-      rows.push(buildExportRow(client, memberships[client.id] ?? [], timeZone));
-    }
-    if (rows.length > MAX_ROW_COUNT) throw new Refusal('limit_reached', { limit: MAX_ROW_COUNT });
-  }
-
-  const t = i18n.getFixedT(input.locale);
+  const t = i18n.getFixedT(locale);
   const header = EXPORT_COLUMNS.map((column) => t(`clients.columns.${column}`));
+  const membershipsByClient = groupBy(memberships, (membership) => membership.clientId);
+  const rows = clients.map((client) =>
+    buildExportRow(client, membershipsByClient[client.id] ?? [], timeZone)
+  );
   return {
     fileName: t('clients.exportFileName', { date: toLocalDate(clock.now(), timeZone) }),
     csv: formatCsv(header, rows),

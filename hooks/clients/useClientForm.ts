@@ -1,6 +1,8 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { useWatch, type Control } from 'react-hook-form';
 import { saveClientContract } from '@/domain/clients/contracts';
 import { clientDetailsSchema, type Client, type ClientDetails } from '@/domain/clients/schemas';
+import { listDuplicateKeys } from '@/domain/clients/search';
 import type { Refusal } from '@/domain/core/refusal';
 import { useClub } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
@@ -26,10 +28,14 @@ export function useClientForm(
   const save = useCallable(saveClientContract);
   const form = useZodForm(clientDetailsSchema, { name, email, phone, tags });
   const values = useWatch({ control: form.control });
+  const contact = { name, email, phone, ...values };
+  const duplicates = useLikelyDuplicates(contact, clientId);
+  // Staff have already decided that the saved details belong to a separate client.
+  const hasSavedContact = isEqual(listDuplicateKeys(contact), initial.duplicateKeys);
 
   return {
     control: form.control,
-    duplicates: useLikelyDuplicates({ name, email, phone, ...values }, clientId),
+    duplicates: hasSavedContact ? [] : duplicates,
     isDirty: form.formState.isDirty,
     isSaving: save.isPending,
     error: save.error,

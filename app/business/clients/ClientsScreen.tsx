@@ -15,8 +15,10 @@ import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { clientCollection } from '@/domain/clients/schemas';
 import { SEGMENTS, type ClientFilter } from '@/domain/clients/segments';
 import { useClientCount, useClients } from '@/hooks/clients/useClients';
+import { useRefetchOnFocus } from '@/hooks/core/useRefetchOnFocus';
 
 const PAGE_SIZE = 30;
 
@@ -60,6 +62,7 @@ export function ClientsScreen(): ReactNode {
   const clients = useClients(filter, searchText, PAGE_SIZE);
   const count = useClientCount(filter);
   const emptyState = useEmptyState(filter, isSearching);
+  useRefetchOnFocus(clientCollection);
 
   const toolbar = (
     <>
@@ -103,7 +106,9 @@ export function ClientsScreen(): ReactNode {
         source={clients}
         header={isSearching ? null : summary}
         empty={emptyState}
-        renderItem={(client) => <ClientListRow client={client} isSearchResult={isSearching} />}
+        renderItem={(client) => (
+          <ClientListRow client={client} segment={isSearching ? null : segment} />
+        )}
       />
     </Page>
   );
