@@ -16,6 +16,7 @@ test('a refund requires strictly more than 12 hours', () => {
 test.each([
   ['an unpaid hold', 'none', { paymentId: null }],
   ['a complimentary booking', 'none', { paidWith: 'desk', priceCents: 0 }],
+  ['an unlimited membership', 'none', { paidWith: 'credit', hasUnlimitedCredits: true }],
   ['a desk payment', 'desk', { paidWith: 'desk' }],
   ['a credit booking', 'credit', { paidWith: 'credit', paymentId: null }],
 ])('the refund kind of %s is %s', (_, expectedKind, overrides) => {

@@ -65,7 +65,7 @@ export type Booking = z.infer<typeof bookingSchema>;
 export const bookingCollection = defineCollection('bookings', bookingSchema);
 
 /** Exists only while its member is in line. */
-export const waitlistEntrySchema = sessionSummarySchema.extend({
+const waitlistEntrySchema = sessionSummarySchema.extend({
   id: idSchema,
   userId: idSchema,
   clientId: idSchema,

@@ -33,7 +33,7 @@ async function rejectPayment(work: UnitOfWork, booking: Booking, payment: Paymen
 }
 
 /** Records `charge` once. It confirms the hold that awaits it, and is refunded otherwise. */
-export async function applyBookingCharge(
+async function applyBookingCharge(
   work: UnitOfWork,
   { chargeId, userId, amountCents, item }: VerifiedCharge
 ): Promise<'confirmed' | 'refunded'> {

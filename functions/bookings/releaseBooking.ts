@@ -1,10 +1,10 @@
 import { getRefundKind, isRefundable } from '@/domain/bookings/refunds';
 import { bookingCollection, type Booking, type CancelReason } from '@/domain/bookings/schemas';
 import { sessionCollection } from '@/domain/catalogue/schemas';
-import { clientCollection } from '@/domain/clients/schemas';
 import type { AuditAction, NoticeType } from '@/domain/core/codes';
 import type { StaffMember } from '@/domain/staff/schemas';
 import { recordAudit } from '@/functions/audit/recordAudit';
+import { updateVisitFigures } from '@/functions/clients/visitFigures';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { returnCredit } from '@/functions/memberships/credits';
 import { sendNotice } from '@/functions/notices/sendNotice';
@@ -34,14 +34,6 @@ const NOTICE_TYPE_BY_REASON: Partial<Record<CancelReason, NoticeType>> = {
 async function refundBooking(work: UnitOfWork, booking: Booking): Promise<void> {
   if (booking.membershipId !== null) await returnCredit(work, booking.membershipId, booking);
   if (booking.paymentId !== null) await refundPayment(work, booking.paymentId);
-}
-
-async function revertAttendance(work: UnitOfWork, { status, clientId }: Booking): Promise<void> {
-  if (status !== 'checked_in' && status !== 'no_show') return;
-  const client = await work.find(clientCollection, clientId);
-  if (!client) return;
-  const counterName = status === 'checked_in' ? 'visitCount' : 'noShowCount';
-  work.update(clientCollection, clientId, { [counterName]: Math.max(0, client[counterName] - 1) });
 }
 
 function notifyMember(work: UnitOfWork, booking: Booking, reason: CancelReason): void {
@@ -89,9 +81,8 @@ export async function releaseBooking(
     isRefunded: isRefunded && getRefundKind(liveBooking) !== 'none',
     checkedInAt: null,
   });
-  // An unlimited membership has no credit to return, but its ledger records the cancellation.
-  if (booking.isRefunded || booking.hasUnlimitedCredits) await refundBooking(work, booking);
-  await revertAttendance(work, liveBooking);
+  if (booking.isRefunded) await refundBooking(work, booking);
+  await updateVisitFigures(work, liveBooking, booking);
   notifyMember(work, booking, reason);
   if (actor) {
     recordAudit(work, actor, {
