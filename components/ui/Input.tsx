@@ -17,7 +17,7 @@ export function Input({ className = '', ...props }: InputProps): ReactNode {
       placeholderTextColor={colors.muted}
       cursorColor={colors.brand}
       maxFontSizeMultiplier={1.6}
-      className={`min-w-0 font-medium text-input text-ink web:outline-none web:placeholder:text-muted ${className}`}
+      className={`min-w-0 font-medium text-input text-ink web:outline-none web:placeholder-shown:text-ink ${className}`}
       {...props}
     />
   );
