@@ -18,7 +18,7 @@ import { calculateMacroKcal, MACROS } from '@/domain/nutrition/nutrients';
 import { goalCollection } from '@/domain/nutrition/schemas';
 import { useGoal, type GoalValues } from '@/hooks/activity/useGoal';
 import { useIdentity } from '@/hooks/auth/useAccount';
-import { useZodForm } from '@/hooks/core/useZodForm';
+import { useLiveZodForm } from '@/hooks/core/useZodForm';
 import { useLoadableRecord } from '@/hooks/sync/useRecords';
 
 function DailyGoalFields({ control }: { control: Control<GoalValues> }): ReactNode {
@@ -56,7 +56,7 @@ function GoalEditor(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { goal, saveGoal } = useGoal();
-  const { control, formState, handleSubmit } = useZodForm(goalFormSchema, goal);
+  const { control, formState, handleSubmit } = useLiveZodForm(goalFormSchema, goal);
   const { allowExit } = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async (values) => {

@@ -21,7 +21,7 @@ const MEMBER_LINKS = [
   { screen: 'Goals', icon: Target, labelKey: 'nutrition.goals.title' },
   { screen: 'MyBookings', icon: CalendarCheck, labelKey: 'bookings.mine.title' },
   { screen: 'MyMemberships', icon: IdCard, labelKey: 'memberships.mine.title' },
-  { screen: 'ImportHistory', icon: FileUp, labelKey: 'settings.importAndExport' },
+  { screen: 'ImportHistory', icon: FileUp, labelKey: 'imports.history.title' },
 ] as const;
 
 function PayoutsSection(): ReactNode {
