@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -26,9 +25,8 @@ import { useClub } from '@/hooks/business/useClub';
 
 const MENU_ITEMS = {
   DayBookings: { icon: ClipboardList, textKey: 'business.menu.dayBookings' },
-  WalkIn: { icon: UserPlus, textKey: 'business.menu.walkIn' },
+  WalkIn: { icon: UserPlus, textKey: 'desk.walkIn.title' },
   Renewals: { icon: RefreshCw, textKey: 'memberships.renewals.title' },
-  OwedRefunds: { icon: HandCoins, textKey: 'payments.owed.title' },
   BusinessProfile: { icon: Store, textKey: 'business.profile.title' },
   Catalogue: { icon: LayoutGrid, textKey: 'catalogue.title' },
   Plans: { icon: Ticket, textKey: 'memberships.plans.title' },

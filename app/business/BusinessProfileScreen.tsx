@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { AboutFields } from '@/components/business/AboutFields';
+import { describeInvalidFields } from '@/components/business/businessForm';
 import { LocationFields } from '@/components/business/LocationFields';
 import { OpeningHoursField } from '@/components/business/OpeningHoursField';
 import { PhotoGrid } from '@/components/images/PhotoGrid';
@@ -66,7 +67,7 @@ export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfi
           <Button
             label={t('common.save')}
             isLoading={form.formState.isSubmitting}
-            onPress={form.handleSubmit(saveProfile, () => showToast(t('business.invalidFields')))}
+            onPress={form.handleSubmit(saveProfile, () => showToast(describeInvalidFields(form)))}
           />
         </>
       }>

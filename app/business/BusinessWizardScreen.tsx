@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AboutFields } from '@/components/business/AboutFields';
+import { describeInvalidFields } from '@/components/business/businessForm';
 import { LocationFields } from '@/components/business/LocationFields';
 import { OpeningHoursField } from '@/components/business/OpeningHoursField';
 import { WizardProgress } from '@/components/business/WizardProgress';
@@ -39,7 +40,7 @@ function WizardSteps({ onCreated }: { onCreated(businessId: string): void }): Re
 
   async function submitStep(): Promise<void> {
     const isStepValid = await form.trigger(fieldNames);
-    if (!isStepValid) showToast(t('business.invalidFields'));
+    if (!isStepValid) showToast(describeInvalidFields(form));
     else if (isLastStep) await form.handleSubmit(createBusiness)();
     else setStepIndex(stepIndex + 1);
   }

@@ -62,7 +62,8 @@ export function NewClassForm({
 
   function previewSessions(): Session[] {
     const { data: newClass } = newClassSchema.safeParse(values);
-    if (!newClass) return [];
+    // Only the overlap warning needs the preview, and time zone arithmetic is slow on a phone.
+    if (!newClass?.instructorId) return [];
     const request = { ...newClass, id: 'preview', instructorName: null };
     return planClass(request, findActivity(newClass.activityId), business, now).sessions;
   }

@@ -17,7 +17,7 @@ import { InstructorOverlapWarning } from './InstructorOverlapWarning';
 
 interface SessionFieldsProps {
   resources: ClassResources;
-  /** The sessions as they would be saved. Empty while the form is invalid. */
+  /** The sessions as they would be saved, to check for overlaps of their instructor. */
   plannedSessions: Session[];
   /** Shown between the times and the instructor. */
   children?: ReactNode;
@@ -35,7 +35,7 @@ function TimeFields(): ReactNode {
             <DateTimeField
               {...field}
               mode="date"
-              className="flex-[4]"
+              className="flex-[9]"
               label={t('catalogue.fields.date')}
               minimumDate={today}
               maximumDate={addToDate(today, { days: MAX_ADVANCE_DAYS })}
@@ -47,7 +47,7 @@ function TimeFields(): ReactNode {
             <DateTimeField
               {...field}
               mode="time"
-              className="flex-[3]"
+              className="flex-[8]"
               label={t('catalogue.fields.startTime')}
             />
           )}
@@ -58,7 +58,7 @@ function TimeFields(): ReactNode {
           {(field) => (
             <IntegerField
               {...field}
-              className="flex-[4]"
+              className="flex-[9]"
               label={t('catalogue.fields.duration')}
               suffix={t('catalogue.minutes')}
             />
@@ -66,7 +66,7 @@ function TimeFields(): ReactNode {
         </FormField>
         <FormField control={control} name="capacity">
           {(field) => (
-            <IntegerField {...field} className="flex-[3]" label={t('catalogue.fields.capacity')} />
+            <IntegerField {...field} className="flex-[8]" label={t('catalogue.fields.capacity')} />
           )}
         </FormField>
       </View>

@@ -41,8 +41,10 @@ export function SessionGridBlock({
   const occupancy = isRental(session) ? null : `${session.bookedCount}/${session.capacity}`;
   const status = isCancelled ? t('catalogue.session.cancelled') : occupancy;
   const instructor = isUnstaffed ? t('catalogue.session.needsSubstitute') : session.instructorName;
-  // A shared column has room for either the time or the status.
-  const time = (laneCount === 1 || !status) && formatTime(session.startsAt, timeZone);
+  const hasThirdLine = endMinute - startMinute >= MIN_MINUTES_FOR_THIRD_LINE;
+  // In a shared column, the name wraps instead of the time and the instructor being shown.
+  const isNarrow = laneCount > 1;
+  const time = !isNarrow && formatTime(session.startsAt, timeZone);
   const labelParts = [session.name, formatDateTime(session.startsAt, timeZone), status, instructor];
 
   return (
@@ -58,13 +60,13 @@ export function SessionGridBlock({
         width: `${100 / laneCount}%`,
       }}>
       <View
-        className={`flex-1 overflow-hidden rounded-md border-l-[3px] py-1 pl-1.5 ${tone.background}`}
+        className={`flex-1 overflow-hidden rounded-md border-l-[3px] py-1 pl-1 ${tone.background}`}
         style={{ borderLeftColor: tone.color }}>
         <View className="flex-row items-center gap-1">
           {isUnstaffed && <TriangleAlert size={12} color={tone.color} />}
           <Text
             variant="captionStrong"
-            numberOfLines={1}
+            numberOfLines={isNarrow && hasThirdLine ? 2 : 1}
             className={`shrink ${isCancelled ? 'line-through' : ''}`}>
             {session.name}
           </Text>
@@ -72,7 +74,7 @@ export function SessionGridBlock({
         <Text variant="caption" color={tone.text} numberOfLines={1}>
           {[time, status].filter(Boolean).join(' · ')}
         </Text>
-        {instructor !== null && endMinute - startMinute >= MIN_MINUTES_FOR_THIRD_LINE && (
+        {instructor !== null && hasThirdLine && !isNarrow && (
           <Text variant="caption" numberOfLines={1}>
             {instructor}
           </Text>

@@ -29,7 +29,7 @@ function DayHeading({ business, date, sessions, onPress }: DayHeadingProps): Rea
   return (
     <Touchable
       onPress={onPress}
-      className={`min-h-12 flex-1 items-center rounded-thumbnail py-1.5 ${isToday ? 'bg-brand' : ''}`}>
+      className={`min-h-12 flex-1 items-center justify-center rounded-thumbnail py-1.5 ${isToday ? 'bg-brand' : ''}`}>
       <Text variant="labelStrong" color={isToday ? 'white' : 'ink'}>
         {formatDate(date, 'weekdayDayMonth')}
       </Text>

@@ -13,10 +13,13 @@ export function describeActivity({ durationMin, capacity, priceCents }: Activity
   });
 }
 
-export function describeFacility({ sport, slotMinutes, pricePerSlotCents }: Facility): string {
-  return i18n.t('catalogue.facility.summary', {
+export function describeSlot({ sport, slotMinutes }: Facility): string {
+  return i18n.t('catalogue.facility.slot', {
     sport: i18n.t(`common.sports.${sport}`),
     slotMinutes,
-    price: describePrice(pricePerSlotCents),
   });
+}
+
+export function describeFacility(facility: Facility): string {
+  return `${describeSlot(facility)} · ${describePrice(facility.pricePerSlotCents)}`;
 }

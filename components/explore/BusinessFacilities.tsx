@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFacility } from '@/components/catalogue/describeItems';
+import { describeSlot } from '@/components/catalogue/describeItems';
 import { ErrorBanner } from '@/components/ui/Banner';
 import { IconTile } from '@/components/ui/IconTile';
 import { Section } from '@/components/ui/Section';
@@ -29,7 +29,8 @@ export function BusinessFacilities({ business }: { business: Business }): ReactN
       <BookableRow
         key={facilityId}
         title={facility.name}
-        subtitle={describeFacility(facility)}
+        subtitle={describeSlot(facility)}
+        priceCents={priceCents}
         leading={<IconTile icon={SPORT_ICONS[facility.sport]} />}
         action={isPayable(rental) ? 'book' : 'unpayable'}
         onPress={() => navigation.navigate('BookFacility', { facilityId })}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingStatusPill } from '@/components/bookings/BookingStatusPill';
-import { describePrice } from '@/components/catalogue/describeItems';
 import { SessionTime } from '@/components/catalogue/SessionTime';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
@@ -33,10 +32,9 @@ function SeatsPill({ count }: { count: number }): ReactNode {
 export function ClassRow({ session, timeZone, isPayable, reservation }: ClassRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const instructorName = needsSubstitute(session) ? null : session.instructorName;
   const rowProps = {
     title: session.name,
-    subtitle: [describePrice(session.priceCents), instructorName].filter(Boolean).join(' · '),
+    subtitle: needsSubstitute(session) ? null : session.instructorName,
     leading: <SessionTime span={session} timeZone={timeZone} />,
     onPress: () => navigation.navigate('BookSession', { sessionId: session.id }),
   };
@@ -56,7 +54,10 @@ export function ClassRow({ session, timeZone, isPayable, reservation }: ClassRow
   const seatCount = countAvailableSeats(session);
   const availableAction = seatCount > 0 ? 'book' : 'waitlist';
   return (
-    <BookableRow {...rowProps} action={isPayable ? availableAction : 'unpayable'}>
+    <BookableRow
+      {...rowProps}
+      priceCents={session.priceCents}
+      action={isPayable ? availableAction : 'unpayable'}>
       <SeatsPill count={seatCount} />
     </BookableRow>
   );

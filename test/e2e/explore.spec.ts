@@ -62,9 +62,9 @@ test('the business page counts seats live', async ({ page, backend }) => {
   const { business } = await createClub(backend);
   const session = await createSession(backend, business.id, { capacity: 1 });
   await openApp(page, await createAccount(backend), `/clubs/${business.id}`);
-  await expect(getButton(page, /Morning Yoga.*1 seat left Book$/)).toBeVisible();
+  await expect(getButton(page, /Morning Yoga.*1 seat left Free Book$/)).toBeVisible();
 
   await createBooking(backend, await createAccount(backend), session);
 
-  await expect(getButton(page, /Morning Yoga.*Full Waitlist$/)).toBeVisible();
+  await expect(getButton(page, /Morning Yoga.*Full Free Waitlist$/)).toBeVisible();
 });
