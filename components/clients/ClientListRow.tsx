@@ -48,7 +48,7 @@ export function ClientListRow({ client, segment }: ClientListRowProps): ReactNod
       <View className="flex-1 flex-row flex-wrap gap-1.5">
         <ClientPills client={client} />
       </View>
-      <Text variant="label" className="w-1/4">
+      <Text variant="label" className="w-32">
         {client.phone}
       </Text>
       <Text variant="label" color="muted" className="w-[30%]">

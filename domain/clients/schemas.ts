@@ -3,11 +3,11 @@ import { defineCollection } from '@/domain/core/collection';
 import { emailSchema, idSchema, nameSchema, timestampSchema } from '@/domain/core/fields';
 import { isPhoneNumber } from './phone';
 
-export const MAX_TAG_COUNT = 20;
+const MAX_TAG_COUNT = 20;
 export const MAX_TAG_LENGTH = 30;
 
 /** The client's most relevant membership, denormalized for list pills and segments. */
-export const planSummarySchema = z.object({
+const planSummarySchema = z.object({
   planStatus: z.enum(['none', 'active', 'past_due']),
   planName: z.string().nullable(),
   /** When that membership ends without an automatic renewal. */

@@ -17,7 +17,7 @@ export const INVITATION_VALIDITY_MS = 7 * DAY_MS;
 export const assignableRoleSchema = z.enum(['instructor', 'manager']);
 export type AssignableRole = z.infer<typeof assignableRoleSchema>;
 
-export const staffMemberSchema = z.object({
+const staffMemberSchema = z.object({
   id: idSchema,
   businessId: idSchema,
   userId: idSchema,

@@ -8,8 +8,8 @@ import { View } from 'react-native';
 import type { ScreenProps, TabParams } from '@/app/navigation/params';
 import { ClientListActions } from '@/components/clients/ClientListActions';
 import { ClientListRow } from '@/components/clients/ClientListRow';
+import { SegmentChips } from '@/components/clients/SegmentChips';
 import { TagFilter } from '@/components/clients/TagFilter';
-import { FilterChips } from '@/components/ui/Chips';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
@@ -72,9 +72,7 @@ export function ClientsScreen(): ReactNode {
         onChange={(text) => setSearch({ text, params })}
       />
       {!isSearching && (
-        <FilterChips
-          label={t('clients.list.segment')}
-          options={SEGMENTS.map((value) => ({ value, label: t(`clients.segments.${value}`) }))}
+        <SegmentChips
           value={segment}
           onChange={(value) => navigation.setParams({ segment: value })}
         />
