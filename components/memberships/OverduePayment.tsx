@@ -3,20 +3,30 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { showToast } from '@/components/ui/Toast';
 import { businessCollection } from '@/domain/business/schemas';
 import { retryRenewalContract } from '@/domain/memberships/contracts';
-import { getRenewalPlan, isRestoredByPurchase } from '@/domain/memberships/renewals';
+import {
+  getRenewalPeriod,
+  getRenewalPlan,
+  isRestoredByPurchase,
+} from '@/domain/memberships/renewals';
 import { planCollection, type Membership } from '@/domain/memberships/schemas';
 import { combineLoadables } from '@/hooks/core/loadable';
 import { useCallable } from '@/hooks/core/useAction';
+import { useFormatter } from '@/hooks/core/useFormatter';
 import { useLiveDocument } from '@/hooks/core/useLiveData';
+import { useNow } from '@/hooks/core/useNow';
+import { toLastDate } from '@/utility/describeMembership';
 
 /** The ways in which a member can pay an overdue renewal. */
 export function OverduePayment({ membership }: { membership: Membership }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatDate } = useFormatter();
   const { planId, terms } = getRenewalPlan(membership);
+  const { periodEnd } = getRenewalPeriod(membership, useNow());
   const retry = useCallable(retryRenewalContract);
   const { data, error, reload } = combineLoadables({
     business: useLiveDocument(businessCollection, membership.businessId),
@@ -41,6 +51,10 @@ export function OverduePayment({ membership }: { membership: Membership }): Reac
   return (
     <>
       <ErrorBanner error={retry.error} />
+      <DetailRow
+        label={t('memberships.terms.paysUntil')}
+        value={formatDate(toLastDate(periodEnd, membership.timeZone))}
+      />
       {canRetry && (
         <Button
           label={t('memberships.overdue.retry', amount)}

@@ -56,7 +56,7 @@ export function PurchaseResultPage({ plan, status }: PurchaseResultPageProps): R
         ) : (
           <SuccessView
             title={t('memberships.subscribe.granted')}
-            message={`${plan.name} · ${describeAllowance(plan)}`}
+            message={`${plan.name}\n${describeAllowance(plan)}`}
           />
         )}
         <ClientLinkOffers businessId={plan.businessId} />

@@ -17,7 +17,7 @@ const NO_CREDIT_REASONS = [
 ] as const;
 
 /** Each reason is also a refusal code. */
-export type NoCreditReason = (typeof NO_CREDIT_REASONS)[number];
+type NoCreditReason = (typeof NO_CREDIT_REASONS)[number];
 
 export type CreditTarget = Pick<Session, 'activityId' | 'facilityId' | 'startsAt'>;
 

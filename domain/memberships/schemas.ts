@@ -29,7 +29,7 @@ export const planTermsSchema = z.object({
 });
 export type PlanTerms = z.infer<typeof planTermsSchema>;
 
-export const planSchema = planTermsSchema.extend({
+const planSchema = planTermsSchema.extend({
   id: idSchema,
   businessId: idSchema,
   archived: z.boolean(),
@@ -106,7 +106,7 @@ export type Membership = z.infer<typeof membershipSchema>;
 export const membershipCollection = defineCollection('memberships', membershipSchema);
 
 /** One credit movement. A membership's balance is the sum of the `delta` of its entries. */
-export const ledgerEntrySchema = z.object({
+const ledgerEntrySchema = z.object({
   id: idSchema,
   membershipId: idSchema,
   businessId: idSchema,
