@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk, uniqBy } from 'es-toolkit/array';
 import { decodeSegment, encodeSegment, hasNewerFormat, type JournalEntry } from './journalFormat';
 import type { SyncPorts } from './ports';
 
@@ -73,7 +73,9 @@ export class Journal {
       ({ entries }) => entries.length > 0 && entries.length < MAX_SEGMENT_ENTRY_COUNT / 2
     );
     if (sparseSegments.length <= MAX_SPARSE_SEGMENT_COUNT) return;
-    await this.appendEntries(sparseSegments.flatMap(({ entries }) => entries));
+    // Two tabs that receive the same change from the server both store it.
+    const sparseEntries = sparseSegments.flatMap(({ entries }) => entries);
+    await this.appendEntries(uniqBy(sparseEntries, (entry) => JSON.stringify(entry)));
     await this.deleteSegments(sparseSegments.map(({ key }) => key));
   }
 
