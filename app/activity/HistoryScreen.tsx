@@ -1,10 +1,11 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Import from 'lucide-react-native/icons/import';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { HistoryBrowser } from '@/components/activity/HistoryBrowser';
+import { AttendanceOffers } from '@/components/bookings/AttendanceOffers';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -26,11 +27,11 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   return (
     <Page
       title={t('activity.history.title')}
-      layout="fill"
+      layout={isEmpty ? 'scroll' : 'fill'}
       actions={
         <>
           <IconButton
-            icon={ArrowDownUp}
+            icon={Import}
             label={t('activity.history.importAndExport')}
             onPress={openImport}
           />
@@ -41,12 +42,15 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
       <LoadableView source={timeline}>
         {(data) =>
           isEmpty ? (
-            <EmptyState
-              icon={CalendarDays}
-              title={t('activity.history.emptyTitle')}
-              message={t('activity.history.emptyMessage')}
-              action={{ label: t('activity.history.import'), onPress: openImport }}
-            />
+            <>
+              <AttendanceOffers />
+              <EmptyState
+                icon={CalendarDays}
+                title={t('activity.history.emptyTitle')}
+                message={t('activity.history.emptyMessage')}
+                action={{ label: t('activity.history.import'), onPress: openImport }}
+              />
+            </>
           ) : (
             <HistoryBrowser timeline={data} />
           )

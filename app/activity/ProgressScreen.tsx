@@ -1,8 +1,6 @@
-import Route from 'lucide-react-native/icons/route';
-import Weight from 'lucide-react-native/icons/weight';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FigureGrid } from '@/components/activity/FigureGrid';
 import { MuscleSets } from '@/components/activity/MuscleSets';
 import { RecentExercises } from '@/components/activity/RecentExercises';
 import { WeeklyGoalCard } from '@/components/activity/WeeklyGoalCard';
@@ -11,7 +9,6 @@ import { WeeklyVolumeChart, type WeekProps } from '@/components/activity/WeeklyV
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
 import { PeriodPager } from '@/components/ui/PeriodPager';
-import { StatCard } from '@/components/ui/StatCard';
 import { getCalendarRange } from '@/domain/core/time';
 import { useTimeline } from '@/hooks/activity/useTimeline';
 import { useWeekProgress } from '@/hooks/activity/useWeekProgress';
@@ -21,10 +18,12 @@ function WeekTotals({ timeline, date }: WeekProps): ReactNode {
   const { t } = useTranslation();
   const { totalTexts } = useWeekProgress(timeline, date);
   return (
-    <View className="flex-row gap-3">
-      <StatCard icon={Route} label={t('activity.figures.distance')} value={totalTexts.distanceKm} />
-      <StatCard icon={Weight} label={t('activity.figures.volume')} value={totalTexts.volumeKg} />
-    </View>
+    <FigureGrid
+      figures={[
+        { label: t('activity.figures.distance'), text: totalTexts.distanceKm },
+        { label: t('activity.figures.volume'), text: totalTexts.volumeKg },
+      ]}
+    />
   );
 }
 

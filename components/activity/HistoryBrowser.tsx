@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit/string';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AttendanceOffers } from '@/components/bookings/AttendanceOffers';
+import { SyncStatusBanner } from '@/components/sync/SyncStatusBanner';
 import { FilterChips } from '@/components/ui/Chips';
 import { List } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
@@ -48,7 +51,8 @@ export function HistoryBrowser({ timeline: fullTimeline }: { timeline: Timeline 
       );
     }
     const startsMonth = !day && getMonth(log) !== getMonth(logs.data?.[index - 1]);
-    return startsMonth ? <Section title={formatDate(log.date, 'monthYear')}>{row}</Section> : row;
+    if (!startsMonth) return row;
+    return <Section title={upperFirst(formatDate(log.date, 'monthYear'))}>{row}</Section>;
   }
 
   return (
@@ -65,6 +69,8 @@ export function HistoryBrowser({ timeline: fullTimeline }: { timeline: Timeline 
       }}
       header={
         <>
+          <SyncStatusBanner />
+          <AttendanceOffers />
           {sports.length > 1 && (
             <FilterChips
               label={t('activity.editor.sport')}

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { chunk } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile } from '@/components/ui/IconTile';
 import { SPORT_ICONS } from '@/components/ui/sportIcons';
-import { StatCard } from '@/components/ui/StatCard';
 import { Text } from '@/components/ui/Text';
 import type { WorkoutLog } from '@/domain/train/schemas';
 import { useHistoryIndex } from '@/hooks/activity/useHistoryIndex';
 import { useLogSummary } from '@/hooks/activity/useLogSummary';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useExercises } from '@/hooks/train/useExercises';
+import { FigureGrid } from './FigureGrid';
 import { LinkedCard } from './LinkedCard';
 import { RouteOutline } from './RouteOutline';
 import { SetList } from './SetList';
@@ -64,13 +63,7 @@ export function LogDetails({ log }: { log: WorkoutLog }): ReactNode {
       {log.note ? <Text selectable>{log.note}</Text> : null}
       {log.routeOutline ? <RouteOutline points={log.routeOutline} /> : null}
       <View className="gap-3">
-        {chunk(stats, 2).map((rowStats, rowIndex) => (
-          <View key={rowIndex} className="flex-row gap-3">
-            {rowStats.map(({ label, text }) => (
-              <StatCard key={label} label={label} value={text} />
-            ))}
-          </View>
-        ))}
+        <FigureGrid figures={stats} />
         <LoggedExercises log={log} />
       </View>
     </>

@@ -6,10 +6,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { SPORT_ICONS } from '@/components/ui/sportIcons';
+import { Text } from '@/components/ui/Text';
 import type { WorkoutLog } from '@/domain/train/schemas';
 import { useHistoryIndex } from '@/hooks/activity/useHistoryIndex';
 import { useLogSummary, type LogFigure } from '@/hooks/activity/useLogSummary';
 import { useFormatter } from '@/hooks/core/useFormatter';
+import { useExercises } from '@/hooks/train/useExercises';
 
 /** The figures that can be understood without a label. */
 const ROW_FIGURES: LogFigure['name'][] = ['duration', 'volume', 'distance', 'pace', 'speed'];
@@ -19,6 +21,7 @@ export function LogRow({ log }: { log: WorkoutLog }): ReactNode {
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
   const { title, startTime, figures } = useLogSummary(log);
+  const { getName } = useExercises();
   const recordCount = useHistoryIndex().listLogRecords(log.id).length;
 
   return (
@@ -36,6 +39,11 @@ export function LogRow({ log }: { log: WorkoutLog }): ReactNode {
           icon={Trophy}
           label={t('activity.recordCount', { count: recordCount })}
         />
+      )}
+      {log.exercises.length > 0 && (
+        <Text variant="caption" color="muted" numberOfLines={2} className="w-full">
+          {log.exercises.map(getName).join(', ')}
+        </Text>
       )}
     </Row>
   );

@@ -1,7 +1,8 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/components/ui/theme';
 import type { PersonalRecord } from '@/domain/activity/historyIndex';
 import { useMetricFormatter } from '@/hooks/activity/useMetricFormatter';
 
@@ -11,9 +12,14 @@ export function RecordBadges({ records }: { records: PersonalRecord[] }): ReactN
   if (records.length === 0) return null;
 
   return (
-    <View className="shrink flex-row flex-wrap gap-1.5">
+    <View className="w-full gap-1.5 rounded-thumbnail bg-warningTint px-3 py-2.5">
       {records.map((record) => (
-        <Pill key={record.metric} tone="warning" icon={Trophy} label={formatRecord(record)} />
+        <View key={record.metric} className="flex-row items-center gap-2">
+          <Trophy size={12} color={colors.warning} />
+          <Text variant="captionStrong" color="warning" className="flex-1">
+            {formatRecord(record)}
+          </Text>
+        </View>
       ))}
     </View>
   );

@@ -1,7 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import type { PersonalRecord } from '@/domain/activity/historyIndex';
 import { useExercises } from '@/hooks/train/useExercises';
@@ -11,10 +9,7 @@ import { RecordBadges } from './RecordBadges';
 export function RecordList({ records }: { records: PersonalRecord[] }): ReactNode {
   const { getName } = useExercises();
   return uniq(records.map((record) => record.performance)).map((performance) => (
-    <Row
-      key={performance.exercise.exerciseId}
-      title={getName(performance.exercise)}
-      leading={<IconTile icon={Trophy} tone="warning" />}>
+    <Row key={performance.exercise.exerciseId} title={getName(performance.exercise)}>
       <RecordBadges records={records.filter((record) => record.performance === performance)} />
     </Row>
   ));
