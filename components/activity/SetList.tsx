@@ -2,6 +2,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SET_TYPE_COLORS } from '@/components/train/setTypeColors';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
 import type { PersonalRecord } from '@/domain/activity/historyIndex';
@@ -39,10 +40,7 @@ export function SetList({ exercise, sets, records }: SetListProps): ReactNode {
     const setNumber = sets.slice(0, index + 1).filter(({ type }) => type !== 'warmup').length;
     return (
       <View key={index} className="flex-row items-center gap-2">
-        <Text
-          variant="labelStrong"
-          color={set.type === 'normal' ? 'muted' : 'brand'}
-          className="min-w-5">
+        <Text variant="labelStrong" color={SET_TYPE_COLORS[set.type]} className="min-w-5">
           {set.type === 'normal' ? setNumber : t(`train.setTypeSymbols.${set.type}`)}
         </Text>
         <Text variant="labelStrong">{formatSet(set, formatter)}</Text>
