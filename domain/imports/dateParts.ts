@@ -1,4 +1,9 @@
+import { DateTime } from 'luxon';
 import { normalizeText } from '@/domain/core/text';
+
+const SPREADSHEET_EPOCH = DateTime.utc(1899, 12, 30);
+const SPREADSHEET_SERIAL = /^[3-6]\d{4}([.,]\d+)?$/;
+const SECONDS_PER_DAY = 86_400;
 
 const CLOCK_TIME = /(\d{1,2}):(\d{2})(?::(\d{2})(?:[.,](\d+))?)?/;
 const TRAILING_OFFSET = /(?:z|utc|gmt|(?:utc|gmt)?([+-])(\d{1,2}):?(\d{2})?)$/;
@@ -30,8 +35,15 @@ function parseOffsetMinutes([, sign, hours = '0', minutes = '0']: RegExpExecArra
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
 
+/** A spreadsheet that has lost a cell's format writes its date as a count of days. */
+function expandSerialDate(text: string): string {
+  if (!SPREADSHEET_SERIAL.test(text)) return text;
+  const seconds = Math.round(Number(text.replace(',', '.')) * SECONDS_PER_DAY);
+  return SPREADSHEET_EPOCH.plus({ seconds }).toISO({ includeOffset: false }) ?? text;
+}
+
 export function splitDate(dateText: string): DateParts {
-  const text = normalizeText(dateText).normalize('NFKC');
+  const text = normalizeText(expandSerialDate(dateText)).normalize('NFKC');
   const offset = CLOCK_TIME.test(text) ? TRAILING_OFFSET.exec(text) : null;
   const calendarText = text.slice(0, offset?.index).replace(CLOCK_TIME, ' ');
   return {

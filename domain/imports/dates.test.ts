@@ -9,6 +9,7 @@ test.each([
   '2026-03-14 18:05:00',
   '2026-03-14T18:05:00+05:30',
   '2026/3/14 18:05',
+  '46095.7534722222',
   '2026-03-14 6:05:00 p. m.',
   '14.03.2026 18:05',
   '14/03/26 18:05',
@@ -36,6 +37,6 @@ test('the answer settles an ambiguous date', () => {
   expect(readDate('03/02/2027', [], 'monthFirst')).toBe('2027-03-02 00:00');
 });
 
-test.each(['31/02/2027', 'yesterday', '46081', '2026-03-14 25:00'])('%j is rejected', (text) => {
+test.each(['31/02/2027', 'yesterday', '123', '2026-03-14 25:00'])('%j is rejected', (text) => {
   expect(() => readDate(text)).toThrow('invalid_date');
 });

@@ -34,6 +34,12 @@ export function inferDecimalMark(numberTexts: string[]): DecimalMark {
   return marks.has('.') ? '.' : ',';
 }
 
+/** Spreadsheets may write 5.5E+01, and East Asian keyboards type full-width digits. */
+function toPlainNotation(text: string): string {
+  const isScientific = /^-?\d([.,]\d+)?e[+-]?\d+$/i.test(text);
+  return isScientific ? Number(text.replace(',', '.')).toFixed(10) : text.normalize('NFKC');
+}
+
 function isBlank(text: string): boolean {
   return text === '' || text === '-';
 }
@@ -41,7 +47,7 @@ function isBlank(text: string): boolean {
 /** Reads a count, in which "2,400" can only be a thousands group. */
 export function readCount(cell: Cell): number | null {
   if (isBlank(cell.text)) return null;
-  const count = parseGroupedNumber(cell.text);
+  const count = parseGroupedNumber(toPlainNotation(cell.text));
   if (Number.isNaN(count)) throw new RowError('invalid_number', cell);
   return count;
 }
@@ -50,7 +56,7 @@ export function readCount(cell: Cell): number | null {
 export function readDecimal(cell: Cell, decimalMark: DecimalMark): number | null {
   const groupedValue = readCount(cell);
   if (groupedValue === null) return null;
-  const decimalValue = parseDecimal(cell.text);
+  const decimalValue = parseDecimal(toPlainNotation(cell.text));
   if (decimalValue === groupedValue) return decimalValue;
   if (!decimalMark) throw new RowError('ambiguous_number', cell);
   return cell.text.includes(decimalMark) ? decimalValue : groupedValue;

@@ -13,6 +13,7 @@ export type ProblemReason =
   | 'too_long'
   | 'workout_too_large'
   | 'duplicate_row'
+  | 'total_row'
   | 'unknown_set_type';
 
 /** Why a row was left out, or was read with an assumption. */

@@ -1,7 +1,8 @@
+import { memoize } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise';
 import type { z } from 'zod';
 import { unescapeCsvCell } from '@/domain/core/csv';
-import type { ColumnMapping } from './columns';
+import { normalizeTitle, type ColumnMapping } from './columns';
 import { RowError, type RowProblem } from './rowProblem';
 import type { Table, TableRow } from './table';
 
@@ -23,6 +24,13 @@ function getCell(table: Table, row: TableRow, index: number | undefined): Cell {
     column: table.header[index] ?? '',
     text: unescapeCsvCell(row.cells[index]?.trim() ?? ''),
   };
+}
+
+const normalizeCellText = memoize((text: string) => normalizeTitle(text.toLowerCase()));
+
+/** Returns a key that is equal for rows whose `cells` differ only in spelling. */
+export function getGroupKey(cells: Cell[]): string {
+  return cells.map((cell) => normalizeCellText(cell.text)).join('\n');
 }
 
 export function listDistinctTexts(table: Table, columnIndexes: (number | undefined)[]): string[] {

@@ -6,8 +6,7 @@ import type { ColumnMapping } from './columns';
 /** XML, JSON, PDF, or binary data. */
 const OTHER_FILE_FORMAT = /^\s*([<{]|\[\s*[{"[]|%PDF)|\0/;
 
-/** On a tie the earlier wins, so a delimiter with a space precedes the same one without. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LINE_COUNT = 30;
 const MAX_HEADER_LENGTH = 10_000;
 
@@ -31,9 +30,18 @@ interface HeaderLocation {
 
 type ColumnGuesser = (header: string[]) => ColumnMapping<string>;
 
+/** A quote opens a field only directly after the delimiter, which may therefore include a space. */
+function listDelimiters(sample: string): string[] {
+  return DELIMITERS.flatMap((delimiter) => {
+    const isSpaced = sample.includes(`${delimiter} "`) && !sample.includes(`${delimiter}"`);
+    return isSpaced ? [`${delimiter} `, delimiter] : [delimiter];
+  });
+}
+
 function locateHeader(lines: string[], guessColumns: ColumnGuesser): HeaderLocation | undefined {
+  const delimiters = listDelimiters(lines.join('\n'));
   const candidates = lines.flatMap((line, lineIndex) =>
-    DELIMITERS.map((delimiter) => {
+    delimiters.map((delimiter) => {
       const [cells = []] = Papa.parse<string[]>(line.slice(0, MAX_HEADER_LENGTH), {
         delimiter,
       }).data;

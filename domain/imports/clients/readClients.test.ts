@@ -46,6 +46,7 @@ test.each([
   ['Luis,luis@,,', 'invalid_value'],
   ['Luis,,3.46E+10,', 'invalid_value'],
   ['Luis,,,-2', 'out_of_range'],
+  ['Total,,,12', 'total_row'],
   ['ANA ,,,', 'duplicate_row'],
 ])('the row %j is reported as %s', async (row, reason) => {
   const { unreadableRows } = await readClientsText(`Name,Email,Phone,Credits\nAna,,,\n${row}`);

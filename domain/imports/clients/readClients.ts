@@ -18,6 +18,7 @@ import { parseTable, type Table } from '@/domain/imports/table';
 import { guessClientColumns, type ClientField } from './columns';
 
 const NO_VALUE = /^([-–—]+|n\/a|none|ningun[oa]|sin plan)$/i;
+const TOTAL_LABEL = /^((sub|grand )?total(e?s)?|suma?):?$/i;
 const UNLIMITED = /^(unlimited|ilimitad[oa]s?|never|nunca|∞)$/i;
 
 const { shape } = importedClientSchema;
@@ -29,6 +30,7 @@ function clearMatchingText(cell: Cell, ...patterns: RegExp[]): Cell {
 function readName(getCell: CellGetter<ClientField>): string {
   const parts = [getCell('name'), getCell('lastName'), getCell('secondLastName')];
   const text = compact(parts.map((part) => clearMatchingText(part, NO_VALUE).text)).join(' ');
+  if (TOTAL_LABEL.test(text)) throw new RowError('total_row');
   return validateCell({ column: getCell('name').column, text }, shape.name);
 }
 

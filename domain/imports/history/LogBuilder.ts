@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { RowError } from '@/domain/imports/rowProblem';
-import { validateCell, type Cell, type CellGetter } from '@/domain/imports/rows';
+import { getGroupKey, validateCell, type Cell, type CellGetter } from '@/domain/imports/rows';
 import {
   exerciseEntrySchema,
   MAX_EXERCISE_COUNT,
@@ -73,7 +73,7 @@ export class LogBuilder {
   ): void {
     const { exercises } = this.log;
     const keyCells = [getCell('exerciseNumber'), getCell('exerciseName'), getCell('supersetId')];
-    const key = keyCells.map((cell) => cell.text.toLowerCase()).join('\n');
+    const key = getGroupKey(keyCells);
     const exerciseIndex = this.exerciseIndexesByKey.get(key) ?? exercises.length;
     if (exerciseIndex >= MAX_EXERCISE_COUNT || this.log.sets.length + sets.length > MAX_SET_COUNT) {
       throw new RowError('workout_too_large');

@@ -29,7 +29,7 @@ function readWordedDuration(cell: Cell): number {
 export function readDuration(cell: Cell): number | null {
   const [isClockDuration, hours = 0, minutes, seconds] = CLOCK_DURATION.exec(cell.text) ?? [];
   if (isClockDuration) return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
-  if (/[^\d\s.,-]/.test(cell.text)) return readWordedDuration(cell);
+  if (/[^\d\s.,e+-]/i.test(cell.text.normalize('NFKC'))) return readWordedDuration(cell);
 
   const amount = readCount(cell);
   if (amount === null) return null;

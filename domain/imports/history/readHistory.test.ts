@@ -65,6 +65,11 @@ describe('another spelling of the same file', () => {
       `${HEADER}\n${ROW}`.replaceAll(',', ';').replace('82.5', '82,5'),
     ],
     ['tabs and upper case', `${HEADER.toUpperCase()}\n${ROW}`.replaceAll(',', '\t')],
+    ['scientific notation', `${HEADER}\n${ROW.replace('82.5', '8.25E+01')}`],
+    [
+      'spaces before quoted values',
+      `${HEADER}\n${ROW.replace('Legs', '"Legs"')}`.replaceAll(',', ', '),
+    ],
     ['a unit as the title', `${HEADER.replace('Weight (kg)', 'kg')}\n${ROW}`],
     ['a unit column', `Weight Unit,${HEADER.replace(' (kg)', '')}\nkg,${ROW}`],
     [

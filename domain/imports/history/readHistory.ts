@@ -4,7 +4,13 @@ import type { ColumnMapping } from '@/domain/imports/columns';
 import { createDateReader } from '@/domain/imports/dates';
 import type { ImportAnswers, Reading } from '@/domain/imports/reading';
 import type { RowProblem } from '@/domain/imports/rowProblem';
-import { listDistinctTexts, readRows, validateCell, type CellGetter } from '@/domain/imports/rows';
+import {
+  getGroupKey,
+  listDistinctTexts,
+  readRows,
+  validateCell,
+  type CellGetter,
+} from '@/domain/imports/rows';
 import { parseTable, type Table } from '@/domain/imports/table';
 import type { LoggedSet } from '@/domain/train/schemas';
 import { guessHistoryColumns, type HistoryField } from './columns';
@@ -79,7 +85,7 @@ export async function readHistory(
   function readRow(getCell: CellGetter<HistoryField>, rowNumber: number): void {
     const startedAt = dates.readDate(getCell('startedAt')).toMillis();
     const keyCells = [getCell('logId'), getCell('workoutNumber'), getCell('workoutName')];
-    const key = [startedAt, ...keyCells.map((cell) => cell.text.toLowerCase())].join('\n');
+    const key = `${startedAt}\n${getGroupKey(keyCells)}`;
 
     const builder =
       builders.get(key) ?? new LogBuilder(readLogFields(getCell, dates, decimalMark, now));
