@@ -12,7 +12,7 @@ export const linking: LinkingOptions<RootParams> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: mapValues(tabs, (tab) => tab.path) },
-      ...mapValues(screens, (screen) => screen?.path),
+      ...mapValues(screens, (screen) => screen.path),
     },
   },
 };

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import type { StaffRole } from '@/domain/core/roles';
 import type { RootParams, ScreenProps } from './params';
 
-export interface ScreenDefinition<Name extends keyof RootParams> {
+interface ScreenDefinition<Name extends keyof RootParams> {
   component: ComponentType<ScreenProps<Name>>;
   /** The link to the screen, such as `routines/:routineId`. Other params become its query. */
   path: string;
@@ -10,6 +10,7 @@ export interface ScreenDefinition<Name extends keyof RootParams> {
   minimumRole?: StaffRole;
 }
 
+/** Requires a screen for every route in `Params`. */
 export type ScreenDefinitions<Params> = {
-  [Name in keyof Params & keyof RootParams]?: ScreenDefinition<Name>;
+  [Name in keyof Params & keyof RootParams]: ScreenDefinition<Name>;
 };

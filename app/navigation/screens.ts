@@ -16,9 +16,11 @@ import { nutritionScreens } from '@/app/nutrition/screens';
 import { settingsScreens } from '@/app/settings/screens';
 import { syncScreens } from '@/app/sync/screens';
 import { trainScreens } from '@/app/train/screens';
+import type { RootParams } from './params';
+import type { ScreenDefinitions } from './screenDefinition';
 
 /** Every screen that is pushed above the tabs. */
-export const screens = {
+export const screens: ScreenDefinitions<Omit<RootParams, 'Tabs'>> = {
   ...activityScreens,
   ...bookingsScreens,
   ...businessScreens,
