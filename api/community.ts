@@ -20,15 +20,12 @@ import {
   type Report,
   type Story,
 } from '@/domain/community/schemas';
+import { MAX_DISJUNCTION_COUNT, MAX_RULE_LOOKUP_COUNT } from '@/domain/core/queryLimits';
 import { normalizeText } from '@/domain/core/text';
 import { runRequest } from './core/errors';
 import type { QuerySpec } from './core/query';
 import { getServices } from './core/services';
 
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_FILTER_VALUE_COUNT = 30;
-/** The rules may look up 10 documents for a query, and look up one for each private group. */
-const MAX_RULE_LOOKUP_COUNT = 10;
 const STORY_QUERY_LIMIT = 100;
 
 function buildPostQuery(
@@ -48,8 +45,9 @@ function buildPostQuery(
 }
 
 export function buildFeedQueries(sources: FeedSources, limit: number): QuerySpec<Post>[] {
-  const authorChunks = chunk(sources.authorIds, MAX_FILTER_VALUE_COUNT);
-  const publicGroupChunks = chunk(sources.publicGroupIds, MAX_FILTER_VALUE_COUNT);
+  const authorChunks = chunk(sources.authorIds, MAX_DISJUNCTION_COUNT);
+  const publicGroupChunks = chunk(sources.publicGroupIds, MAX_DISJUNCTION_COUNT);
+  // The rules look up one member record for each private group.
   const privateGroupChunks = chunk(sources.privateGroupIds, MAX_RULE_LOOKUP_COUNT);
   return [
     ...authorChunks.map((ids) => buildPostQuery('public', 'authorId', ids)),
@@ -100,7 +98,7 @@ export function buildOwnLikeQuery(postId: string, userId: string): QuerySpec<Lik
 }
 
 export function buildStoryQueries(authorIds: string[]): QuerySpec<Story>[] {
-  return chunk(authorIds, MAX_FILTER_VALUE_COUNT).map((ids) => ({
+  return chunk(authorIds, MAX_DISJUNCTION_COUNT).map((ids) => ({
     collection: storyCollection,
     where: [['authorId', 'in', ids]],
     orderBy: [['expiresAt', 'desc']],
@@ -139,7 +137,7 @@ export function buildGroupSearchQuery(searchText: string): QuerySpec<Group> {
 }
 
 export function buildGroupQueries(groupIds: string[]): QuerySpec<Group>[] {
-  return chunk(groupIds, MAX_FILTER_VALUE_COUNT).map((ids) => ({
+  return chunk(groupIds, MAX_DISJUNCTION_COUNT).map((ids) => ({
     collection: groupCollection,
     where: [['id', 'in', ids]],
   }));

@@ -4,13 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import {
-  DEFAULT_OPENING_TIMES,
-  isOvernight,
-  MAX_SPANS_PER_DAY,
-  splitAtBreak,
-} from '@/domain/business/openingHours';
-import type { OpeningSpan } from '@/domain/business/schemas';
+import { DEFAULT_OPENING_TIMES, isOvernight, splitAtBreak } from '@/domain/business/openingHours';
+import { MAX_SPANS_PER_DAY, type OpeningSpan } from '@/domain/business/schemas';
 
 interface SpanFieldsProps {
   span: OpeningSpan;

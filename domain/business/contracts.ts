@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineContract } from '@/domain/core/contract';
 import { idSchema, localDateSchema } from '@/domain/core/fields';
-import { countDays } from '@/domain/core/time';
+import { isValidRange } from '@/domain/core/time';
 import { businessDetailsSchema } from './details';
 import { MAX_CLOSED_DATES } from './schemas';
 
@@ -21,7 +21,7 @@ export const updateBusinessContract = defineContract({
 
 export const closureSchema = z
   .object({ from: localDateSchema, to: localDateSchema })
-  .refine((range) => range.from <= range.to && countDays(range) <= MAX_CLOSED_DATES, {
+  .refine((range) => isValidRange(range, MAX_CLOSED_DATES), {
     path: ['to'],
     params: { textKey: 'business.closures.invalidRange', limit: MAX_CLOSED_DATES },
   });

@@ -35,9 +35,8 @@ function normalizeNotation(text: string): string {
     .replace(/^([NS]) ?(.+?)[ ,;]+([EWO]) ?(.+)$/, '$2$1 $4$3');
 }
 
-function convertAngle([sign, degrees, minutes, seconds, hemisphere = '']: (
-  string | undefined
-)[]): number {
+function convertAngle(groups: (string | undefined)[]): number {
+  const [sign, degrees, minutes, seconds, hemisphere = ''] = groups;
   const toNumber = (text = '0'): number => Number(text.replace(',', '.'));
   const magnitude = toNumber(degrees) + toNumber(minutes) / 60 + toNumber(seconds) / 3600;
   const isNegative = sign === '-' || ['S', 'W', 'O'].includes(hemisphere);

@@ -12,7 +12,6 @@ import {
 import type { Business, OpeningSpan } from './schemas';
 import { hasOverlap, type TimeSpan } from './timeSpan';
 
-export const MAX_SPANS_PER_DAY = 4;
 export const DEFAULT_OPENING_TIMES = { opensAt: '08:00', closesAt: '22:00' };
 
 export type OpeningCalendar = Pick<Business, 'timeZone' | 'openingHours' | 'closedDates'>;

@@ -10,8 +10,10 @@ import {
   weekdaySchema,
 } from '@/domain/core/fields';
 import { SPORTS, sportSchema } from '@/domain/core/sports';
+import { WEEKDAYS } from '@/domain/core/time';
 
 export const MAX_CLOSED_DATES = 200;
+export const MAX_SPANS_PER_DAY = 4;
 
 /** A span whose `closesAt` is not after `opensAt` ends on the following day. */
 export const openingSpanSchema = z.object({
@@ -33,7 +35,7 @@ export const businessSchema = z.object({
   lng: z.number().min(-180).max(180),
   geohash: z.string(),
   timeZone: timeZoneSchema,
-  openingHours: z.array(openingSpanSchema).max(28),
+  openingHours: z.array(openingSpanSchema).max(MAX_SPANS_PER_DAY * WEEKDAYS.length),
   closedDates: z.array(localDateSchema).max(MAX_CLOSED_DATES),
   photos: z.array(z.string().max(220)).max(6),
   payoutsEnabled: z.boolean(),

@@ -1,4 +1,4 @@
-import { DateTime, IANAZone } from 'luxon';
+import { IANAZone } from 'luxon';
 import { matchesSearch } from '@/domain/core/text';
 
 const MAX_RESULT_COUNT = 6;
@@ -10,10 +10,6 @@ const SUGGESTED_TIME_ZONES = [
   'Europe/London',
   'Europe/Athens',
 ];
-
-export function getDeviceTimeZone(): string {
-  return DateTime.local().zoneName;
-}
 
 /** "America/New_York" becomes "New York (America)". */
 export function formatTimeZone(timeZone: string): string {

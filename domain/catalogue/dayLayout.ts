@@ -33,7 +33,9 @@ function groupClusters(blocks: SessionBlock[]): SessionBlock[][] {
     const lastCluster = clusters.at(-1);
     if (lastCluster?.some(({ endMinute }) => endMinute > block.startMinute)) {
       lastCluster.push(block);
-    } else clusters.push([block]);
+    } else {
+      clusters.push([block]);
+    }
   }
   return clusters;
 }

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import type { z } from 'zod';
 import type { CsvCell } from '@/domain/core/csv';
-import { toLocalDate } from '@/domain/core/time';
+import { toLastDate, toLocalDate } from '@/domain/core/time';
 import { membershipSchema } from '@/domain/memberships/schemas';
 import { clientSchema } from './schemas';
 
@@ -46,7 +46,7 @@ export function buildExportRow(
     tags: client.tags.join(', '),
     plan: client.planName,
     creditsLeft: hasCredits ? sumBy(liveMemberships, ({ creditsLeft }) => creditsLeft ?? 0) : null,
-    expiry: paidUntil === null ? null : toLocalDate(paidUntil - 1, timeZone),
+    expiry: paidUntil === null ? null : toLastDate(paidUntil, timeZone),
     visits: client.visitCount,
     noShows: client.noShowCount,
     lastVisit: client.lastVisitAt === null ? null : toLocalDate(client.lastVisitAt, timeZone),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addToDate, toLocalDate, toTimestamp } from '@/domain/core/time';
+import { addToDate, getDayStart, toLocalDate } from '@/domain/core/time';
 import { MAX_TAG_LENGTH, type Client } from './schemas';
 
 const NEW_CLIENT_DAYS = 30;
@@ -46,13 +46,13 @@ export interface SegmentQuery {
 
 export function getSegmentBounds(now: number, timeZone: string): SegmentBounds {
   const today = toLocalDate(now, timeZone);
-  const getDayStart = (days: number): number =>
-    toTimestamp(addToDate(today, { days }), '00:00', timeZone);
+  const getBound = (dayOffset: number): number =>
+    getDayStart(addToDate(today, { days: dayOffset }), timeZone);
   return {
-    todayStart: getDayStart(0),
-    newSince: getDayStart(1 - NEW_CLIENT_DAYS),
-    expiringBefore: getDayStart(1 + EXPIRING_SOON_DAYS),
-    notSeenBefore: getDayStart(1 - NOT_SEEN_DAYS),
+    todayStart: getBound(0),
+    newSince: getBound(1 - NEW_CLIENT_DAYS),
+    expiringBefore: getBound(1 + EXPIRING_SOON_DAYS),
+    notSeenBefore: getBound(1 - NOT_SEEN_DAYS),
   };
 }
 

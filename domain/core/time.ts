@@ -28,8 +28,17 @@ function parseLocalDate(localDate: string): DateTime {
   return DateTime.fromISO(localDate, { zone: 'utc' });
 }
 
+export function getDeviceTimeZone(): string {
+  return DateTime.local().zoneName;
+}
+
 export function toLocalDate(timestamp: number, timeZone: string): string {
   return formatIsoDate(DateTime.fromMillis(timestamp, { zone: timeZone }));
+}
+
+/** Converts an exclusive end to the last date that it includes. */
+export function toLastDate(endTimestamp: number, timeZone: string): string {
+  return toLocalDate(endTimestamp - 1, timeZone);
 }
 
 export function toLocalTime(timestamp: number, timeZone: string): string {
@@ -40,12 +49,20 @@ export function toTimestamp(localDate: string, localTime: string, timeZone: stri
   return DateTime.fromISO(`${localDate}T${localTime}`, { zone: timeZone }).toMillis();
 }
 
+export function getDayStart(localDate: string, timeZone: string): number {
+  return toTimestamp(localDate, '00:00', timeZone);
+}
+
 export function addToDate(localDate: string, duration: DurationLike): string {
   return formatIsoDate(parseLocalDate(localDate).plus(duration));
 }
 
 export function getWeekday(localDate: string): number {
   return parseLocalDate(localDate).weekday;
+}
+
+export function getDayOfMonth(localDate: string): number {
+  return Number(localDate.slice(-2));
 }
 
 /** Returns the day, Monday-to-Sunday week or month that contains `localDate`. */
@@ -58,6 +75,15 @@ export function countDays({ from, to }: DateRange): number {
   return parseLocalDate(to).diff(parseLocalDate(from), 'days').days + 1;
 }
 
+/** Counts the days from `startDate` up to, but not including, `endDate`. */
+export function countDaysUntil(startDate: string, endDate: string): number {
+  return countDays({ from: startDate, to: endDate }) - 1;
+}
+
+export function isValidRange(range: DateRange, maxDayCount: number): boolean {
+  return range.from <= range.to && countDays(range) <= maxDayCount;
+}
+
 export function listDates(range: DateRange): string[] {
   return Array.from({ length: countDays(range) }, (_, days) => addToDate(range.from, { days }));
 }
@@ -65,7 +91,7 @@ export function listDates(range: DateRange): string[] {
 /** Returns the timestamps that bound `range` in `timeZone`: `start` inclusive, `end` exclusive. */
 export function getRangeBounds(range: DateRange, timeZone: string): { start: number; end: number } {
   return {
-    start: toTimestamp(range.from, '00:00', timeZone),
-    end: toTimestamp(addToDate(range.to, { days: 1 }), '00:00', timeZone),
+    start: getDayStart(range.from, timeZone),
+    end: getDayStart(addToDate(range.to, { days: 1 }), timeZone),
   };
 }

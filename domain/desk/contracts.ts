@@ -3,7 +3,7 @@ import { seatTargetSchema } from '@/domain/bookings/contracts';
 import { bookingSchema, qrTokenSchema } from '@/domain/bookings/schemas';
 import { defineContract } from '@/domain/core/contract';
 import { idSchema } from '@/domain/core/fields';
-import { DESK_METHODS } from '@/domain/payments/schemas';
+import { deskPaymentSchema } from '@/domain/payments/schemas';
 import { ATTENDANCE_STATUSES, SCAN_VERDICTS } from './attendance';
 
 /** The capacity of the largest QR code. */
@@ -61,7 +61,7 @@ export const bookWalkInContract = defineContract({
     businessId: idSchema,
     clientId: idSchema,
     target: seatTargetSchema,
-    payWith: z.enum(['free', 'credit', ...DESK_METHODS]),
+    payWith: deskPaymentSchema,
     qrToken: qrTokenSchema,
   }),
   output: bookingSchema,

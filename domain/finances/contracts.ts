@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { defineContract } from '@/domain/core/contract';
 import { idSchema, localDateSchema } from '@/domain/core/fields';
 import { LOCALES } from '@/domain/core/locale';
-import { countDays, type DateRange } from '@/domain/core/time';
+import { isValidRange, type DateRange } from '@/domain/core/time';
 
 export const MAX_REPORT_DAYS = 366;
 
 export function isReportRange(range: DateRange): boolean {
-  return range.from <= range.to && countDays(range) <= MAX_REPORT_DAYS;
+  return isValidRange(range, MAX_REPORT_DAYS);
 }
 
 export const exportFinancesContract = defineContract({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineContract } from '@/domain/core/contract';
 import { idSchema, localDateSchema, priceCentsSchema } from '@/domain/core/fields';
-import { countDays } from '@/domain/core/time';
+import { isValidRange } from '@/domain/core/time';
 import { deskMethodSchema, receiptSchema } from '@/domain/payments/schemas';
 import { MAX_CREDITS, planTermsSchema } from './schemas';
 
@@ -29,7 +29,7 @@ export const planInputSchema = planTermsSchema
 
 export const pauseChangeSchema = z
   .object({ kind: z.literal('pause'), from: localDateSchema, to: localDateSchema })
-  .refine((range) => range.from <= range.to && countDays(range) <= MAX_PAUSE_DAYS, {
+  .refine((range) => isValidRange(range, MAX_PAUSE_DAYS), {
     path: ['to'],
     params: { textKey: 'memberships.pause.invalidRange', limit: MAX_PAUSE_DAYS },
   });

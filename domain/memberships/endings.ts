@@ -1,8 +1,8 @@
 import { clamp, sumBy } from 'es-toolkit/math';
-import { countDays, toLocalDate } from '@/domain/core/time';
+import { countDays, countDaysUntil, toLocalDate } from '@/domain/core/time';
 import { isPausedAt } from './chooseMembership';
 import { getRemainingPause } from './pauses';
-import { countDaysUntil, isPauseInLaterPeriod } from './periods';
+import { isPauseInLaterPeriod } from './periods';
 import type { Membership } from './schemas';
 
 interface UnusedPayment {

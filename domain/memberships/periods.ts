@@ -1,9 +1,11 @@
 import {
   addToDate,
   countDays,
+  countDaysUntil,
   getCalendarRange,
+  getDayOfMonth,
+  getDayStart,
   toLocalDate,
-  toTimestamp,
 } from '@/domain/core/time';
 import type { Membership, PlanTerms } from './schemas';
 
@@ -13,15 +15,6 @@ export type Period = Pick<Membership, 'periodEnd' | 'periodDayCount' | 'anchorDa
 type BillingCycle = Period & Pick<Membership, 'timeZone' | 'pause'>;
 
 type Schedule = Pick<Membership, 'dueAt' | 'endsAt' | 'nextCheckAt'>;
-
-export function getDayOfMonth(localDate: string): number {
-  return Number(localDate.slice(-2));
-}
-
-/** Counts the days from `startDate` up to, but not including, `endDate`. */
-export function countDaysUntil(startDate: string, endDate: string): number {
-  return countDays({ from: startDate, to: endDate }) - 1;
-}
 
 function getEndDate(startDate: string, terms: PlanTerms, anchorDay: number): string {
   if (terms.interval === null) return addToDate(startDate, { days: terms.validityDays ?? 1 });
@@ -37,7 +30,7 @@ export function buildPeriod(
 ): Period {
   const endDate = getEndDate(startDate, terms, anchorDay);
   return {
-    periodEnd: toTimestamp(endDate, '00:00', timeZone),
+    periodEnd: getDayStart(endDate, timeZone),
     periodDayCount: countDaysUntil(startDate, endDate),
     anchorDay,
   };
@@ -48,7 +41,7 @@ export function movePeriodEnd<Cycle extends BillingCycle>(cycle: Cycle, dayCount
   const endDate = addToDate(toLocalDate(cycle.periodEnd, cycle.timeZone), { days: dayCount });
   return {
     ...cycle,
-    periodEnd: toTimestamp(endDate, '00:00', cycle.timeZone),
+    periodEnd: getDayStart(endDate, cycle.timeZone),
     anchorDay: getDayOfMonth(endDate),
   };
 }

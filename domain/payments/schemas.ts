@@ -6,6 +6,10 @@ export const DESK_METHODS = ['cash', 'terminal', 'transfer', 'complimentary'] as
 export const deskMethodSchema = z.enum(DESK_METHODS);
 export type DeskMethod = z.infer<typeof deskMethodSchema>;
 
+/** How staff can pay for a seat on behalf of a client. */
+export const deskPaymentSchema = z.enum(['free', 'credit', ...DESK_METHODS]);
+export type DeskPayment = z.infer<typeof deskPaymentSchema>;
+
 export const PAYMENT_METHODS = ['card', ...DESK_METHODS] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collection';
 import { emailSchema, idSchema, timestampSchema } from '@/domain/core/fields';
+import { MAX_DISJUNCTION_COUNT } from '@/domain/core/queryLimits';
 import { STAFF_ROLES } from '@/domain/core/roles';
 import { DAY_MS } from '@/domain/core/time';
 
 /** Counts open invitations too. */
 export const MAX_STAFF_COUNT = 100;
 
-/** The businesses of one account. Firestore accepts at most 30 values in an `in` filter. */
-export const MAX_CLUB_COUNT = 30;
+/** The businesses of one account, which are read with a single `in` filter. */
+export const MAX_CLUB_COUNT = MAX_DISJUNCTION_COUNT;
 
 /** Applies to invitations and to ownership offers. */
 export const INVITATION_VALIDITY_MS = 7 * DAY_MS;

@@ -6,7 +6,7 @@ import type { Session } from '@/domain/catalogue/schemas';
 import { isRental } from '@/domain/catalogue/sessions';
 import type { Client } from '@/domain/clients/schemas';
 import { Refusal } from '@/domain/core/refusal';
-import type { DeskMethod } from '@/domain/payments/schemas';
+import type { DeskPayment } from '@/domain/payments/schemas';
 import type { StaffMember } from '@/domain/staff/schemas';
 import { resolveMemberClient } from '@/functions/clients/resolveMemberClient';
 import type { Caller } from '@/functions/core/context';
@@ -32,7 +32,7 @@ export interface MemberSeatRequest extends BaseSeatRequest {
 interface DeskSeatRequest extends BaseSeatRequest {
   staff: StaffMember;
   client: Client;
-  payWith: 'free' | 'credit' | DeskMethod;
+  payWith: DeskPayment;
 }
 
 type SeatRequest = MemberSeatRequest | DeskSeatRequest;

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { geohashForLocation } from 'geofire-common';
 import type { BusinessDetails } from '@/domain/business/details';
 import type { Business } from '@/domain/business/schemas';
@@ -9,6 +10,6 @@ export function buildEditableFields({ pin, ...details }: BusinessDetails): Edita
     ...details,
     ...pin,
     geohash: geohashForLocation([pin.lat, pin.lng]),
-    sports: [...new Set(details.sports)],
+    sports: uniq(details.sports),
   };
 }

@@ -1,12 +1,11 @@
-import { userCollection } from '@/domain/auth/schemas';
 import { createBusinessContract } from '@/domain/business/contracts';
 import { businessCollection } from '@/domain/business/schemas';
-import { Refusal } from '@/domain/core/refusal';
-import { getStaffId, MAX_CLUB_COUNT, staffCollection } from '@/domain/staff/schemas';
 import { defineCallable } from '@/functions/core/callable';
 import { createId } from '@/functions/core/documents';
 import { runOnce } from '@/functions/core/idempotency';
+import { requireBelowLimit } from '@/functions/core/requireBelowLimit';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
+import { insertStaffMember } from '@/functions/staff/insertStaffMember';
 import { buildEditableFields } from './businessFields';
 
 const MAX_OWNED_BUSINESSES = 10;
@@ -16,13 +15,7 @@ async function requireBusinessQuota(work: UnitOfWork, userId: string): Promise<v
     ownerId: userId,
     status: 'open',
   });
-  if (ownedBusinesses.length >= MAX_OWNED_BUSINESSES) {
-    throw new Refusal('limit_reached', { limit: MAX_OWNED_BUSINESSES });
-  }
-  const staffRecords = await work.findWhere(staffCollection, { userId });
-  if (staffRecords.length >= MAX_CLUB_COUNT) {
-    throw new Refusal('limit_reached', { limit: MAX_CLUB_COUNT });
-  }
+  requireBelowLimit(ownedBusinesses.length, MAX_OWNED_BUSINESSES);
 }
 
 export const createBusiness = defineCallable(
@@ -30,7 +23,6 @@ export const createBusiness = defineCallable(
   ({ requestId, ...details }, context) =>
     runOnce(context, requestId, async (work) => {
       const { userId, email } = context.caller;
-      const { displayName } = await work.get(userCollection, userId);
       await requireBusinessQuota(work, userId);
 
       const businessId = createId();
@@ -44,16 +36,7 @@ export const createBusiness = defineCallable(
         status: 'open',
         createdAt: work.now,
       });
-      work.save(staffCollection, {
-        id: getStaffId(businessId, userId),
-        businessId,
-        userId,
-        displayName,
-        email,
-        role: 'owner',
-        status: 'active',
-        createdAt: work.now,
-      });
+      await insertStaffMember(work, { businessId, userId, email, role: 'owner' });
       return { businessId };
     })
 );

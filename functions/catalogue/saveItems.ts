@@ -15,6 +15,7 @@ import { getOpenBusiness } from '@/functions/business/getOpenBusiness';
 import { defineCallable } from '@/functions/core/callable';
 import { createId } from '@/functions/core/documents';
 import { runOnce } from '@/functions/core/idempotency';
+import { requireBelowLimit } from '@/functions/core/requireBelowLimit';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { listUpcomingSessions } from './listUpcomingSessions';
 
@@ -30,9 +31,7 @@ async function findReplacedItem<Item extends { id: string; businessId: string }>
   const items = await work.query(collection, (query) =>
     query.where('businessId', '==', businessId)
   );
-  if (items.length >= MAX_CATALOGUE_ITEMS) {
-    throw new Refusal('limit_reached', { limit: MAX_CATALOGUE_ITEMS });
-  }
+  requireBelowLimit(items.length, MAX_CATALOGUE_ITEMS);
   return null;
 }
 

@@ -6,7 +6,7 @@ import {
   type Group,
   type GroupMember,
 } from '@/domain/community/schemas';
-import { Refusal } from '@/domain/core/refusal';
+import { requireBelowLimit } from '@/functions/core/requireBelowLimit';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { authorizeContribution, findGroupMember } from './access';
 import { deleteGroupWithChildren } from './cascade';
@@ -20,9 +20,7 @@ export async function addGroupMember(
 ): Promise<void> {
   await authorizeContribution(work, userId);
   const joinedGroups = await work.findWhere(groupMemberCollection, { userId });
-  if (joinedGroups.length >= MAX_JOINED_GROUP_COUNT) {
-    throw new Refusal('limit_reached', { limit: MAX_JOINED_GROUP_COUNT });
-  }
+  requireBelowLimit(joinedGroups.length, MAX_JOINED_GROUP_COUNT);
   work.save(groupMemberCollection, {
     id: getGroupMemberId(group.id, userId),
     groupId: group.id,

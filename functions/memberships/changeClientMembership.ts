@@ -21,6 +21,7 @@ import type { StaffMember } from '@/domain/staff/schemas';
 import { recordAudit } from '@/functions/audit/recordAudit';
 import { defineCallable } from '@/functions/core/callable';
 import { runOnce } from '@/functions/core/idempotency';
+import { requireBelowLimit } from '@/functions/core/requireBelowLimit';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { recordPayment } from '@/functions/payments/recordPayment';
 import { applyMemberChange, requireRenewable } from './applyMemberChange';
@@ -69,9 +70,7 @@ async function renewAtDesk(
 ): Promise<void> {
   requireRenewable(membership);
   requireNoPendingCharge(membership);
-  if (membership.prepaidPeriods.length >= MAX_PREPAID_PERIODS) {
-    throw new Refusal('limit_reached', { limit: MAX_PREPAID_PERIODS });
-  }
+  requireBelowLimit(membership.prepaidPeriods.length, MAX_PREPAID_PERIODS);
   const sale = buildRenewalSale(membership);
   const payment = await recordPayment(work, { ...sale, source: { method, staff } });
   await applyRenewalPayment(work, membership, payment);

@@ -1,8 +1,7 @@
 import { businessCollection } from '@/domain/business/schemas';
 import type { Client } from '@/domain/clients/schemas';
-import { toLocalDate } from '@/domain/core/time';
+import { getDayOfMonth, toLocalDate } from '@/domain/core/time';
 import { buildMembership } from '@/domain/memberships/buildMembership';
-import { getDayOfMonth } from '@/domain/memberships/periods';
 import {
   membershipCollection,
   type Membership,

@@ -1,4 +1,3 @@
-import { userCollection } from '@/domain/auth/schemas';
 import { Refusal } from '@/domain/core/refusal';
 import {
   answerInvitationContract,
@@ -6,20 +5,19 @@ import {
   revokeInvitationContract,
 } from '@/domain/staff/contracts';
 import {
-  getStaffId,
   INVITATION_VALIDITY_MS,
   invitationCollection,
-  MAX_CLUB_COUNT,
   MAX_STAFF_COUNT,
-  staffCollection,
   type Invitation,
 } from '@/domain/staff/schemas';
 import { defineCallable } from '@/functions/core/callable';
 import { deriveId } from '@/functions/core/documents';
 import { runOnce } from '@/functions/core/idempotency';
+import { requireBelowLimit } from '@/functions/core/requireBelowLimit';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { queueInvitationMail } from '@/functions/mail/invitationMail';
+import { insertStaffMember } from './insertStaffMember';
 import { getOwnedBusiness, listInvitations, listStaffMembers } from './queries';
 import { recordRoleChange } from './recordRoleChange';
 
@@ -39,9 +37,7 @@ async function requireInvitable(
   if (members.some((member) => member.email === email)) throw new Refusal('already_staff');
 
   const otherInvitations = invitations.filter((invitation) => invitation.email !== email);
-  if (members.length + otherInvitations.length >= MAX_STAFF_COUNT) {
-    throw new Refusal('limit_reached', { limit: MAX_STAFF_COUNT });
-  }
+  requireBelowLimit(members.length + otherInvitations.length, MAX_STAFF_COUNT);
 }
 
 export const inviteStaff = defineCallable(inviteStaffContract, (input, context) =>
@@ -81,27 +77,7 @@ async function joinStaff(work: UnitOfWork, invitation: Invitation, userId: strin
   const { businessId, email, role } = invitation;
   if (invitation.expiresAt <= work.now) throw new Refusal('invitation_expired');
 
-  const staffRecords = await work.query(staffCollection, (query) =>
-    query.where('userId', '==', userId)
-  );
-  if (staffRecords.some((staff) => staff.businessId === businessId)) {
-    throw new Refusal('already_staff');
-  }
-  if (staffRecords.length >= MAX_CLUB_COUNT) {
-    throw new Refusal('limit_reached', { limit: MAX_CLUB_COUNT });
-  }
-
-  const { displayName } = await work.get(userCollection, userId);
-  const member = work.save(staffCollection, {
-    id: getStaffId(businessId, userId),
-    businessId,
-    userId,
-    displayName,
-    email,
-    role,
-    status: 'active',
-    createdAt: work.now,
-  });
+  const member = await insertStaffMember(work, { businessId, userId, email, role });
   recordRoleChange(work, member, 'staff_joined', member);
 }
 

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import { buildBookingsQuery, buildMyWaitlistQuery } from '@/api/bookings';
 import { bookingCollection, type Booking, type WaitlistEntry } from '@/domain/bookings/schemas';
 import { isUpcoming } from '@/domain/bookings/seats';
-import { addToDate, DEVICE_TIME_ZONE, toTimestamp } from '@/domain/core/time';
+import { addToDate, DEVICE_TIME_ZONE, getDayStart } from '@/domain/core/time';
 import { useIdentity } from '@/hooks/auth/useAccount';
 import { mapLoadable, type Loadable, type PagedLoadable } from '@/hooks/core/loadable';
 import { usePagedQuery } from '@/hooks/core/useFetchedData';
@@ -15,7 +15,7 @@ const PAGE_SIZE = 30;
 
 /** Returns the start of yesterday. It changes once a day, so that listeners rarely restart. */
 function useRecentCutoff(): number {
-  return toTimestamp(addToDate(useToday(), { days: -1 }), '00:00', DEVICE_TIME_ZONE);
+  return getDayStart(addToDate(useToday(), { days: -1 }), DEVICE_TIME_ZONE);
 }
 
 /** Watches the bookings from yesterday on. The device's copy is used until the server answers. */

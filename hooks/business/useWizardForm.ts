@@ -6,7 +6,7 @@ import {
   type BusinessDetails,
   type BusinessFormValues,
 } from '@/domain/business/details';
-import { getDeviceTimeZone } from '@/domain/business/timeZones';
+import { getDeviceTimeZone } from '@/domain/core/time';
 import { useDraft } from '@/hooks/core/useDraft';
 import { useZodForm } from '@/hooks/core/useZodForm';
 

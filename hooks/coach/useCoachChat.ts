@@ -3,6 +3,7 @@ import { buildCoachThreadQuery } from '@/api/coach';
 import { askCoachContract } from '@/domain/coach/contracts';
 import type { CoachMessage } from '@/domain/coach/schemas';
 import type { Refusal } from '@/domain/core/refusal';
+import { getDeviceTimeZone } from '@/domain/core/time';
 import { useIdentity } from '@/hooks/auth/useAccount';
 import type { PagedLoadable } from '@/hooks/core/loadable';
 import { useCallable } from '@/hooks/core/useAction';
@@ -46,8 +47,7 @@ export function useCoachChat(): CoachChat {
   }
 
   function submitMessage({ id, text }: Pick<CoachMessage, 'id' | 'text'>): void {
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    void askCoach.run({ messageId: id, text, timeZone });
+    void askCoach.run({ messageId: id, text, timeZone: getDeviceTimeZone() });
   }
 
   function sendQuestion(text: string): void {
