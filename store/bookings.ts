@@ -16,7 +16,12 @@ export const useBookingsStore = createAccountStore<BookingsState>({
   name: 'bookings',
   version: 1,
   initialState: { recentBookings: null, pendingReceipts: {} },
+  isSharedBetweenTabs: true,
 });
+
+export function selectHasPendingReceipt({ pendingReceipts }: BookingsState): boolean {
+  return Object.keys(pendingReceipts).length > 0;
+}
 
 function deleteReceipt(bookingId: string): void {
   useBookingsStore.setState(({ pendingReceipts }) => ({

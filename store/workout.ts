@@ -12,6 +12,7 @@ export const useWorkoutStore = createAccountStore<WorkoutState>({
   name: 'workout',
   version: 1,
   initialState: { activeWorkout: null, finishedWorkout: null },
+  isSharedBetweenTabs: true,
 });
 
 export function setActiveWorkout(activeWorkout: ActiveWorkout | null): void {

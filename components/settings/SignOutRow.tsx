@@ -18,6 +18,7 @@ export function SignOutRow(): ReactNode {
     if (signOut.pendingChangeCount > 0) {
       warnings.push(t('settings.signOut.pendingChanges', { count: signOut.pendingChangeCount }));
     }
+    if (signOut.hasUnconfirmedPayment) warnings.push(t('settings.signOut.unconfirmedPayment'));
     if (warnings.length === 0) return t('settings.signOut.allSaved');
     return [...warnings, t('settings.signOut.keptOnDevice')].join(' ');
   }

@@ -1,13 +1,16 @@
 import { signOutUser } from '@/api/auth';
 import { useAction, type Action } from '@/hooks/core/useAction';
 import { usePendingChangeCount } from '@/hooks/sync/usePendingChanges';
-import { deleteDeviceData } from '@/store/deviceData';
+import { selectHasPendingReceipt, useBookingsStore } from '@/store/bookings';
+import { deleteDeviceData, hasUnsyncedData } from '@/store/deviceData';
+import { usePurchaseStore } from '@/store/purchases';
 import { useWorkoutStore } from '@/store/workout';
 import { useIdentity } from './useAccount';
 
 interface SignOutAction extends Action<void, void> {
   pendingChangeCount: number;
   hasActiveWorkout: boolean;
+  hasUnconfirmedPayment: boolean;
 }
 
 /**
@@ -18,9 +21,12 @@ export function useSignOut(): SignOutAction {
   const { userId } = useIdentity();
   const pendingChangeCount = usePendingChangeCount();
   const hasActiveWorkout = useWorkoutStore((state) => state.activeWorkout !== null);
+  const hasPendingReceipt = useBookingsStore(selectHasPendingReceipt);
+  const hasUnconfirmedPurchase = usePurchaseStore((state) => state.hasUnconfirmedPurchase);
+  const hasUnconfirmedPayment = hasPendingReceipt || hasUnconfirmedPurchase;
   const action = useAction(async () => {
     await signOutUser();
-    if (pendingChangeCount === 0 && !hasActiveWorkout) await deleteDeviceData(userId);
+    if (!hasUnsyncedData()) await deleteDeviceData(userId);
   });
-  return { ...action, pendingChangeCount, hasActiveWorkout };
+  return { ...action, pendingChangeCount, hasActiveWorkout, hasUnconfirmedPayment };
 }

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { toRefusal, type Refusal } from '@/domain/core/refusal';
+import { isRefusal, toRefusal, type Refusal } from '@/domain/core/refusal';
 
 /** Server data for a screen. It is loading while `data` is undefined and `error` is null. */
 export interface Loadable<T> {
@@ -15,7 +15,8 @@ export interface PagedLoadable<T> extends Loadable<T[]> {
 
 export function toLoadable<T>(result: UseQueryResult<T>): Loadable<T> {
   return {
-    data: result.data,
+    // The cache keeps its data after an error, also when the user may no longer read it.
+    data: isRefusal(result.error, 'forbidden') ? undefined : result.data,
     error: result.error && !result.isFetching ? toRefusal(result.error) : null,
     reload: () => void result.refetch(),
   };

@@ -5,7 +5,6 @@ import { getQueryKey, type QuerySpec } from '@/api/core/query';
 import { countDocuments, fetchDocument, fetchPage, type PageCursor } from '@/api/core/reads';
 import type { Collection, StoredDocument } from '@/domain/core/collection';
 import type { Contract, ContractInput, ContractOutput } from '@/domain/core/contract';
-import { toRefusal } from '@/domain/core/refusal';
 import { toLoadable, type Loadable, type PagedLoadable } from './loadable';
 
 // These hooks fetch once, and again after any successful action. A null argument disables them.
@@ -61,12 +60,12 @@ export function usePagedQuery<T extends StoredDocument>(
     initialPageParam: null as PageCursor,
     getNextPageParam: (page) => page.nextCursor,
   });
-  const data = useMemo(() => result.data?.pages.flatMap((page) => page.documents), [result.data]);
+  const source = toLoadable(result);
+  const data = useMemo(() => source.data?.pages.flatMap((page) => page.documents), [source.data]);
 
   return {
+    ...source,
     data,
-    error: result.error && !result.isFetching ? toRefusal(result.error) : null,
-    reload: () => void result.refetch(),
     hasMore: result.hasNextPage,
     loadMore() {
       if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();

@@ -36,6 +36,10 @@ export function useSubscription<T>(
       onError(error) {
         clearTimeout(timer);
         setFailure({ keyHash, error });
+        // A retry or a remount would otherwise show the cached data again.
+        if (error.code === 'forbidden') {
+          void queryClient.resetQueries({ queryKey: ['live', keyHash] });
+        }
       },
     });
     return () => {

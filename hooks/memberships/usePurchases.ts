@@ -39,7 +39,10 @@ async function purchaseWithRecovery(planId: string): Promise<PurchaseOutcome> {
   usePurchaseStore.setState({ hasUnconfirmedPurchase: true });
   try {
     const outcome = await purchaseAndRedeem(planId);
-    if (outcome.status !== 'unconfirmed') usePurchaseStore.setState(previousState);
+    // The recovery of an earlier purchase may have cleared the flag while this one was running.
+    if (outcome.status === 'unconfirmed') {
+      usePurchaseStore.setState({ hasUnconfirmedPurchase: true });
+    } else usePurchaseStore.setState(previousState);
     return outcome;
   } catch (error) {
     if (isRefusal(error, 'purchase_failed')) usePurchaseStore.setState(previousState);
