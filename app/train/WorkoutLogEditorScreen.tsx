@@ -35,7 +35,7 @@ function WorkoutLogForm({ log, onSaved }: { log: WorkoutLog; onSaved(): void }):
   const now = useNow();
   const timeZone = getLogTimeZone(log);
   const { control, formState, handleSubmit } = useZodForm(
-    createLogFormSchema(timeZone, now),
+    createLogFormSchema(log, now),
     toLogForm(log)
   );
   const draft = useExerciseDraft('log', () => createDraftFromLog(log));
@@ -49,7 +49,7 @@ function WorkoutLogForm({ log, onSaved }: { log: WorkoutLog; onSaved(): void }):
     const exercises = draft.exercises.map(completeAddedSets);
     // Completed sets show a note under any value that they lack.
     draft.controller.applyEdit(() => exercises);
-    if (!validateDraft(exercises)) return;
+    if (!validateDraft(exercises, createDraftFromLog(log))) return;
 
     const outcome = await saveLog.run(applyLogEdits(log, form, exercises));
     if (!outcome.ok) return;

@@ -1,6 +1,12 @@
 import { orderBy } from 'es-toolkit/array';
 import type { Performance } from './historyIndex';
-import { listWorkingSets, MAX_ESTIMATE_REPS, measureSets, type Metric } from './metrics';
+import {
+  exceedsValue,
+  listWorkingSets,
+  MAX_ESTIMATE_REPS,
+  measureSets,
+  type Metric,
+} from './metrics';
 
 export interface RepRecord {
   reps: number;
@@ -37,7 +43,10 @@ export function listRepRecords(performances: Performance[]): RepRecord[] {
 
   const records: RepRecord[] = [];
   for (const lift of orderedLifts) {
-    if (lift.reps > (records.at(-1)?.reps ?? 0)) records.push(lift);
+    const previousRecord = records.at(-1);
+    if (previousRecord && lift.reps <= previousRecord.reps) continue;
+    if (previousRecord && !exceedsValue(previousRecord.weightKg, lift.weightKg)) records.pop();
+    records.push(lift);
   }
   return records;
 }

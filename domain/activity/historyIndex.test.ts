@@ -3,7 +3,7 @@ import { DAY_MS } from '@/domain/core/time';
 import { toKilograms } from '@/domain/core/units';
 import { listMetricValues, listRepRecords } from './exerciseProgress';
 import { getHistoryIndex } from './historyIndex';
-import { estimateOneRepMax } from './metrics';
+import { estimateOneRepMax, getVolumeKg } from './metrics';
 
 const SQUAT = 'squat-barbell';
 
@@ -26,6 +26,15 @@ test.each([
   [null, 5, null],
 ])('%s kg for %s reps estimates a 1RM of %s', (weightKg, reps, expectedKg) => {
   expect(estimateOneRepMax({ weightKg, reps })).toBe(expectedKg);
+});
+
+test('a set with unreadable text adds nothing to the volume', () => {
+  expect(
+    getVolumeKg([
+      { weightKg: 100, reps: 5 },
+      { weightKg: NaN, reps: 5 },
+    ])
+  ).toBe(500);
 });
 
 test('the index is built once for the same logs', () => {
@@ -63,6 +72,7 @@ describe('records', () => {
     ['the same set', [100, 5], []],
     ['a heavier warm-up set', [120, 5, 'warmup'], []],
     ['a failed attempt', [120, 0], []],
+    ['an imported weight without repetitions', [120, null], []],
   ])('after 100 kg for 5, %s %j breaks %j', (_, set, expectedMetrics) => {
     const log = buildSquatLog(11, set);
 
@@ -73,6 +83,14 @@ describe('records', () => {
     const log = buildSquatLog(2, [toKilograms(115, 'imperial'), 5]);
 
     expect(listBrokenMetrics([buildSquatLog(1, [52.16, 5]), log], log)).toEqual([]);
+  });
+
+  test('the best weights by repetitions treat 115 lb and 52.16 kg as one weight', () => {
+    const logs = [buildSquatLog(1, [toKilograms(115, 'imperial'), 3], [52.16, 5])];
+
+    const records = listRepRecords(getHistoryIndex(logs).listPerformances(SQUAT));
+
+    expect(records).toMatchObject([{ reps: 5 }]);
   });
 
   test('backdating a better log takes the record from a later one', () => {

@@ -1,10 +1,13 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import type { ExerciseEntry, LoggedSet, WorkoutLog } from '@/domain/train/schemas';
 import { memoizeOnLogs } from './memoizeOnLogs';
-import { measureSets, METRICS_BY_KIND, type Measurement, type Metric } from './metrics';
-
-/** 115 lb and 52.16 kg differ by less than this ratio, and are the same weight. */
-const MIN_IMPROVEMENT_RATIO = 1.0002;
+import {
+  exceedsValue,
+  measureSets,
+  METRICS_BY_KIND,
+  type Measurement,
+  type Metric,
+} from './metrics';
 
 /** What one log holds for one exercise. */
 export interface Performance {
@@ -48,7 +51,7 @@ function listLogPerformances(log: WorkoutLog): Performance[] {
 }
 
 export function beatsRecord(value: number, record: PersonalRecord): boolean {
-  return value > record.value * MIN_IMPROVEMENT_RATIO;
+  return exceedsValue(value, record.value);
 }
 
 /** Updates `records` in place, and returns those that `performance` broke. */

@@ -5,6 +5,9 @@ import type { ExerciseKind, PlannedSet } from '@/domain/train/schemas';
 /** Above this, repetitions say little about maximal strength. */
 export const MAX_ESTIMATE_REPS = 15;
 
+/** 115 lb and 52.16 kg differ by less than this ratio, and are the same weight. */
+const MIN_IMPROVEMENT_RATIO = 1.0002;
+
 export type Quantity = 'weight' | 'estimatedWeight' | 'volume' | 'reps' | 'duration' | 'distance';
 
 interface MetricDefinition {
@@ -14,19 +17,25 @@ interface MetricDefinition {
   measureSet(set: PlannedSet): number | null;
 }
 
+/** Like `value > baseline`, but ignores a difference that comes from rounding in other units. */
+export function exceedsValue(value: number, baseline: number): boolean {
+  return value > baseline * MIN_IMPROVEMENT_RATIO;
+}
+
 /** Uses Epley's formula. Returns null for a set without weight or with too many repetitions. */
 export function estimateOneRepMax({ weightKg, reps }: PlannedSet): number | null {
   if (!weightKg || !reps || reps > MAX_ESTIMATE_REPS) return null;
   return reps === 1 ? weightKg : weightKg * (1 + reps / 30);
 }
 
+/** In a live workout a field is NaN while its text is unreadable. */
 function getSetVolumeKg({ weightKg, reps }: PlannedSet): number {
-  return (weightKg ?? 0) * (reps ?? 0);
+  return (weightKg || 0) * (reps || 0);
 }
 
-/** A set of zero repetitions is a failed attempt. */
-function getLiftedWeightKg({ weightKg, reps }: PlannedSet): number | null {
-  return reps === 0 ? null : weightKg;
+/** A weight without repetitions, time or distance is a failed attempt. */
+function getLiftedWeightKg({ weightKg, reps, seconds, distanceKm }: PlannedSet): number | null {
+  return reps || seconds || distanceKm ? weightKg : null;
 }
 
 export const METRICS = {

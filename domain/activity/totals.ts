@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import type { Exercise, Muscle, WorkoutLog } from '@/domain/train/schemas';
+import type { Exercise, Muscle, PlannedSet, WorkoutLog } from '@/domain/train/schemas';
 import { getVolumeKg, listWorkingSets } from './metrics';
 
 const SECONDARY_MUSCLE_SHARE = 0.5;
@@ -20,6 +20,17 @@ export interface MuscleSetCount {
 /** A workout has no distance of its own, but its treadmill or rowing sets do. */
 export function getLogDistanceKm(log: WorkoutLog): number {
   return log.distanceKm ?? sumBy(log.sets, (set) => set.distanceKm ?? 0);
+}
+
+/** Totals the sets of a run, ride or swim. The time is null unless every set has one. */
+export function sumCardioSets(
+  sets: PlannedSet[]
+): Pick<WorkoutLog, 'distanceKm' | 'movingSeconds'> {
+  const totalSeconds = sumBy(sets, (set) => set.seconds ?? 0);
+  return {
+    distanceKm: sumBy(sets, (set) => set.distanceKm ?? 0) || null,
+    movingSeconds: sets.every((set) => set.seconds) ? totalSeconds : null,
+  };
 }
 
 export function sumLogs(logs: WorkoutLog[]): Totals {

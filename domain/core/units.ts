@@ -9,10 +9,18 @@ export const KM_PER_MILE = 1.609344;
 export const WEIGHT_UNITS = { metric: 'kg', imperial: 'lb' } as const;
 export const DISTANCE_UNITS = { metric: 'km', imperial: 'mi' } as const;
 
-// Stored values are metric and unrounded. Only displayed values are rounded, so nothing drifts.
+/** A weight in pounds with two decimals has at most ten decimals in kilograms. */
+const CONVERSION_PRECISION = 10;
+
+// Stored values are metric and exact. Only displayed values are rounded, so nothing drifts.
+
+/** Multiplies without floating-point noise, so that a typed and an imported value compare equal. */
+export function convertUnit(amount: number, factor: number): number {
+  return factor === 1 ? amount : round(amount * factor, CONVERSION_PRECISION);
+}
 
 export function toKilograms(weight: number, units: UnitSystem): number {
-  return units === 'metric' ? weight : weight * KG_PER_POUND;
+  return units === 'metric' ? weight : convertUnit(weight, KG_PER_POUND);
 }
 
 export function toDisplayWeight(kilograms: number, units: UnitSystem): number {
@@ -20,7 +28,7 @@ export function toDisplayWeight(kilograms: number, units: UnitSystem): number {
 }
 
 export function toKilometers(distance: number, units: UnitSystem): number {
-  return units === 'metric' ? distance : distance * KM_PER_MILE;
+  return units === 'metric' ? distance : convertUnit(distance, KM_PER_MILE);
 }
 
 export function toDisplayDistance(kilometers: number, units: UnitSystem): number {

@@ -1,7 +1,8 @@
 import { buildExercise, buildWorkout } from '@/dev/fixtures/train';
-import { addSet } from './editing';
+import { addSet, updateSet } from './editing';
 import { createLogFormSchema } from './forms';
 import { applyLogEdits, completeAddedSets, createDraftFromLog, toLogForm } from './logDraft';
+import { findDraftIssue } from './validation';
 
 const log = buildWorkout(
   [
@@ -37,10 +38,53 @@ test('an added set repeats the preceding one', () => {
 });
 
 test('a start in the future is rejected', () => {
-  const result = createLogFormSchema('UTC+1', log.startedAt).safeParse({
+  const result = createLogFormSchema(log, log.startedAt).safeParse({
     ...toLogForm(log),
     time: '18:01',
   });
 
   expect(result.error.issues).toMatchObject([{ path: ['time'] }]);
+});
+
+describe('an imported log', () => {
+  const firstSet = { exerciseKey: 0, setKey: 0 };
+
+  test.each([0, 31 * 3600])('can be saved with its stored duration of %d s', (durationSeconds) => {
+    const importedLog = { ...log, durationSeconds };
+
+    const result = createLogFormSchema(importedLog, log.startedAt).safeParse(
+      toLogForm(importedLog)
+    );
+
+    expect(result.success).toBe(true);
+  });
+
+  test.each([{ weightKg: 200 }, { reps: 1500 }])('can be saved with its stored set %j', (set) => {
+    const exercises = createDraftFromLog(buildWorkout([buildExercise('squat-barbell', [set])]));
+
+    expect(findDraftIssue(exercises, exercises)).toBeNull();
+  });
+
+  test('cannot be saved after the reps of a set were cleared', () => {
+    const storedExercises = createDraftFromLog(log);
+    const exercises = updateSet(firstSet, { reps: null })(storedExercises);
+
+    expect(findDraftIssue(exercises, storedExercises)).toMatchObject({ code: 'invalidSet' });
+  });
+
+  test('of a run gets the totals of its edited sets', () => {
+    const run = buildWorkout([buildExercise('running', [{ distanceKm: 5, seconds: 1500 }])], {
+      sportType: 'running',
+      distanceKm: 5,
+      movingSeconds: 1500,
+    });
+    const exercises = updateSet(firstSet, { distanceKm: 6, seconds: 1800 })(
+      createDraftFromLog(run)
+    );
+
+    expect(applyLogEdits(run, toLogForm(run), exercises)).toMatchObject({
+      distanceKm: 6,
+      movingSeconds: 1800,
+    });
+  });
 });

@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit/object';
 import { buildLogTimes, getLogTimeZone } from '@/domain/activity/logTimes';
+import { sumCardioSets } from '@/domain/activity/totals';
 import { toLocalTime, toTimestamp } from '@/domain/core/time';
 import {
   createDraftSet,
@@ -57,10 +58,14 @@ export function applyLogEdits(
   // The form has no seconds, so an untouched start keeps its exact timestamp.
   const isStartUnchanged = form.date === log.date && form.time === toLogForm(log).time;
   const startedAt = isStartUnchanged ? log.startedAt : toTimestamp(form.date, form.time, timeZone);
+  const content = toLogContent(exercises);
+  // An imported run, ride or swim also holds the totals of its sets.
+  const hasCardioTotals = log.distanceKm !== null || log.movingSeconds !== null;
   return {
     ...log,
     ...buildLogTimes(startedAt, form.durationSeconds, timeZone),
-    ...toLogContent(exercises),
+    ...content,
+    ...(hasCardioTotals && sumCardioSets(content.sets)),
     name: form.name || null,
     note: form.note,
   };

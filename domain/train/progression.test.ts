@@ -65,3 +65,11 @@ test('a hint applies to pending top sets only', () => {
 
   expect(listHintedSetKeys(workout.exercises[0], [], { weightKg: 102.5 })).toEqual([2]);
 });
+
+test('a plan of 115 lb is not heavier than a logged 52.16 kg', () => {
+  const plannedSet = { weightKg: toKilograms(115, 'imperial'), reps: 8 };
+
+  const hint = getHint([{ weightKg: 52.16, reps: 8 }], { plannedSet, units: 'imperial' });
+
+  expect(toDisplayWeight(hint.weightKg, 'imperial')).toBe(120);
+});

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
+import { exceedsValue } from '@/domain/activity/metrics';
 import { toDisplayWeight, toKilograms, type UnitSystem } from '@/domain/core/units';
 import type { DraftExercise } from './draft';
 import type { LoggedSet, PlannedSet } from './schemas';
@@ -59,7 +60,7 @@ export function getWeightHint(
   );
   const previousWeightKg = getMaxWeight(topSets);
   if (exercise.kind !== 'weighted' || previousWeightKg === 0) return null;
-  if (getMaxWeight(plannedTopSets) > previousWeightKg) return null;
+  if (exceedsValue(getMaxWeight(plannedTopSets), previousWeightKg)) return null;
 
   const bestReps = Math.max(...topSets.map((set) => set.reps ?? 0));
   const targetReps = plannedTopSets[0]?.reps ?? bestReps;

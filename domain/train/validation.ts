@@ -3,6 +3,7 @@ import {
   listDraftSets,
   SET_FIELDS,
   type DraftExercise,
+  type DraftSet,
   type SetField,
   type SetValues,
 } from './draft';
@@ -52,14 +53,30 @@ export function findResultIssue(values: SetValues, fields: SetField[]): SetIssue
   return findValueIssue(values) ?? missingResult;
 }
 
-/** Returns the first reason why `exercises` cannot be saved. */
-export function findDraftIssue(exercises: DraftExercise[]): DraftIssue | null {
+function listChangedSets(exercise: DraftExercise, storedExercises: DraftExercise[]): DraftSet[] {
+  const storedSets = storedExercises.find(({ key }) => key === exercise.key)?.sets ?? [];
+  return exercise.sets.filter((set) => {
+    const storedSet = storedSets.find(({ key }) => key === set.key);
+    return !storedSet || SET_FIELDS.some((field) => set[field] !== storedSet[field]);
+  });
+}
+
+/**
+ * Returns the first reason why `exercises` cannot be saved. A set that is unchanged from
+ * `storedExercises` is accepted, since an imported set may be blank or exceed the editor's limits.
+ */
+export function findDraftIssue(
+  exercises: DraftExercise[],
+  storedExercises: DraftExercise[] = []
+): DraftIssue | null {
   if (exercises.length === 0) return { code: 'noExercises' };
   if (exercises.length > MAX_EXERCISE_COUNT) return { code: 'tooManyExercises' };
   if (listDraftSets(exercises).length > MAX_SET_COUNT) return { code: 'tooManySets' };
 
-  const exercise = exercises.find(({ sets, fields }) =>
-    sets.some((set) => (set.isCompleted ? findResultIssue(set, fields) : findValueIssue(set)))
+  const invalidExercise = exercises.find((exercise) =>
+    listChangedSets(exercise, storedExercises).some((set) =>
+      set.isCompleted ? findResultIssue(set, exercise.fields) : findValueIssue(set)
+    )
   );
-  return exercise ? { code: 'invalidSet', exercise } : null;
+  return invalidExercise ? { code: 'invalidSet', exercise: invalidExercise } : null;
 }

@@ -6,12 +6,15 @@ import { findDraftIssue } from '@/domain/train/validation';
 import { useExercises } from '@/hooks/train/useExercises';
 
 /** Returns a function that tells whether a draft can be saved, and shows the reason if not. */
-export function useDraftValidation(): (exercises: DraftExercise[]) => boolean {
+export function useDraftValidation(): (
+  exercises: DraftExercise[],
+  storedExercises?: DraftExercise[]
+) => boolean {
   const { t } = useTranslation();
   const { getName } = useExercises();
 
-  return function validateDraft(exercises) {
-    const issue = findDraftIssue(exercises);
+  return function validateDraft(exercises, storedExercises) {
+    const issue = findDraftIssue(exercises, storedExercises);
     if (!issue) return true;
     showToast(
       t(`train.draftIssues.${issue.code}`, {
