@@ -1,3 +1,4 @@
+import { chunk, uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 import { businessCollection } from '@/domain/business/schemas';
 import { buildClient } from '@/domain/clients/buildClient';
@@ -5,8 +6,9 @@ import { clientCollection, clientNoteCollection, type Client } from '@/domain/cl
 import { listDuplicateKeys } from '@/domain/clients/search';
 import { defineCollection } from '@/domain/core/collection';
 import { idSchema } from '@/domain/core/fields';
+import { MAX_DISJUNCTION_COUNT } from '@/domain/core/queryLimits';
 import { normalizeText } from '@/domain/core/text';
-import { getRangeBounds, toLocalDate } from '@/domain/core/time';
+import { DAY_MS, getRangeBounds, toLocalDate } from '@/domain/core/time';
 import { hasExpired, isSamePerson } from '@/domain/imports/clients/matching';
 import { importClientsContract, type ClientRow } from '@/domain/imports/contracts';
 import { membershipCollection, planCollection } from '@/domain/memberships/schemas';
@@ -15,12 +17,13 @@ import { recordAudit } from '@/functions/audit/recordAudit';
 import { insertClient } from '@/functions/clients/insertClient';
 import { defineCallable } from '@/functions/core/callable';
 import { createId, deriveId } from '@/functions/core/documents';
+import { consumeRateLimit, type RateLimit } from '@/functions/core/rateLimit';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { importMembership } from '@/functions/memberships/startMembership';
-import { chunk, uniq } from 'es-toolkit/array';
 
-const MAX_DISJUNCTION_COUNT = 30;
+/** Counts batches, so one account imports at most 50,000 rows a day. */
+export const IMPORT_LIMIT: RateLimit = { name: 'clientImport', maxCount: 1000, windowMs: DAY_MS };
 
 /**
  * Marks a contact, or a client's plan, as imported. It holds only a hash, and outlives renames and
@@ -113,6 +116,7 @@ export const importClients = defineCallable(
   importClientsContract,
   ({ businessId, rows }, context) =>
     runUnitOfWork(context, async (work) => {
+      await consumeRateLimit(work, IMPORT_LIMIT, context.caller.userId);
       await work.prefetch(
         rows.map((row) => [importReceiptCollection, getContactReceiptId(businessId, row)])
       );
