@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collection';
-import { emailSchema, idSchema, nameSchema, timestampSchema } from '@/domain/core/fields';
+import {
+  emailSchema,
+  idSchema,
+  MAX_EMAIL_LENGTH,
+  nameSchema,
+  timestampSchema,
+} from '@/domain/core/fields';
 import { isPhoneNumber } from './phone';
 
 const MAX_TAG_COUNT = 20;
@@ -79,6 +85,7 @@ export const clientNoteCollection = defineCollection('clientNotes', clientNoteSc
 const blankAsNullSchema = z
   .string()
   .trim()
+  .max(MAX_EMAIL_LENGTH)
   .nullable()
   .transform((text) => text || null);
 

@@ -2,7 +2,11 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 export const MAX_PRICE_CENTS = 1_000_000;
+export const MAX_EMAIL_LENGTH = 254;
 const MAX_TIMESTAMP = Date.UTC(2200, 0, 1);
+const MIN_YEAR = 1900;
+/** Every date of this year ends before `MAX_TIMESTAMP`, in any time zone. */
+export const MAX_YEAR = 2198;
 
 /** Excludes path separators and Firestore's reserved `__name__` form. */
 export const idSchema = z.string().regex(/^(?!__)[\w-]{1,200}$/);
@@ -11,7 +15,9 @@ export const idSchema = z.string().regex(/^(?!__)[\w-]{1,200}$/);
 export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 
 /** A calendar date without a zone, as YYYY-MM-DD. */
-export const localDateSchema = z.iso.date();
+export const localDateSchema = z.iso
+  .date()
+  .refine((date) => date >= `${MIN_YEAR}-01-01` && date <= `${MAX_YEAR}-12-31`);
 
 /** A wall-clock time without a zone, as HH:mm. */
 export const localTimeSchema = z.iso.time({ precision: -1 });
@@ -33,7 +39,13 @@ export const priceCentsSchema = z
 
 export const nameSchema = z.string().trim().min(1).max(60);
 
-export const emailSchema = z.string().trim().toLowerCase().min(1).max(254).pipe(z.email());
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1)
+  .max(MAX_EMAIL_LENGTH)
+  .pipe(z.email());
 
 /** Values interpolated into a translated text. */
 export const textParamsSchema = z.record(z.string(), z.union([z.string(), z.number()]));

@@ -9,6 +9,8 @@ const DATA_URL_PREFIX = 'data:image/jpeg;base64,';
 const REFERENCE_PREFIX = 'images/';
 /** The bytes FF D8 FF, with which every JPEG file starts. */
 const JPEG_SIGNATURE_BASE64 = '/9j/';
+const MAX_DATA_URL_LENGTH = DATA_URL_PREFIX.length + 4 * Math.ceil(MAX_IMAGE_BYTES / 3);
+const MAX_REFERENCE_LENGTH = 220;
 
 export function toDataUrl(jpegBase64: string): string {
   return DATA_URL_PREFIX + jpegBase64;
@@ -39,10 +41,12 @@ const jpegBase64Schema = z.base64().startsWith(JPEG_SIGNATURE_BASE64);
 
 export const imageUploadSchema = z
   .string()
+  .max(MAX_DATA_URL_LENGTH, { abort: true })
   .refine((url) => isDataUrl(url) && isWithinSizeLimit(getBase64(url)), { abort: true })
   .refine((url) => jpegBase64Schema.safeParse(getBase64(url)).success);
 
 export const imageReferenceSchema = z
   .string()
+  .max(MAX_REFERENCE_LENGTH)
   .startsWith(REFERENCE_PREFIX)
   .refine((reference) => idSchema.safeParse(getImageId(reference)).success);

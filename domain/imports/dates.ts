@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit/function';
 import { DateTime, FixedOffsetZone } from 'luxon';
+import { MAX_YEAR } from '@/domain/core/fields';
 import { splitDate, type DateParts } from './dateParts';
 import { resolveMonthNames } from './monthNames';
 import { RowError } from './rowProblem';
@@ -9,7 +10,6 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MIN_YEAR = 1971;
-const MAX_YEAR = 2199;
 
 export interface DateReader {
   /** A date that could be read two ways, when no other date in the file settles the order. */

@@ -42,11 +42,18 @@ function getIpAddress({ rawRequest }: CallableRequest<unknown>): string {
   return forwardedAddresses.at(-1)?.trim() || rawRequest.ip || 'unknown';
 }
 
+/** A lone surrogate, such as half of an emoji, has no UTF-8 form, so Firestore cannot store it. */
+function hasLoneSurrogate(value: unknown): boolean {
+  if (typeof value === 'string') return !value.isWellFormed();
+  return typeof value === 'object' && value !== null && Object.values(value).some(hasLoneSurrogate);
+}
+
 function parseInput<C extends Contract>(contract: C, data: unknown): ParsedInput<C> {
   const input = contract.input.safeParse(data);
   if (!input.success) {
     throw new Refusal('invalid_input', { field: input.error.issues[0]?.path.join('.') ?? '' });
   }
+  if (hasLoneSurrogate(input.data)) throw new Refusal('invalid_input', { field: '' });
   return input.data as ParsedInput<C>;
 }
 

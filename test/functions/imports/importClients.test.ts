@@ -3,9 +3,14 @@ import { createClient } from '@/dev/fixtures/clients';
 import { createPlan } from '@/dev/fixtures/memberships';
 import { exportClientsContract, saveClientContract } from '@/domain/clients/contracts';
 import { clientCollection } from '@/domain/clients/schemas';
+import { MAX_YEAR } from '@/domain/core/fields';
 import { importClientsContract } from '@/domain/imports/contracts';
 import { membershipCollection } from '@/domain/memberships/schemas';
 import { paymentCollection } from '@/domain/payments/schemas';
+import { updateDocuments } from '@/functions/core/batches';
+import { getCollection } from '@/functions/core/documents';
+import { rateLimitCollection } from '@/functions/core/rateLimit';
+import { IMPORT_LIMIT } from '@/functions/imports/importClients';
 import { readClientsText } from '@/test/support/importFiles';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
@@ -118,4 +123,18 @@ test('a name and phone that look like formulas are exported and read back unchan
   });
 
   expect((await readClientsText(csv)).records).toMatchObject([contact]);
+});
+
+test('the latest supported expiry date carries over', async () => {
+  const counts = await importRows({ ...row, expiryDate: `${MAX_YEAR}-12-31` });
+
+  expect(counts.membershipCount).toBe(1);
+});
+
+test('a batch beyond the daily limit is refused', async () => {
+  await importRows(row);
+  const counters = getCollection(backend.db, rateLimitCollection);
+  await updateDocuments(counters, { count: IMPORT_LIMIT.maxCount });
+
+  await expectRefusal(importRows(row), 'rate_limited');
 });
