@@ -1,18 +1,16 @@
 import { chunk, sortBy, uniq } from 'es-toolkit/array';
-import { sum } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math';
 import { getSessionImpactContract, type AffectedBooking } from '@/domain/bookings/contracts';
 import { getRefundKind } from '@/domain/bookings/refunds';
-import {
-  bookingCollection,
-  LIVE_BOOKING_STATUSES,
-  waitlistCollection,
-} from '@/domain/bookings/schemas';
+import { bookingCollection, LIVE_BOOKING_STATUSES } from '@/domain/bookings/schemas';
+import { sessionCollection, type Session } from '@/domain/catalogue/schemas';
+import { MAX_DISJUNCTION_COUNT } from '@/domain/core/queryLimits';
 import { defineCallable } from '@/functions/core/callable';
 import type { StaffContext } from '@/functions/core/context';
-import { getCollection, listDocuments } from '@/functions/core/documents';
+import { getCollection, listDocuments, requireInBusiness } from '@/functions/core/documents';
 
-/** A Firestore query has at most 30 disjunctions, and each status multiplies them. */
-const SESSIONS_PER_QUERY = Math.floor(30 / LIVE_BOOKING_STATUSES.length);
+/** Each status multiplies the disjunctions of the query. */
+const SESSIONS_PER_QUERY = Math.floor(MAX_DISJUNCTION_COUNT / LIVE_BOOKING_STATUSES.length);
 
 async function listAffectedBookings(
   { db, staff }: StaffContext,
@@ -34,26 +32,29 @@ async function listAffectedBookings(
   }));
 }
 
-async function countWaitlistEntries(
+async function getSessionsInBusiness(
   { db, staff }: StaffContext,
   sessionIds: string[]
-): Promise<number> {
-  const snapshot = await getCollection(db, waitlistCollection)
-    .where('businessId', '==', staff.businessId)
-    .where('sessionId', 'in', sessionIds)
-    .count()
-    .get();
-  return snapshot.data().count;
+): Promise<Session[]> {
+  if (sessionIds.length === 0) return [];
+  const sessions = db.collection(sessionCollection.name);
+  const snapshots = await db.getAll(...sessionIds.map((id) => sessions.doc(id)));
+  return snapshots.map((snapshot) => {
+    const session = snapshot.exists ? sessionCollection.schema.parse(snapshot.data()) : null;
+    return requireInBusiness(session, staff.businessId);
+  });
 }
 
 export const getSessionImpact = defineCallable(getSessionImpactContract, async (input, context) => {
-  const idGroups = chunk(uniq(input.sessionIds), SESSIONS_PER_QUERY);
-  const [bookingGroups, waitlistCounts] = await Promise.all([
-    Promise.all(idGroups.map((ids) => listAffectedBookings(context, ids))),
-    Promise.all(idGroups.map((ids) => countWaitlistEntries(context, ids))),
-  ]);
+  const sessions = await getSessionsInBusiness(context, uniq(input.sessionIds));
+  const bookedSessionIds = sessions
+    .filter(({ bookedCount }) => bookedCount > 0)
+    .map(({ id }) => id);
+  const bookingGroups = await Promise.all(
+    chunk(bookedSessionIds, SESSIONS_PER_QUERY).map((ids) => listAffectedBookings(context, ids))
+  );
   return {
     bookings: sortBy(bookingGroups.flat(), ['startsAt', 'clientName']),
-    waitlistCount: sum(waitlistCounts),
+    waitlistCount: sumBy(sessions, (session) => session.waitlistCount),
   };
 });

@@ -1,10 +1,11 @@
+import { activityCollection, facilityCollection } from '@/domain/catalogue/schemas';
 import { Refusal } from '@/domain/core/refusal';
 import {
   MAX_PLAN_COUNT,
   savePlanContract,
   setPlanArchivedContract,
 } from '@/domain/memberships/contracts';
-import { planCollection, type MembershipPlan } from '@/domain/memberships/schemas';
+import { planCollection, type Coverage, type MembershipPlan } from '@/domain/memberships/schemas';
 import { defineCallable } from '@/functions/core/callable';
 import { createId } from '@/functions/core/documents';
 import { runOnce } from '@/functions/core/idempotency';
@@ -26,10 +27,22 @@ async function requireBelowPlanLimit(work: UnitOfWork, businessId: string): Prom
   if (plans.length >= MAX_PLAN_COUNT) throw new Refusal('limit_reached', { limit: MAX_PLAN_COUNT });
 }
 
+async function requireCoverageInBusiness(
+  work: UnitOfWork,
+  { activityIds, facilityIds }: Coverage,
+  businessId: string
+): Promise<void> {
+  await Promise.all([
+    ...(activityIds ?? []).map((id) => work.getInBusiness(activityCollection, id, businessId)),
+    ...facilityIds.map((id) => work.getInBusiness(facilityCollection, id, businessId)),
+  ]);
+}
+
 export const savePlan = defineCallable(
   savePlanContract,
   ({ businessId, requestId, planId, terms }, context) =>
     runOnce(context, requestId, async (work) => {
+      await requireCoverageInBusiness(work, terms.coverage, businessId);
       if (planId !== null) {
         await work.getInBusiness(planCollection, planId, businessId);
         work.update(planCollection, planId, terms);

@@ -5,18 +5,18 @@ import { bookingCollection } from '@/domain/bookings/schemas';
 import { businessCollection } from '@/domain/business/schemas';
 import { sessionCollection, type Session } from '@/domain/catalogue/schemas';
 import { isActiveSession } from '@/domain/catalogue/sessions';
+import { MAX_DISJUNCTION_COUNT } from '@/domain/core/queryLimits';
 import { getCalendarRange, getRangeBounds, HOUR_MS } from '@/domain/core/time';
 import { getStaffMonthContract } from '@/domain/staff/contracts';
+import { getStaffId, staffCollection } from '@/domain/staff/schemas';
 import { defineCallable } from '@/functions/core/callable';
 import { getCollection, getDocument, listDocuments } from '@/functions/core/documents';
-
-const MAX_IN_FILTER_VALUES = 30;
 
 async function countCheckIns(db: Firestore, sessions: Session[]): Promise<number> {
   const checkIns = getCollection(db, bookingCollection).where('status', '==', 'checked_in');
   const sessionIds = sessions.map((session) => session.id);
   const snapshots = await Promise.all(
-    chunk(sessionIds, MAX_IN_FILTER_VALUES).map((ids) =>
+    chunk(sessionIds, MAX_DISJUNCTION_COUNT).map((ids) =>
       checkIns.where('sessionId', 'in', ids).count().get()
     )
   );
@@ -25,12 +25,15 @@ async function countCheckIns(db: Firestore, sessions: Session[]): Promise<number
 
 /** Counts the sessions of a month in club time that have started and were not cancelled. */
 export const getStaffMonth = defineCallable(getStaffMonthContract, async (input, { db, clock }) => {
-  const { timeZone } = await getDocument(db, businessCollection, input.businessId);
+  const [{ timeZone }, member] = await Promise.all([
+    getDocument(db, businessCollection, input.businessId),
+    getDocument(db, staffCollection, getStaffId(input.businessId, input.userId)),
+  ]);
   const { start, end } = getRangeBounds(getCalendarRange(input.date, 'month'), timeZone);
   const startedSessions = await listDocuments(
     getCollection(db, sessionCollection)
-      .where('businessId', '==', input.businessId)
-      .where('instructorId', '==', input.userId)
+      .where('businessId', '==', member.businessId)
+      .where('instructorId', '==', member.userId)
       .where('startsAt', '>=', start)
       .where('startsAt', '<', Math.min(end, clock.now()))
   );

@@ -115,7 +115,7 @@ describe('the impact preview', () => {
     ]);
   });
 
-  test("omits another club's sessions", async () => {
-    expect((await getImpact(await createClub(backend))).bookings).toEqual([]);
+  test("refuses another club's sessions", async () => {
+    await expectRefusal(getImpact(await createClub(backend)), 'not_found');
   });
 });
