@@ -13,11 +13,17 @@ function isOwnSyncedDocument(data, documentId) {
     && exists(/databases/$(database)/documents/users/$(request.auth.uid));
 }
 
+// A derived ID starts with `<userId>_` and is predictable. Writing another user's would block
+// their record, or reveal that it exists. A random ID has no underscore.
+function isOwnRecordId(recordId) {
+  return isId(recordId) && recordId.matches('[^_]+|' + request.auth.uid + '_.+');
+}
+
 // A write replaces only an older version. Repeating the stored version is a retry, and is allowed.
 function isRecordWrite(recordId) {
   let data = request.resource.data;
   return isOwnSyncedDocument(data, recordId)
-    && isId(recordId)
+    && isOwnRecordId(recordId)
     && isTimestamp(data.updatedAt)
     && (resource == null
       || (isRecordOwner() && (data.updatedAt > resource.data.updatedAt || changesOnly(['syncedAt']))));

@@ -42,13 +42,14 @@ function buildChange(updatedAt, overrides = {}) {
 }
 
 function writeRun(account, overrides = {}) {
+  const { id = RUN.id } = overrides;
   const syncFields = {
     userId: account.userId,
     updatedAt: 500,
     deleted: false,
     syncedAt: serverTimestamp(),
   };
-  return setDoc(doc(connectAs(account), 'workoutLogs/run'), {
+  return setDoc(doc(connectAs(account), 'workoutLogs', id), {
     ...RUN,
     ...syncFields,
     ...overrides,
@@ -115,6 +116,13 @@ describe('ownership', () => {
     await writeRun(owner);
 
     await assertFails(writeRun(stranger, { updatedAt: 501 }));
+  });
+
+  test("an ID derived from a user's ID is reserved for that user", async () => {
+    const id = `${owner.userId}_import_workout_1`;
+
+    await assertFails(writeRun(stranger, { id }));
+    await assertSucceeds(writeRun(owner, { id }));
   });
 
   test('a deleted account stores nothing again', async () => {
