@@ -37,8 +37,9 @@ async function clearEmulators(projectId) {
 /**
  * Gives each test an empty database, a manual clock, a fresh gateway and an SMTP server. Received
  * mail is in `backend.mails`; setting `backend.isMailFailing` makes the server reject mail.
+ * With `resetHook: beforeAll`, the tests of a file share this state.
  */
-export function setUpBackend() {
+export function setUpBackend({ resetHook = beforeEach } = {}) {
   const projectId = getWorkerProjectId();
   const backend = {};
   let mailServer;
@@ -50,7 +51,7 @@ export function setUpBackend() {
     });
   });
 
-  beforeEach(async () => {
+  resetHook(async () => {
     await clearEmulators(projectId);
     Object.assign(backend, createBackend(projectId, mailServer.url), {
       clock: createManualClock(),
