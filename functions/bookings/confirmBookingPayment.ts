@@ -56,7 +56,7 @@ async function applyBookingCharge(
 export const confirmBookingPayment = defineCallable(
   confirmBookingPaymentContract,
   async ({ receipt }, context) => {
-    const charge = await verifyReceipt(context, receipt, { kind: 'booking' });
+    const charge = await verifyReceipt(context, receipt, 'booking');
     return { result: await runUnitOfWork(context, (work) => applyBookingCharge(work, charge)) };
   }
 );

@@ -81,6 +81,6 @@ async function redeemCharge(
 }
 
 export const redeemReceipt = defineCallable(redeemReceiptContract, async ({ receipt }, context) => {
-  const charge = await verifyReceipt(context, receipt, { kind: 'plan' });
+  const charge = await verifyReceipt(context, receipt, 'plan');
   return runUnitOfWork(context, (work) => redeemCharge(work, context.caller, charge));
 });
