@@ -1,11 +1,6 @@
-import { toLocalDate } from '@/domain/core/time';
+import { toLastDate, toLocalDate } from '@/domain/core/time';
 import type { Membership, PlanTerms } from '@/domain/memberships/schemas';
 import { i18n } from '@/locales/i18n';
-
-/** Converts an exclusive end to the last date on which a membership is valid. */
-export function toLastDate(endTimestamp: number, timeZone: string): string {
-  return toLocalDate(endTimestamp - 1, timeZone);
-}
 
 export function describePrice({ interval, priceCents }: PlanTerms): string {
   return i18n.t(`memberships.price.${interval ?? 'pack'}`, { priceCents });

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { ActivityFields } from '@/components/activity/ActivityFields';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { ActivityForm } from '@/domain/activity/activityForm';
@@ -34,14 +33,12 @@ function ActivityEditor(options: ActivityFormOptions): ReactNode {
       title={t(options.log ? 'activity.editor.editTitle' : 'activity.editor.newTitle')}
       actions={null}
       footer={
-        <>
-          <ErrorBanner error={saveActivity.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={form.formState.isSubmitting}
-            onPress={form.handleSubmit(handleSave)}
-          />
-        </>
+        <SubmitButton
+          action={saveActivity}
+          label={t('common.save')}
+          isLoading={form.formState.isSubmitting}
+          onPress={form.handleSubmit(handleSave)}
+        />
       }>
       <ActivityFields
         control={form.control}

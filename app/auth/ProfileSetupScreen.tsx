@@ -6,11 +6,11 @@ import { Logo } from '@/components/auth/Logo';
 import { StepIntro } from '@/components/auth/StepIntro';
 import { DisplayNameField } from '@/components/settings/DisplayNameField';
 import { UnitOptions } from '@/components/settings/UnitOptions';
-import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormField } from '@/components/ui/FormField';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { userSchema } from '@/domain/auth/schemas';
 import type { UnitSystem } from '@/domain/core/units';
 import { useProfileSetup } from '@/hooks/auth/useProfileSetup';
@@ -49,14 +49,11 @@ export function ProfileSetupScreen(): ReactNode {
     <Page
       header={<SetupHeader />}
       footer={
-        <>
-          <ErrorBanner error={setup.error} />
-          <Button
-            label={t('common.continue')}
-            isLoading={setup.isPending}
-            onPress={form.handleSubmit(setup.run)}
-          />
-        </>
+        <SubmitButton
+          action={setup}
+          label={t('common.continue')}
+          onPress={form.handleSubmit(setup.run)}
+        />
       }>
       <StepIntro title={t('auth.setup.title')} message={t('auth.setup.message')} />
       <FormField control={form.control} name="displayName">

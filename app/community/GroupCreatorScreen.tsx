@@ -3,13 +3,12 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormField, type FieldBinding } from '@/components/ui/FormField';
 import { IconTile } from '@/components/ui/IconTile';
 import { OptionList } from '@/components/ui/OptionList';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { createGroupContract, groupDetailsSchema } from '@/domain/community/contracts';
@@ -60,14 +59,11 @@ export function GroupCreatorScreen({ navigation }: ScreenProps<'GroupCreator'>):
       title={t('community.groups.new')}
       actions={null}
       footer={
-        <>
-          <ErrorBanner error={createGroup.error} />
-          <Button
-            label={t('community.groups.create')}
-            isLoading={createGroup.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          action={createGroup}
+          label={t('community.groups.create')}
+          onPress={submitForm}
+        />
       }>
       <FormField control={control} name="name">
         {(field) => <TextField {...field} label={t('community.groups.name')} />}

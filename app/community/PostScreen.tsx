@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
-import { Text } from '@/components/ui/Text';
+import { SectionTitle } from '@/components/ui/Section';
 import { postCollection, type Post } from '@/domain/community/schemas';
 import { isRefusal } from '@/domain/core/refusal';
 import { useComments } from '@/hooks/community/usePosts';
@@ -32,9 +32,7 @@ function PostThread({ post }: { post: Post }): ReactNode {
         <>
           <PostCard post={post} variant="detail" onDeleted={closeScreen} />
           {post.commentCount > 0 && (
-            <Text role="heading" aria-level={2} variant="section">
-              {t('community.post.comments', { count: post.commentCount })}
-            </Text>
+            <SectionTitle title={t('community.post.comments', { count: post.commentCount })} />
           )}
           {hasEarlierComments && (
             <Button

@@ -6,10 +6,9 @@ import type { ScreenProps } from '@/app/navigation/params';
 import { ClientLinkOffers } from '@/components/clients/ClientLinkOffers';
 import { MembershipRow } from '@/components/memberships/MembershipRow';
 import { UnconfirmedPurchaseBanner } from '@/components/memberships/UnconfirmedPurchaseBanner';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
 import type { Membership } from '@/domain/memberships/schemas';
 import { useMyMemberships } from '@/hooks/memberships/useMemberships';
@@ -33,15 +32,12 @@ function RestorePurchasesButton(): ReactNode {
   }
 
   return (
-    <>
-      <ErrorBanner error={restore.error} />
-      <Button
-        variant="secondary"
-        label={t('memberships.mine.restore')}
-        isLoading={restore.isPending}
-        onPress={restorePurchases}
-      />
-    </>
+    <SubmitButton
+      action={restore}
+      variant="secondary"
+      label={t('memberships.mine.restore')}
+      onPress={restorePurchases}
+    />
   );
 }
 

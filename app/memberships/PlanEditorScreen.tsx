@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { DEFAULT_CREDIT_COUNT, PlanFields } from '@/components/memberships/PlanFields';
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Banner } from '@/components/ui/Banner';
 import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { planInputSchema, savePlanContract } from '@/domain/memberships/contracts';
@@ -45,14 +45,11 @@ function PlanEditor({ plan }: { plan: MembershipPlan | null }): ReactNode {
     <Page
       title={t(plan ? 'memberships.editor.editTitle' : 'memberships.editor.newTitle')}
       footer={
-        <>
-          <ErrorBanner error={save.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={save.isPending}
-            onPress={form.handleSubmit(savePlan)}
-          />
-        </>
+        <SubmitButton
+          action={save}
+          label={t('common.save')}
+          onPress={form.handleSubmit(savePlan)}
+        />
       }>
       {plan && <Banner message={t('memberships.editor.currentMembers')} />}
       <PlanFields form={form} />

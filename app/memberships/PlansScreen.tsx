@@ -13,7 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { setPlanArchivedContract } from '@/domain/memberships/contracts';
 import type { MembershipPlan } from '@/domain/memberships/schemas';
 import { useClub } from '@/hooks/business/useClub';
@@ -37,8 +37,7 @@ function EditablePlanRow({ plan }: { plan: MembershipPlan }): ReactNode {
     if (!isConfirmed) return;
 
     const outcome = await setArchived.run({ businessId, planId, archived: !archived });
-    if (outcome.ok) showToast(t(`memberships.plans.${archived ? 'wasRestored' : 'wasArchived'}`));
-    else showErrorToast(outcome.error);
+    showOutcomeToast(outcome, t(`memberships.plans.${archived ? 'wasRestored' : 'wasArchived'}`));
   }
 
   return (

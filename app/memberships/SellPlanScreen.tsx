@@ -13,6 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
 import { clientCollection, type Client } from '@/domain/clients/schemas';
+import { toLastDate } from '@/domain/core/time';
 import { sellPlanContract } from '@/domain/memberships/contracts';
 import { buildPeriod } from '@/domain/memberships/periods';
 import { findHeldMembership } from '@/domain/memberships/renewals';
@@ -25,7 +26,6 @@ import { useLiveDocument } from '@/hooks/core/useLiveData';
 import { useToday } from '@/hooks/core/useNow';
 import { useClientLiveMemberships } from '@/hooks/memberships/useMemberships';
 import { usePlans } from '@/hooks/memberships/usePlans';
-import { toLastDate } from '@/utility/describeMembership';
 
 function PlanChooser({ client, plans }: { client: Client; plans: MembershipPlan[] }): ReactNode {
   const { t } = useTranslation();
@@ -68,7 +68,7 @@ function PlanChooser({ client, plans }: { client: Client; plans: MembershipPlan[
           <DeskPaymentForm
             terms={chosenPlan}
             lastDate={toLastDate(buildPeriod(today, chosenPlan, timeZone).periodEnd, timeZone)}
-            request={sale}
+            action={sale}
             onSubmit={(method) => sellPlan(chosenPlan, method)}
           />
         </Sheet>

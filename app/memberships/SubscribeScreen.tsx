@@ -6,11 +6,11 @@ import { CheckoutSummary } from '@/components/memberships/CheckoutSummary';
 import { MembershipRow } from '@/components/memberships/MembershipRow';
 import { PurchaseResultPage } from '@/components/memberships/PurchaseResultPage';
 import { UnconfirmedPurchaseBanner } from '@/components/memberships/UnconfirmedPurchaseBanner';
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Banner } from '@/components/ui/Banner';
 import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { businessCollection, type Business } from '@/domain/business/schemas';
 import { findHeldMembership, isRestoredByPurchase } from '@/domain/memberships/renewals';
 import { planCollection, type Membership, type MembershipPlan } from '@/domain/memberships/schemas';
@@ -57,11 +57,10 @@ function Checkout({ plan, business, memberships, isSoldOnline }: CheckoutProps):
       <>
         {!acceptsCards && <Banner message={t('memberships.subscribe.atDesk')} />}
         {!purchase.isPending && <UnconfirmedPurchaseBanner />}
-        <ErrorBanner error={purchase.error} />
-        <Button
+        <SubmitButton
+          action={purchase}
           label={acceptsCards ? payLabel : t('refusals.payments_unavailable')}
           isDisabled={!acceptsCards || hasPendingLinkOffers}
-          isLoading={purchase.isPending}
           onPress={payForPlan}
         />
       </>

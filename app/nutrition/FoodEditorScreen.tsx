@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { DeleteRecordButton } from '@/components/nutrition/DeleteRecordButton';
 import { FoodFields } from '@/components/nutrition/FoodFields';
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Banner } from '@/components/ui/Banner';
 import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { foodFormSchema } from '@/domain/nutrition/forms';
 import { foodCollection, type Food } from '@/domain/nutrition/schemas';
@@ -36,12 +36,7 @@ function FoodEditor({ food }: { food: Food }): ReactNode {
   return (
     <Page
       title={t('nutrition.food.edit')}
-      footer={
-        <>
-          <ErrorBanner error={saveFood.error} />
-          <Button label={t('common.save')} isLoading={saveFood.isPending} onPress={submitForm} />
-        </>
-      }>
+      footer={<SubmitButton action={saveFood} label={t('common.save')} onPress={submitForm} />}>
       <FormProvider {...form}>
         <FoodFields />
       </FormProvider>

@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { IntegerField } from '@/components/ui/NumberField';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { WeightField } from '@/components/ui/WeightField';
@@ -69,12 +68,7 @@ function GoalEditor(): ReactNode {
   return (
     <Page
       title={t('nutrition.goals.edit')}
-      footer={
-        <>
-          <ErrorBanner error={saveGoal.error} />
-          <Button label={t('common.save')} isLoading={saveGoal.isPending} onPress={submitForm} />
-        </>
-      }>
+      footer={<SubmitButton action={saveGoal} label={t('common.save')} onPress={submitForm} />}>
       <DailyGoalFields control={control} />
       <Section title={t('nutrition.goals.bodyAndTraining')}>
         <FormField control={control} name="targetWeightKg">

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { AvatarEditor } from '@/components/images/AvatarEditor';
 import { DisplayNameField } from '@/components/settings/DisplayNameField';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormField } from '@/components/ui/FormField';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { userSchema } from '@/domain/auth/schemas';
@@ -36,14 +35,7 @@ export function ProfileEditorScreen({ navigation }: ScreenProps<'ProfileEditor'>
     <Page
       title={t('settings.profile.edit')}
       footer={
-        <>
-          <ErrorBanner error={profileUpdate.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={profileUpdate.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton action={profileUpdate} label={t('common.save')} onPress={submitForm} />
       }>
       <AvatarEditor />
       <FormField control={form.control} name="displayName">

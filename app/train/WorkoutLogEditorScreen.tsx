@@ -5,12 +5,11 @@ import { LogStartFields } from '@/components/activity/LogStartFields';
 import { DraftEditor } from '@/components/train/editor/DraftEditor';
 import { useDraftValidation } from '@/components/train/editor/useDraftValidation';
 import { useExerciseDraft } from '@/components/train/editor/useExerciseDraft';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { DurationField } from '@/components/ui/DurationField';
 import { FormField } from '@/components/ui/FormField';
 import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
@@ -59,14 +58,12 @@ function WorkoutLogForm({ log, onSaved }: { log: WorkoutLog; onSaved(): void }):
   }
 
   const footer = (
-    <>
-      <ErrorBanner error={saveLog.error} />
-      <Button
-        label={t('common.save')}
-        isLoading={formState.isSubmitting}
-        onPress={handleSubmit(submitLog, () => showToast(t('train.log.checkDetails')))}
-      />
-    </>
+    <SubmitButton
+      action={saveLog}
+      label={t('common.save')}
+      isLoading={formState.isSubmitting}
+      onPress={handleSubmit(submitLog, () => showToast(t('train.log.checkDetails')))}
+    />
   );
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { getDayOfMonth } from '@/domain/core/time';
 
 interface DayMarkerProps {
   day: string;
@@ -20,7 +21,7 @@ export function DayMarker({ day, hasLog, isToday, isSelected = false }: DayMarke
           variant="labelStrong"
           color={hasLog || isSelected ? 'white' : 'ink'}
           maxFontSizeMultiplier={1.2}>
-          {Number(day.slice(-2))}
+          {getDayOfMonth(day)}
         </Text>
       </View>
     </View>

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IntegerField } from '@/components/ui/NumberField';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { goalSchema } from '@/domain/nutrition/schemas';
 import { useGoal } from '@/hooks/activity/useGoal';
 import { useWeekProgress } from '@/hooks/activity/useWeekProgress';
@@ -34,8 +34,7 @@ function WeeklyGoalForm({ onSaved }: { onSaved(): void }): ReactNode {
           />
         )}
       </FormField>
-      <ErrorBanner error={saveGoal.error} />
-      <Button label={t('common.save')} isLoading={saveGoal.isPending} onPress={submitForm} />
+      <SubmitButton action={saveGoal} label={t('common.save')} onPress={submitForm} />
     </>
   );
 }

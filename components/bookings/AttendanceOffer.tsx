@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { SPORT_ICONS } from '@/components/ui/sportIcons';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
 import type { Booking } from '@/domain/bookings/schemas';
 import { useAttendanceLog } from '@/hooks/bookings/useAttendanceLog';
 import type { Action } from '@/hooks/core/useAction';
@@ -14,8 +14,7 @@ import { i18n } from '@/locales/i18n';
 
 async function addToHistory(addLog: Action<void, void>): Promise<void> {
   const outcome = await addLog.run();
-  if (outcome.ok) showToast(i18n.t('bookings.history.added'));
-  else showErrorToast(outcome.error);
+  showOutcomeToast(outcome, i18n.t('bookings.history.added'));
 }
 
 /** Offers to add a checked-in booking to the training history, until it has been added. */

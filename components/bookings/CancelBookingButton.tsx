@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { cancelBookingContract } from '@/domain/bookings/contracts';
 import { forfeitsPayment, getRefundDeadline, getRefundKind } from '@/domain/bookings/refunds';
 import type { Booking } from '@/domain/bookings/schemas';
@@ -39,14 +38,11 @@ export function CancelBookingButton({ booking }: { booking: Booking }): ReactNod
   }
 
   return (
-    <>
-      <ErrorBanner error={cancellation.error} />
-      <Button
-        variant="secondary"
-        label={t('bookings.cancel.action')}
-        isLoading={cancellation.isPending}
-        onPress={() => confirmCancellation(forfeitsPayment(booking, Date.now()))}
-      />
-    </>
+    <SubmitButton
+      action={cancellation}
+      variant="secondary"
+      label={t('bookings.cancel.action')}
+      onPress={() => confirmCancellation(forfeitsPayment(booking, Date.now()))}
+    />
   );
 }

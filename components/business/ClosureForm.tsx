@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWatch } from 'react-hook-form';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FormField } from '@/components/ui/FormField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { closureSchema, setClosedDatesContract } from '@/domain/business/contracts';
 import type { DateRange } from '@/domain/core/time';
 import { useCallable } from '@/hooks/core/useAction';
@@ -51,12 +50,7 @@ export function ClosureForm({ businessId, today, onSaved }: ClosureFormProps): R
           />
         )}
       </FormField>
-      <ErrorBanner error={closing.error} />
-      <Button
-        label={t('common.save')}
-        isLoading={closing.isPending}
-        onPress={handleSubmit(saveClosure)}
-      />
+      <SubmitButton action={closing} label={t('common.save')} onPress={handleSubmit(saveClosure)} />
     </>
   );
 }

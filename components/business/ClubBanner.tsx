@@ -1,13 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { UserAvatar } from '@/components/images/UserAvatar';
 import { WorkspaceSheet } from '@/components/navigation/WorkspaceSheet';
 import { Button } from '@/components/ui/Button';
+import { HeroGradient } from '@/components/ui/HeroGradient';
 import { Text } from '@/components/ui/Text';
-import { colors } from '@/components/ui/theme';
 import { useClub } from '@/hooks/business/useClub';
 
 /** The current workspace and role, with the role switcher. */
@@ -18,12 +17,7 @@ export function ClubBanner(): ReactNode {
 
   return (
     <View className="gap-4 overflow-hidden rounded-control bg-brandDeep p-5 md:flex-row md:items-center">
-      <LinearGradient
-        colors={[colors.brandDeep, colors.brand]}
-        start={[0, 0]}
-        end={[1, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+      <HeroGradient />
       <View className="flex-row items-center gap-4 md:flex-1">
         <View className="rounded-full border-2 border-white p-0.5">
           <UserAvatar name={business.name} avatarUrl={business.photos[0] ?? null} size="large" />

@@ -9,8 +9,8 @@ import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { formatCoordinates, type Coordinates } from '@/domain/business/coordinates';
-import { toLocale } from '@/domain/core/locale';
 import type { City } from '@/domain/explore/cities';
+import { useLocale } from '@/hooks/core/useLocale';
 import type { BusinessFieldsProps } from './businessForm';
 import { PinField } from './PinField';
 import { TimeZoneField } from './TimeZoneField';
@@ -18,7 +18,8 @@ import { TimeZoneField } from './TimeZoneField';
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 export function LocationFields({ form }: BusinessFieldsProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const [isCitySearchOpen, setIsCitySearchOpen] = useState(false);
   const { control } = form;
 
@@ -30,7 +31,7 @@ export function LocationFields({ form }: BusinessFieldsProps): ReactNode {
     setIsCitySearchOpen(false);
     setPin(city);
     if (form.getValues('city').trim() === '') {
-      form.setValue('city', city.name[toLocale(i18n.language)], USER_EDIT);
+      form.setValue('city', city.name[locale], USER_EDIT);
     }
   }
 

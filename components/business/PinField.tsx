@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/ui/FieldFrame';
 import { TextField } from '@/components/ui/TextField';
 import { getDistanceKm, parseCoordinates } from '@/domain/business/coordinates';
-import { toLocale } from '@/domain/core/locale';
 import { findNearestCity } from '@/domain/explore/cities';
 import { useFormatter } from '@/hooks/core/useFormatter';
+import { useLocale } from '@/hooks/core/useLocale';
 import { useCities } from '@/hooks/explore/useCities';
 
 /** Coordinates as text. Naming the nearest city reveals a swapped pair or a missing minus sign. */
 export function PinField(props: FieldProps<string>): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const { formatDistance } = useFormatter();
   const { data: cities } = useCities();
   const pin = useMemo(() => parseCoordinates(props.value), [props.value]);
   const nearestCity = useMemo(() => pin && cities && findNearestCity(cities, pin), [cities, pin]);
-  const locale = toLocale(i18n.language);
 
   const hint =
     pin && nearestCity

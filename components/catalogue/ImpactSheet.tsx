@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getSessionImpactContract } from '@/domain/bookings/contracts';
 import { useClub } from '@/hooks/business/useClub';
-import type { Action } from '@/hooks/core/useAction';
+import type { ActionState } from '@/hooks/core/useAction';
 import { useCallableQuery } from '@/hooks/core/useFetchedData';
 
 interface ImpactSheetProps {
@@ -16,7 +16,7 @@ interface ImpactSheetProps {
   sessionIds: string[];
   message?: string;
   /** The state of the request that `onConfirm` starts. */
-  action: Pick<Action<unknown, unknown>, 'isPending' | 'error'>;
+  action: ActionState;
   onConfirm(): void;
   onClose(): void;
 }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Page } from '@/components/ui/Page';
 import { SelectField } from '@/components/ui/SelectField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { newClassSchema, publishClassContract, type NewClass } from '@/domain/catalogue/contracts';
@@ -81,14 +80,11 @@ export function NewClassForm({
       title={t('catalogue.editor.new')}
       actions={null}
       footer={
-        <>
-          <ErrorBanner error={publishing.error} />
-          <Button
-            label={t('catalogue.editor.publish')}
-            isLoading={publishing.isPending}
-            onPress={form.handleSubmit(publishClass)}
-          />
-        </>
+        <SubmitButton
+          action={publishing}
+          label={t('catalogue.editor.publish')}
+          onPress={form.handleSubmit(publishClass)}
+        />
       }>
       <FormField control={form.control} name="activityId">
         {(field) => (

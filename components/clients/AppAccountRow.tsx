@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { inviteClientContract } from '@/domain/clients/contracts';
 import type { Client } from '@/domain/clients/schemas';
 import { toLocalDate } from '@/domain/core/time';
@@ -23,8 +23,7 @@ export function AppAccountRow({ client }: { client: Client }): ReactNode {
 
   async function sendInvitation(): Promise<void> {
     const outcome = await invite.run({ businessId, clientId });
-    if (outcome.ok) showToast(t('clients.invite.sent', { email }));
-    else showErrorToast(outcome.error);
+    showOutcomeToast(outcome, t('clients.invite.sent', { email }));
   }
 
   if (userId !== null) return <Row leading={leading} title={t('clients.invite.linked')} />;

@@ -28,7 +28,7 @@ function LinkOfferCard({ offer }: { offer: LinkOffer }): ReactNode {
       message={t('clients.offer.message', { businessName })}
       acceptLabel={t('clients.offer.accept')}
       declineLabel={t('clients.offer.decline')}
-      request={answer}
+      action={answer}
       onAnswer={answerOffer}
     />
   );

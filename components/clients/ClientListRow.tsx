@@ -6,14 +6,14 @@ import { useIsWideWindow } from '@/components/ui/Columns';
 import { Text } from '@/components/ui/Text';
 import type { Client } from '@/domain/clients/schemas';
 import type { Segment } from '@/domain/clients/segments';
-import { toLocalDate } from '@/domain/core/time';
+import { toLastDate, toLocalDate } from '@/domain/core/time';
 import { useClub } from '@/hooks/business/useClub';
 import { ClientPills } from './ClientPills';
 import { ClientRow } from './ClientRow';
 
 interface ClientListRowProps {
   client: Client;
-  /** Null for a search result, which shows the contact details that tell namesakes apart. */
+  /** Null for a search result, which shows the contact details that distinguish equal names. */
   segment: Segment | null;
 }
 
@@ -22,9 +22,7 @@ function useKeyDateText({ client, segment }: ClientListRowProps): string {
   const { t } = useTranslation();
   const { timeZone } = useClub().business;
   if (segment === 'expiring' && client.planExpiresAt !== null) {
-    return t('clients.list.validThrough', {
-      date: toLocalDate(client.planExpiresAt - 1, timeZone),
-    });
+    return t('clients.list.validThrough', { date: toLastDate(client.planExpiresAt, timeZone) });
   }
   if (client.lastVisitAt === null) return t('clients.list.noVisits');
   return t('clients.list.lastVisit', { date: toLocalDate(client.lastVisitAt, timeZone) });

@@ -6,7 +6,7 @@ import { PersonHeader } from '@/components/ui/PersonHeader';
 import { Pill } from '@/components/ui/Pill';
 import { StatCard } from '@/components/ui/StatCard';
 import type { Client } from '@/domain/clients/schemas';
-import { countDays, toLocalDate } from '@/domain/core/time';
+import { countDaysUntil, toLocalDate } from '@/domain/core/time';
 import { useClub } from '@/hooks/business/useClub';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useToday } from '@/hooks/core/useNow';
@@ -23,7 +23,7 @@ function LastVisitCard({ lastVisitAt }: Pick<Client, 'lastVisitAt'>): ReactNode 
   }
 
   const date = toLocalDate(lastVisitAt, timeZone);
-  const count = countDays({ from: date, to: today }) - 1;
+  const count = countDaysUntil(date, today);
   return (
     <StatCard
       label={label}

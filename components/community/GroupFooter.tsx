@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { joinGroupContract, leaveGroupContract } from '@/domain/community/contracts';
 import type { Group } from '@/domain/community/schemas';
 import type { GroupStatus } from '@/hooks/community/useGroups';
@@ -40,13 +41,10 @@ export function GroupFooter({ group, status }: { group: Group; status: GroupStat
     );
   }
   return (
-    <>
-      <ErrorBanner error={joinGroup.error} />
-      <Button
-        label={t(`community.groups.${group.visibility}.join`)}
-        isLoading={joinGroup.isPending}
-        onPress={() => joinGroup.run({ groupId })}
-      />
-    </>
+    <SubmitButton
+      action={joinGroup}
+      label={t(`community.groups.${group.visibility}.join`)}
+      onPress={() => joinGroup.run({ groupId })}
+    />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { leaveGroupContract } from '@/domain/community/contracts';
 import type { Group } from '@/domain/community/schemas';
 import { useIdentity } from '@/hooks/auth/useAccount';
@@ -27,9 +27,8 @@ export function GroupMenu({ group, onLeft }: { group: Group; onLeft(): void }): 
     });
     if (!isConfirmed) return;
     const outcome = await leaveGroup.run({ groupId: group.id });
-    if (!outcome.ok) return showErrorToast(outcome.error);
-    showToast(t('community.leave.done', { name: group.name }));
-    onLeft();
+    showOutcomeToast(outcome, t('community.leave.done', { name: group.name }));
+    if (outcome.ok) onLeft();
   }
 
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '@/components/images/UserAvatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { answerJoinRequestContract } from '@/domain/community/contracts';
 import type { GroupMember } from '@/domain/community/schemas';
 import { useAgeText } from '@/hooks/community/useAgeText';
@@ -21,8 +21,10 @@ export function JoinRequestRow({ request }: { request: GroupMember }): ReactNode
 
   async function sendAnswer(isAccepted: boolean): Promise<void> {
     const outcome = await answerRequest.run({ groupId, userId, isAccepted });
-    if (!outcome.ok) return showErrorToast(outcome.error);
-    showToast(t(`community.requests.${isAccepted ? 'accepted' : 'declined'}`, { name }));
+    showOutcomeToast(
+      outcome,
+      t(`community.requests.${isAccepted ? 'accepted' : 'declined'}`, { name })
+    );
   }
 
   return (

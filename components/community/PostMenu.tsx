@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { Sheet } from '@/components/ui/Sheet';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { deletePostContract } from '@/domain/community/contracts';
 import { groupCollection, type Post } from '@/domain/community/schemas';
 import { useIdentity } from '@/hooks/auth/useAccount';
@@ -30,8 +30,8 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted?: () => vo
 
   async function toggleFollow(): Promise<void> {
     const outcome = await toggle.run();
-    if (!outcome.ok) return showErrorToast(outcome.error);
-    showToast(
+    showOutcomeToast(
+      outcome,
       t(isFollowing ? 'community.people.unfollowed' : 'community.people.followed', { name })
     );
   }
@@ -44,9 +44,8 @@ export function PostMenu({ post, onDeleted }: { post: Post; onDeleted?: () => vo
     });
     if (!isConfirmed) return;
     const outcome = await deletePost.run({ postId: post.id });
-    if (!outcome.ok) return showErrorToast(outcome.error);
-    showToast(t(`community.post.${deletion}.done`));
-    onDeleted?.();
+    showOutcomeToast(outcome, t(`community.post.${deletion}.done`));
+    if (outcome.ok) onDeleted?.();
   }
 
   return (

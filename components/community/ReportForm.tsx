@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { OptionList } from '@/components/ui/OptionList';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { reportPostContract } from '@/domain/community/contracts';
@@ -34,11 +33,10 @@ export function ReportForm({ postId, onSent }: { postId: string; onSent(): void 
         value={reason}
         onChange={setReason}
       />
-      <ErrorBanner error={reportPost.error} />
-      <Button
+      <SubmitButton
+        action={reportPost}
         label={t('community.report.send')}
         isDisabled={!reason}
-        isLoading={reportPost.isPending}
         onPress={sendReport}
       />
     </>

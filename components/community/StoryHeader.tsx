@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { UserAvatar } from '@/components/images/UserAvatar';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { Text } from '@/components/ui/Text';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
 import { deleteStoryContract } from '@/domain/community/contracts';
 import type { Story } from '@/domain/community/schemas';
 import { STORY_LIFETIME_MS } from '@/domain/community/stories';
@@ -29,9 +29,8 @@ export function StoryHeader({ story, onDeleted }: { story: Story; onDeleted(): v
     });
     if (!isConfirmed) return;
     const outcome = await deleteStory.run({ storyId: story.id });
-    if (!outcome.ok) return showErrorToast(outcome.error);
-    showToast(t('community.stories.deleted'));
-    onDeleted();
+    showOutcomeToast(outcome, t('community.stories.deleted'));
+    if (outcome.ok) onDeleted();
   }
 
   return (

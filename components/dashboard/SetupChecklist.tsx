@@ -13,6 +13,7 @@ import { DividedList } from '@/components/ui/DividedList';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow, type MenuRowProps } from '@/components/ui/MenuRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SectionTitle } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useClub } from '@/hooks/business/useClub';
 import { useSetupSteps, type SetupStep } from '@/hooks/dashboard/useSetupSteps';
@@ -38,9 +39,7 @@ function RemainingSteps({ businessId }: { businessId: string }): ReactNode {
     <Card>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text role="heading" aria-level={2} variant="section">
-            {t('dashboard.setup.title')}
-          </Text>
+          <SectionTitle title={t('dashboard.setup.title')} />
           <Text variant="label" color="muted">
             {t('dashboard.setup.progress', { doneCount, stepCount: steps.length })}
           </Text>

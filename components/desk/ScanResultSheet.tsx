@@ -7,15 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
 import type { Booking } from '@/domain/bookings/schemas';
-import { hasRole } from '@/domain/core/roles';
-import { useClub } from '@/hooks/business/useClub';
+import { useHasRole } from '@/hooks/business/useClub';
 import type { Scanner } from '@/hooks/desk/useScanner';
 import { ScanVerdictView } from './ScanVerdictView';
 
 export function ScanResultSheet({ scanner }: { scanner: Scanner }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isManager = hasRole(useClub().staff.role, 'manager');
+  const isManager = useHasRole('manager');
   const { result, error, isPending } = scanner;
   const booking = result?.booking;
 

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { buildRentalSession } from '@/domain/catalogue/facilitySlots';
 import type { Facility, Session } from '@/domain/catalogue/schemas';
-import { isRental } from '@/domain/catalogue/sessions';
+import { isScheduledClass } from '@/domain/catalogue/sessions';
 import { useClub } from '@/hooks/business/useClub';
 import { useFacilities } from '@/hooks/catalogue/useCatalogue';
 import { useFacilitySlots, useSessions } from '@/hooks/catalogue/useSessions';
@@ -40,9 +40,7 @@ function ClassOptions({ date, onSelect }: SeatOptionsProps): ReactNode {
   const { business } = useClub();
   const now = useNow();
   const classes = mapLoadable(useSessions(business, { from: date, to: date }), (sessions) =>
-    sessions.filter(
-      (session) => !isRental(session) && session.status === 'scheduled' && session.endsAt > now
-    )
+    sessions.filter((session) => isScheduledClass(session) && session.endsAt > now)
   );
 
   function renderClass(session: Session): ReactNode {

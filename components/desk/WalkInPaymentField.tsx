@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/ui/Chips';
 import { Text } from '@/components/ui/Text';
 import type { Option } from '@/components/ui/theme';
-import { DESK_METHODS } from '@/domain/payments/schemas';
+import { DESK_METHODS, type DeskPayment } from '@/domain/payments/schemas';
 import type { WalkInPayment } from '@/hooks/desk/useWalkInPayment';
 
 export function WalkInPaymentField({ payment }: { payment: WalkInPayment }): ReactNode {
@@ -23,7 +23,7 @@ export function WalkInPaymentField({ payment }: { payment: WalkInPayment }): Rea
       : `${terms.name} · ${t('bookings.checkout.creditsLeft', { count: creditsLeft })}`;
   }
 
-  const options: Option<WalkInPayment['payWith']>[] = DESK_METHODS.map((value) => ({
+  const options: Option<DeskPayment>[] = DESK_METHODS.map((value) => ({
     value,
     label: t(`common.paymentMethods.${value}`),
   }));

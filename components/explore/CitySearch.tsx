@@ -7,9 +7,9 @@ import { LoadableView } from '@/components/ui/LoadableView';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { toLocale } from '@/domain/core/locale';
 import { searchCities, type City } from '@/domain/explore/cities';
 import { mapLoadable } from '@/hooks/core/loadable';
+import { useLocale } from '@/hooks/core/useLocale';
 import { useCities } from '@/hooks/explore/useCities';
 
 interface CitySearchProps {
@@ -24,10 +24,10 @@ export function CitySearch({
   recentCities = [],
   onSelect,
 }: CitySearchProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const [searchText, setSearchText] = useState(initialText);
   const matches = mapLoadable(useCities(), (cities) => searchCities(cities, searchText));
-  const locale = toLocale(i18n.language);
   const isBlank = searchText.trim() === '';
 
   function renderCity(city: City): ReactNode {

@@ -6,12 +6,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { toLocale } from '@/domain/core/locale';
+import { useLocale } from '@/hooks/core/useLocale';
 import { useExploreStore } from '@/store/explore';
 import { OriginPicker } from './OriginPicker';
 
 export function OriginButton(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = useLocale();
   const city = useExploreStore((state) => state.city);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -23,7 +24,7 @@ export function OriginButton(): ReactNode {
         <MapPin size={18} color={colors.brandText} />
         <Text variant="strong" numberOfLines={1} className="flex-1">
           {city
-            ? t('explore.origin.nearCity', { city: city.name[toLocale(i18n.language)] })
+            ? t('explore.origin.nearCity', { city: city.name[locale] })
             : t('explore.origin.nearYou')}
         </Text>
         <ChevronDown size={18} color={colors.muted} />

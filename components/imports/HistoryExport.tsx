@@ -1,9 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { exportHistory } from '@/domain/imports/history/exportHistory';
 import { workoutLogCollection } from '@/domain/train/schemas';
@@ -26,12 +25,11 @@ export function HistoryExport(): ReactNode {
       <Text variant="label" color="muted">
         {t('imports.export.description', { count: logs.length })}
       </Text>
-      <ErrorBanner error={shareHistory.error} />
-      <Button
+      <SubmitButton
+        action={shareHistory}
         variant="secondary"
         icon={Download}
         label={t('imports.export.action')}
-        isLoading={shareHistory.isPending}
         onPress={shareHistory.run}
       />
     </Section>

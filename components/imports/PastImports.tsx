@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { listPastImports, type PastImport } from '@/domain/imports/history/planImport';
 import { workoutLogCollection } from '@/domain/train/schemas';
 import { useFormatter } from '@/hooks/core/useFormatter';
@@ -26,8 +26,7 @@ export function PastImports(): ReactNode {
     });
     if (!isConfirmed) return;
     const outcome = await undoImport.run(pastImport);
-    if (outcome.ok) showToast(t('imports.undo.done'));
-    else showErrorToast(outcome.error);
+    showOutcomeToast(outcome, t('imports.undo.done'));
   }
 
   return (

@@ -1,9 +1,8 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import type { Action } from '@/hooks/core/useAction';
 
@@ -22,15 +21,12 @@ export function PickFilePage({
 }: PickFilePageProps): ReactNode {
   const { t } = useTranslation();
   const footer = (
-    <>
-      <ErrorBanner error={pickFile.error} />
-      <Button
-        icon={FileUp}
-        label={t('imports.chooseFile')}
-        isLoading={pickFile.isPending}
-        onPress={pickFile.run}
-      />
-    </>
+    <SubmitButton
+      action={pickFile}
+      icon={FileUp}
+      label={t('imports.chooseFile')}
+      onPress={pickFile.run}
+    />
   );
   return (
     <Page title={title} footer={footer}>

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import type { Refusal } from '@/domain/core/refusal';
+import type { ActionState } from '@/hooks/core/useAction';
 
 export interface PreviewProps<Content, Result> {
   fileName: string;
@@ -15,7 +15,7 @@ export interface PreviewProps<Content, Result> {
 }
 
 interface PreviewPageProps {
-  importState: { isPending: boolean; progress: number; error: Refusal | null };
+  importState: ActionState & { progress: number };
   importLabel: string;
   /** Why the import cannot start yet, or null. */
   blockingMessage: string | null;

@@ -5,14 +5,14 @@ import { DividedList } from '@/components/ui/DividedList';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
 import type { Business } from '@/domain/business/schemas';
-import { toLocalDate } from '@/domain/core/time';
+import { toLastDate, toLocalDate } from '@/domain/core/time';
 import { buildPeriod } from '@/domain/memberships/periods';
 import { getRenewalPeriod } from '@/domain/memberships/renewals';
 import type { Membership, MembershipPlan } from '@/domain/memberships/schemas';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useNow } from '@/hooks/core/useNow';
 import { useCoverageText } from '@/hooks/memberships/useCoverageText';
-import { describeAllowance, describePrice, toLastDate } from '@/utility/describeMembership';
+import { describeAllowance, describePrice } from '@/utility/describeMembership';
 
 interface CheckoutSummaryProps {
   plan: MembershipPlan;

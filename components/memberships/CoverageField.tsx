@@ -9,8 +9,7 @@ import type { Option } from '@/components/ui/theme';
 import type { Activity, Facility } from '@/domain/catalogue/schemas';
 import type { Coverage } from '@/domain/memberships/schemas';
 import { useClub } from '@/hooks/business/useClub';
-import { useActivities, useFacilities } from '@/hooks/catalogue/useCatalogue';
-import { combineLoadables } from '@/hooks/core/loadable';
+import { useCatalogue } from '@/hooks/catalogue/useCatalogue';
 
 /** An archived item is offered only while it is selected, so that it can be deselected. */
 function toOptions(items: (Activity | Facility)[], selectedIds: string[]): Option<string>[] {
@@ -22,10 +21,7 @@ function toOptions(items: (Activity | Facility)[], selectedIds: string[]): Optio
 export function CoverageField({ value, onChange, error }: FieldBinding<Coverage>): ReactNode {
   const { t } = useTranslation();
   const { business } = useClub();
-  const catalogue = combineLoadables({
-    activities: useActivities(business.id),
-    facilities: useFacilities(business.id),
-  });
+  const catalogue = useCatalogue(business.id);
 
   return (
     <Section title={t('memberships.editor.coverage')}>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { DeskMethodField } from '@/components/payments/DeskMethodField';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { DividedList } from '@/components/ui/DividedList';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import type { PlanTerms } from '@/domain/memberships/schemas';
 import { getChargedCents } from '@/domain/payments/amounts';
 import type { DeskMethod } from '@/domain/payments/schemas';
 import { useFormatter } from '@/hooks/core/useFormatter';
-import { SubmitButton } from './changes/SubmitButton';
 import type { ChangeFormProps } from './changes/types';
 
 interface DeskPaymentFormProps extends Omit<ChangeFormProps<DeskMethod>, 'membership'> {
@@ -20,7 +20,7 @@ interface DeskPaymentFormProps extends Omit<ChangeFormProps<DeskMethod>, 'member
 export function DeskPaymentForm({
   terms,
   lastDate,
-  request,
+  action,
   onSubmit,
 }: DeskPaymentFormProps): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function DeskPaymentForm({
       </DividedList>
       <DeskMethodField value={method} onChange={setMethod} />
       <SubmitButton
-        request={request}
+        action={action}
         label={t('payments.record', { amountCents: getChargedCents(terms.priceCents, method) })}
         onPress={() => onSubmit(method)}
       />

@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { DividedList } from '@/components/ui/DividedList';
 import { HeroCard } from '@/components/ui/HeroCard';
+import { toLastDate } from '@/domain/core/time';
 import { getRemainingPause } from '@/domain/memberships/pauses';
 import type { Membership } from '@/domain/memberships/schemas';
 import { getDisplayStatus } from '@/domain/memberships/status';
@@ -16,7 +17,6 @@ import {
   describeBalance,
   describePrice,
   describeSchedule,
-  toLastDate,
 } from '@/utility/describeMembership';
 
 function MembershipTerms({ membership }: { membership: Membership }): ReactNode {

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { showToast } from '@/components/ui/Toast';
 import { businessCollection } from '@/domain/business/schemas';
+import { toLastDate } from '@/domain/core/time';
 import { retryRenewalContract } from '@/domain/memberships/contracts';
 import {
   getRenewalPeriod,
@@ -18,7 +19,6 @@ import { useCallable } from '@/hooks/core/useAction';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useLiveDocument } from '@/hooks/core/useLiveData';
 import { useNow } from '@/hooks/core/useNow';
-import { toLastDate } from '@/utility/describeMembership';
 
 /** The ways in which a member can pay an overdue renewal. */
 export function OverduePayment({ membership }: { membership: Membership }): ReactNode {

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { WeightField } from '@/components/ui/WeightField';
 import { weightFormSchema } from '@/domain/nutrition/forms';
 import { weightEntryCollection, type WeightEntry } from '@/domain/nutrition/schemas';
@@ -65,8 +64,7 @@ export function WeightSheet({ entry, onClose }: WeightSheetProps): ReactNode {
           )}
         </FormField>
       )}
-      <ErrorBanner error={saveEntry.error} />
-      <Button label={t('common.save')} isLoading={saveEntry.isPending} onPress={submitForm} />
+      <SubmitButton action={saveEntry} label={t('common.save')} onPress={submitForm} />
       {entry && (
         <DeleteRecordButton
           collection={weightEntryCollection}

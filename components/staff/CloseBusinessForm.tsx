@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { Business } from '@/domain/business/schemas';
@@ -22,11 +21,10 @@ export function CloseBusinessForm({ business }: { business: Business }): ReactNo
         value={confirmedName}
         onChange={setConfirmedName}
       />
-      <ErrorBanner error={close.error} />
-      <Button
+      <SubmitButton
+        action={close}
         label={t('staff.close.confirm')}
         isDisabled={confirmedName.trim() === ''}
-        isLoading={close.isPending}
         onPress={() => close.run({ businessId: business.id, confirmedName })}
       />
     </>

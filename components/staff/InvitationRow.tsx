@@ -8,7 +8,8 @@ import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
+import { showErrorToast } from '@/components/ui/Toast';
 import { toLocalDate } from '@/domain/core/time';
 import { inviteStaffContract, revokeInvitationContract } from '@/domain/staff/contracts';
 import type { Invitation } from '@/domain/staff/schemas';
@@ -34,8 +35,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
 
   async function resendInvitation(): Promise<void> {
     const outcome = await invite.run({ businessId, email, role });
-    if (outcome.ok) showToast(t('staff.invite.sent', { email }));
-    else showErrorToast(outcome.error);
+    showOutcomeToast(outcome, t('staff.invite.sent', { email }));
   }
 
   async function confirmRevocation(): Promise<void> {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { leaveBusinessContract } from '@/domain/staff/contracts';
 import { useClub } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
@@ -22,8 +22,7 @@ export function LeaveBusinessRow(): ReactNode {
     });
     if (!isConfirmed) return;
     const outcome = await leave.run({ businessId });
-    if (outcome.ok) showToast(t('staff.leave.done', { businessName }));
-    else showErrorToast(outcome.error);
+    showOutcomeToast(outcome, t('staff.leave.done', { businessName }));
   }
 
   return (

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Banner } from '@/components/ui/Banner';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { SelectField } from '@/components/ui/SelectField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { offerOwnershipContract } from '@/domain/staff/contracts';
 import { ownershipOfferCollection, type StaffMember } from '@/domain/staff/schemas';
 import { combineLoadables } from '@/hooks/core/loadable';
@@ -22,11 +22,10 @@ function OpenOffer({ recipient }: { recipient: StaffMember }): ReactNode {
   return (
     <>
       <Banner tone="warning" icon={Clock} message={t('staff.transfer.waiting', { name })} />
-      <ErrorBanner error={withdraw.error} />
-      <Button
+      <SubmitButton
+        action={withdraw}
         variant="secondary"
         label={t('staff.transfer.withdraw')}
-        isLoading={withdraw.isPending}
         onPress={() => withdraw.run({ businessId, userId: null })}
       />
     </>
@@ -59,11 +58,10 @@ function OfferForm({ candidates }: { candidates: StaffMember[] }): ReactNode {
         value={recipientId}
         onChange={setRecipientId}
       />
-      <ErrorBanner error={offer.error} />
-      <Button
+      <SubmitButton
+        action={offer}
         label={t('staff.transfer.submit')}
         isDisabled={!recipient}
-        isLoading={offer.isPending}
         onPress={() => recipient && confirmOffer(recipient)}
       />
     </>

@@ -29,7 +29,7 @@ function InvitationCard({ invitation }: { invitation: Invitation }): ReactNode {
       message={t(`staff.roleDescriptions.${role}`)}
       acceptLabel={t('staff.received.accept')}
       declineLabel={t('staff.received.decline')}
-      request={answer}
+      action={answer}
       onAnswer={answerInvitation}
     />
   );
@@ -54,7 +54,7 @@ function OwnershipOfferCard({ offer }: { offer: OwnershipOffer }): ReactNode {
       message={t('staff.received.ownershipMessage')}
       acceptLabel={t('staff.received.accept')}
       declineLabel={t('staff.received.decline')}
-      request={answer}
+      action={answer}
       onAnswer={answerOffer}
     />
   );

@@ -4,9 +4,8 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui/ActionMenu';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { changeStaffRoleContract } from '@/domain/staff/contracts';
 import { assignableRoleSchema, type StaffMember } from '@/domain/staff/schemas';
 import { useCallable } from '@/hooks/core/useAction';
@@ -26,8 +25,7 @@ function RoleForm({ member, onSaved }: { member: StaffMember; onSaved(): void })
   return (
     <>
       <RoleOptions value={role} onChange={setRole} />
-      <ErrorBanner error={changeRole.error} />
-      <Button label={t('common.save')} isLoading={changeRole.isPending} onPress={saveRole} />
+      <SubmitButton action={changeRole} label={t('common.save')} onPress={saveRole} />
     </>
   );
 }

@@ -3,7 +3,8 @@ import { showErrorToast, showToast } from '@/components/ui/Toast';
 import type { Collection } from '@/domain/core/collection';
 import type { SyncedRecord } from '@/domain/sync/schemas';
 import { useAction } from '@/hooks/core/useAction';
-import { deleteRecords, saveRecords } from '@/store/records';
+import { useSaveRecord } from '@/hooks/sync/useSaveRecord';
+import { deleteRecords } from '@/store/records';
 
 /** Returns a function that deletes a record, shows the outcome, and resolves to whether it succeeded. */
 export function useDeleteWithUndo<T extends SyncedRecord>(
@@ -12,7 +13,7 @@ export function useDeleteWithUndo<T extends SyncedRecord>(
 ): (record: T) => Promise<boolean> {
   const { t } = useTranslation();
   const deletion = useAction((record: T) => deleteRecords(collection, [record.id]));
-  const restoration = useAction((record: T) => saveRecords(collection, [record]));
+  const restoration = useSaveRecord(collection);
 
   async function restoreRecord(record: T): Promise<void> {
     const outcome = await restoration.run(record);

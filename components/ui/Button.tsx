@@ -14,7 +14,7 @@ const VARIANTS = {
 
 const DISABLED = { surface: 'bg-track', text: 'muted', color: colors.muted } as const;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { getCalendarRange, getWeekday, listDates } from '@/domain/core/time';
+import { getCalendarRange, getDayOfMonth, getWeekday, listDates } from '@/domain/core/time';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { PeriodPager } from './PeriodPager';
 import { Text } from './Text';
@@ -40,7 +40,7 @@ export function DayStrip({ date, today, onChange, minimumDate }: DayStripProps):
             {formatWeekday(getWeekday(day), 'short')}
           </Text>
           <Text variant="strong" color={isSelected ? 'white' : 'ink'}>
-            {Number(day.slice(-2))}
+            {getDayOfMonth(day)}
           </Text>
         </View>
       </Pressable>

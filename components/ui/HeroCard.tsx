@@ -1,8 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { HeroGradient } from './HeroGradient';
 import { Text } from './Text';
-import { colors } from './theme';
 import { Touchable } from './Touchable';
 
 interface HeroCardProps {
@@ -28,12 +27,7 @@ export function HeroCard({
 }: HeroCardProps): ReactNode {
   return (
     <Touchable onPress={onPress} className="gap-1 overflow-hidden rounded-control bg-brandDeep p-5">
-      <LinearGradient
-        colors={[colors.brandDeep, colors.brand]}
-        start={[0, 0]}
-        end={[1, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+      <HeroGradient />
       <View className="absolute -bottom-20 -right-12 h-48 w-48 rounded-full border-[28px] border-brandDeep/30" />
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="labelStrong" color="white" className="shrink">

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Refusal } from '@/domain/core/refusal';
+import type { ActionState } from '@/hooks/core/useAction';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -15,7 +15,7 @@ interface OfferCardProps {
   acceptLabel: string;
   declineLabel: string;
   /** The state of the action that `onAnswer` runs. */
-  request: { isPending: boolean; error: Refusal | null };
+  action: ActionState;
   onAnswer(isAccepted: boolean): void;
 }
 
@@ -26,7 +26,7 @@ export function OfferCard({
   message,
   acceptLabel,
   declineLabel,
-  request,
+  action,
   onAnswer,
 }: OfferCardProps): ReactNode {
   const [lastAnswer, setLastAnswer] = useState<boolean | null>(null);
@@ -48,7 +48,7 @@ export function OfferCard({
         <Text variant="label" color="muted">
           {message}
         </Text>
-        <ErrorBanner error={request.error} />
+        <ErrorBanner error={action.error} />
         <View className="flex-row gap-3">
           {[false, true].map((isAccepted) => (
             <Button
@@ -57,8 +57,8 @@ export function OfferCard({
               className="flex-1"
               variant={isAccepted ? 'primary' : 'secondary'}
               label={isAccepted ? acceptLabel : declineLabel}
-              isLoading={request.isPending && lastAnswer === isAccepted}
-              isDisabled={request.isPending && lastAnswer !== isAccepted}
+              isLoading={action.isPending && lastAnswer === isAccepted}
+              isDisabled={action.isPending && lastAnswer !== isAccepted}
               onPress={() => submitAnswer(isAccepted)}
             />
           ))}

@@ -9,13 +9,25 @@ interface SectionProps {
   children: ReactNode;
 }
 
+export function SectionTitle({
+  title,
+  className,
+}: {
+  title: string;
+  className?: string;
+}): ReactNode {
+  return (
+    <Text role="heading" aria-level={2} variant="section" className={className}>
+      {title}
+    </Text>
+  );
+}
+
 export function Section({ title, link, children }: SectionProps): ReactNode {
   return (
     <View className="gap-1">
       <View className="min-h-11 flex-row items-center justify-between gap-3">
-        <Text role="heading" aria-level={2} variant="section" className="shrink">
-          {title}
-        </Text>
+        <SectionTitle title={title} className="shrink" />
         {link && (
           <Pressable
             role="button"

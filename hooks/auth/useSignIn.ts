@@ -1,21 +1,18 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { exchangeCustomToken, exchangeProviderToken } from '@/api/auth';
 import { callFunction } from '@/api/core/callable';
 import { requestSignInCodeContract, verifySignInCodeContract } from '@/domain/auth/contracts';
-import { toLocale } from '@/domain/core/locale';
 import { Refusal } from '@/domain/core/refusal';
 import { useAction, type Action } from '@/hooks/core/useAction';
+import { useLocale } from '@/hooks/core/useLocale';
 import { isOnline } from '@/utility/connectivity';
 import { createId } from '@/utility/createId';
 import type { ConfiguredProvider } from '@/utility/socialSignIn/providers';
 
 /** Mails a code to the given address, in the language that the app is showing. */
 export function useCodeRequest(): Action<string, null> {
-  const { i18n } = useTranslation();
-  return useAction((email) =>
-    callFunction(requestSignInCodeContract, { email, locale: toLocale(i18n.language) })
-  );
+  const locale = useLocale();
+  return useAction((email) => callFunction(requestSignInCodeContract, { email, locale }));
 }
 
 export function useCodeSignIn(email: string): Action<string, void> {

@@ -1,6 +1,6 @@
 import { buildActivitiesQuery, buildFacilitiesQuery } from '@/api/catalogue';
 import type { Activity, Facility } from '@/domain/catalogue/schemas';
-import { mapLoadable, type Loadable } from '@/hooks/core/loadable';
+import { combineLoadables, mapLoadable, type Loadable } from '@/hooks/core/loadable';
 import { useLiveQuery } from '@/hooks/core/useLiveData';
 
 /** Numeric, so that "Court 2" precedes "Court 10". */
@@ -18,4 +18,13 @@ export function useActivities(businessId: string): Loadable<Activity[]> {
 /** Watches a business's facilities by name, archived ones included. */
 export function useFacilities(businessId: string): Loadable<Facility[]> {
   return mapLoadable(useLiveQuery(buildFacilitiesQuery(businessId)), sortByName);
+}
+
+export function useCatalogue(
+  businessId: string
+): Loadable<{ activities: Activity[]; facilities: Facility[] }> {
+  return combineLoadables({
+    activities: useActivities(businessId),
+    facilities: useFacilities(businessId),
+  });
 }

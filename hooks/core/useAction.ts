@@ -8,11 +8,14 @@ import { createId } from '@/utility/createId';
 
 export type Outcome<T> = { ok: true; data: T } | { ok: false; error: Refusal };
 
-/** A change that the user starts. `run` never rejects: the screen decides from the outcome. */
-export interface Action<Input, Output> {
-  run(input: Input): Promise<Outcome<Output>>;
+export interface ActionState {
   isPending: boolean;
   error: Refusal | null;
+}
+
+/** A change that the user starts. `run` never rejects: the screen decides from the outcome. */
+export interface Action<Input, Output> extends ActionState {
+  run(input: Input): Promise<Outcome<Output>>;
   reset(): void;
 }
 

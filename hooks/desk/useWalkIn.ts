@@ -7,12 +7,12 @@ import { clientCollection, type Client } from '@/domain/clients/schemas';
 import { bookWalkInContract } from '@/domain/desk/contracts';
 import { useClub } from '@/hooks/business/useClub';
 import type { Loadable } from '@/hooks/core/loadable';
-import { useCallable, type Action } from '@/hooks/core/useAction';
+import { useCallable, type ActionState } from '@/hooks/core/useAction';
 import { useLiveDocument, useLiveQuery } from '@/hooks/core/useLiveData';
 import { createId } from '@/utility/createId';
 import { useWalkInPayment, type WalkInPayment } from './useWalkInPayment';
 
-interface WalkIn extends Pick<Action<never, Booking>, 'isPending' | 'error'> {
+interface WalkIn extends ActionState {
   /** Null until one is chosen. */
   client: Loadable<Client> | null;
   session: Loadable<Session> | null;

@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { callFunction } from '@/api/core/callable';
 import { buildOwedRefundsQuery, buildPaymentsQuery, buildTotalsQuery } from '@/api/finances';
-import { toLocale } from '@/domain/core/locale';
 import { getCalendarRange, type DateRange } from '@/domain/core/time';
 import { exportFinancesContract } from '@/domain/finances/contracts';
 import type { RevenueTotal } from '@/domain/finances/schemas';
@@ -11,6 +9,7 @@ import type { Loadable, PagedLoadable } from '@/hooks/core/loadable';
 import { useAction, type Action } from '@/hooks/core/useAction';
 import { useDocumentCount } from '@/hooks/core/useFetchedData';
 import { useLivePagedQuery, useLiveQuery } from '@/hooks/core/useLiveData';
+import { useLocale } from '@/hooks/core/useLocale';
 import { shareCsv } from '@/utility/shareCsv';
 
 function coversWholeMonths({ from, to }: DateRange): boolean {
@@ -35,10 +34,9 @@ export function useOwedRefundCount(): number | undefined {
 }
 
 export function useFinancesExport(): Action<DateRange, void> {
-  const { i18n } = useTranslation();
+  const locale = useLocale();
   const businessId = useClub().business.id;
   return useAction(async (range: DateRange) => {
-    const locale = toLocale(i18n.language);
     const { csv } = await callFunction(exportFinancesContract, { businessId, range, locale });
     await shareCsv(`rallyset_${range.from}_${range.to}.csv`, csv);
   });

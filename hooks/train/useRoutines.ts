@@ -1,14 +1,11 @@
-import type { RecordDraft } from '@/domain/sync/schemas';
 import {
   getLastLogsByRoutineId,
   sortRoutines,
   type RoutineOverview,
 } from '@/domain/train/dailyPlan';
-import { routineCollection, workoutLogCollection, type Routine } from '@/domain/train/schemas';
+import { routineCollection, workoutLogCollection } from '@/domain/train/schemas';
 import { mapLoadable, type Loadable } from '@/hooks/core/loadable';
-import { useAction, type Action } from '@/hooks/core/useAction';
 import { useLoadableRecords, useRecords } from '@/hooks/sync/useRecords';
-import { saveRecords } from '@/store/records';
 
 /** Returns the routines in display order, each with its most recent log. */
 export function useRoutineOverviews(): Loadable<RoutineOverview[]> {
@@ -20,8 +17,4 @@ export function useRoutineOverviews(): Loadable<RoutineOverview[]> {
       lastLog: lastLogs.get(routine.id) ?? null,
     }))
   );
-}
-
-export function useSaveRoutine(): Action<RecordDraft<Routine>, void> {
-  return useAction((routine: RecordDraft<Routine>) => saveRecords(routineCollection, [routine]));
 }

@@ -13,16 +13,12 @@ import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useClub } from '@/hooks/business/useClub';
-import { useActivities, useFacilities } from '@/hooks/catalogue/useCatalogue';
-import { combineLoadables } from '@/hooks/core/loadable';
+import { useCatalogue } from '@/hooks/catalogue/useCatalogue';
 
 export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>): ReactNode {
   const { t } = useTranslation();
   const { business } = useClub();
-  const catalogue = combineLoadables({
-    activities: useActivities(business.id),
-    facilities: useFacilities(business.id),
-  });
+  const catalogue = useCatalogue(business.id);
 
   return (
     <Page isWide title={t('catalogue.title')}>

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { DuplicatePicker } from '@/components/clients/DuplicatePicker';
 import { MergePreview } from '@/components/clients/MergePreview';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
 import { mergeClientsContract } from '@/domain/clients/contracts';
 import { clientCollection, type Client } from '@/domain/clients/schemas';
@@ -40,14 +39,11 @@ export function MergeClientsScreen({ navigation, route }: ScreenProps<'MergeClie
   }
 
   const footer = duplicate && (
-    <>
-      <ErrorBanner error={merge.error} />
-      <Button
-        label={t('clients.merge.submit')}
-        isLoading={merge.isPending}
-        onPress={() => confirmMerge(duplicate)}
-      />
-    </>
+    <SubmitButton
+      action={merge}
+      label={t('clients.merge.submit')}
+      onPress={() => confirmMerge(duplicate)}
+    />
   );
 
   return (

@@ -6,12 +6,11 @@ import { PaymentRow } from '@/components/finances/PaymentRow';
 import { ReportPeriodPicker } from '@/components/finances/ReportPeriodPicker';
 import { RevenueSummary } from '@/components/finances/RevenueSummary';
 import { OwedRefundsBanner } from '@/components/payments/OwedRefundsBanner';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
-import { Text } from '@/components/ui/Text';
+import { SectionTitle } from '@/components/ui/Section';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { getCalendarRange, type DateRange } from '@/domain/core/time';
 import { isReportRange } from '@/domain/finances/contracts';
 import { useClub } from '@/hooks/business/useClub';
@@ -26,9 +25,7 @@ function Report({ range }: { range: DateRange }): ReactNode {
     <>
       <LoadableView source={totals}>{(data) => <RevenueSummary totals={data} />}</LoadableView>
       <OwedRefundsBanner />
-      <Text role="heading" aria-level={2} variant="section">
-        {t('finances.payments')}
-      </Text>
+      <SectionTitle title={t('finances.payments')} />
     </>
   );
 
@@ -55,16 +52,13 @@ export function FinancesScreen(): ReactNode {
       isWide
       toolbar={<ReportPeriodPicker range={range} today={today} onChange={setRange} />}
       footer={
-        <>
-          <ErrorBanner error={csvExport.error} />
-          <Button
-            icon={Download}
-            label={t('finances.export')}
-            isLoading={csvExport.isPending}
-            isDisabled={!isReportRange(range)}
-            onPress={() => csvExport.run(range)}
-          />
-        </>
+        <SubmitButton
+          action={csvExport}
+          icon={Download}
+          label={t('finances.export')}
+          isDisabled={!isReportRange(range)}
+          onPress={() => csvExport.run(range)}
+        />
       }>
       {isReportRange(range) && <Report key={`${range.from}/${range.to}`} range={range} />}
     </Page>

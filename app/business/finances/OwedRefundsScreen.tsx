@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { Text } from '@/components/ui/Text';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
 import { settleDeskRefundContract } from '@/domain/payments/contracts';
 import type { Payment } from '@/domain/payments/schemas';
 import { useCallable } from '@/hooks/core/useAction';
@@ -31,8 +31,7 @@ function OwedRefundCard({ refund }: { refund: Payment }): ReactNode {
     });
     if (!isConfirmed) return;
     const outcome = await settle.run({ businessId, refundId });
-    if (outcome.ok) showToast(t('payments.owed.settled'));
-    else showErrorToast(outcome.error);
+    showOutcomeToast(outcome, t('payments.owed.settled'));
   }
 
   return (

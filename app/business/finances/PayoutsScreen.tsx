@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { SuccessView } from '@/components/ui/SuccessView';
 import type { Business } from '@/domain/business/schemas';
 import { connectPayoutsContract } from '@/domain/payments/contracts';
@@ -25,14 +24,11 @@ function PayoutsPage({ business }: { business: Business }): ReactNode {
     message: t(`payments.payouts.${status}.message`, { name: business.name }),
   };
   const connectButton = (
-    <>
-      <ErrorBanner error={connect.error} />
-      <Button
-        label={t('payments.payouts.connect')}
-        isLoading={connect.isPending}
-        onPress={() => connect.run({ businessId: business.id })}
-      />
-    </>
+    <SubmitButton
+      action={connect}
+      label={t('payments.payouts.connect')}
+      onPress={() => connect.run({ businessId: business.id })}
+    />
   );
 
   return (

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { RoleOptions } from '@/components/staff/RoleOptions';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormField } from '@/components/ui/FormField';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
@@ -32,14 +31,7 @@ export function InviteStaffScreen({ navigation }: ScreenProps<'InviteStaff'>): R
   });
 
   const footer = (
-    <>
-      <ErrorBanner error={invite.error} />
-      <Button
-        label={t('staff.invite.send')}
-        isLoading={invite.isPending}
-        onPress={sendInvitation}
-      />
-    </>
+    <SubmitButton action={invite} label={t('staff.invite.send')} onPress={sendInvitation} />
   );
 
   return (

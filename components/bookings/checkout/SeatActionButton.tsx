@@ -1,32 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import {
   cancelBookingContract,
   joinWaitlistContract,
   leaveWaitlistContract,
 } from '@/domain/bookings/contracts';
 import type { SeatState } from '@/domain/bookings/seatState';
-import type { Refusal } from '@/domain/core/refusal';
 import { useCallable } from '@/hooks/core/useAction';
 import { localNotifications } from '@/utility/localNotifications';
-
-interface RequestButtonProps extends ComponentProps<typeof Button> {
-  request: { isPending: boolean; error: Refusal | null };
-}
-
-function RequestButton({ request, ...buttonProps }: RequestButtonProps): ReactNode {
-  return (
-    <>
-      <ErrorBanner error={request.error} />
-      <Button {...buttonProps} isLoading={request.isPending} />
-    </>
-  );
-}
 
 interface SeatActionButtonProps {
   sessionId: string;
@@ -68,12 +54,12 @@ export function SeatActionButton({ sessionId, seat, onStart }: SeatActionButtonP
   switch (seat.kind) {
     case 'full':
       return (
-        <RequestButton request={join} label={t('bookings.waitlist.join')} onPress={joinWaitlist} />
+        <SubmitButton action={join} label={t('bookings.waitlist.join')} onPress={joinWaitlist} />
       );
     case 'waiting':
       return (
-        <RequestButton
-          request={leave}
+        <SubmitButton
+          action={leave}
           variant="secondary"
           label={t('bookings.waitlist.leave')}
           onPress={leaveWaitlist}
@@ -81,8 +67,8 @@ export function SeatActionButton({ sessionId, seat, onStart }: SeatActionButtonP
       );
     case 'offered':
       return (
-        <RequestButton
-          request={leave}
+        <SubmitButton
+          action={leave}
           variant="plain"
           size="small"
           label={t('bookings.waitlist.decline')}
@@ -91,8 +77,8 @@ export function SeatActionButton({ sessionId, seat, onStart }: SeatActionButtonP
       );
     case 'held':
       return (
-        <RequestButton
-          request={release}
+        <SubmitButton
+          action={release}
           variant="plain"
           size="small"
           label={t('bookings.hold.release')}

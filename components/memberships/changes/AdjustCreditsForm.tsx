@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/ui/FormField';
 import { IntegerField } from '@/components/ui/NumberField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { creditAdjustmentSchema, type DeskChange } from '@/domain/memberships/contracts';
 import { useZodForm } from '@/hooks/core/useZodForm';
 import { describeBalance } from '@/utility/describeMembership';
-import { SubmitButton } from './SubmitButton';
 import type { ChangeFormProps } from './types';
 
 export function AdjustCreditsForm({
   membership,
-  request,
+  action,
   onSubmit,
 }: ChangeFormProps<DeskChange>): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +55,7 @@ export function AdjustCreditsForm({
           />
         )}
       </FormField>
-      <SubmitButton request={request} label={t('common.save')} onPress={handleSubmit(onSubmit)} />
+      <SubmitButton action={action} label={t('common.save')} onPress={handleSubmit(onSubmit)} />
     </>
   );
 }

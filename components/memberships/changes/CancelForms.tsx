@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { toLocalDate } from '@/domain/core/time';
+import { toLastDate, toLocalDate } from '@/domain/core/time';
 import type { MemberChange } from '@/domain/memberships/contracts';
 import { getLastPaidCycle } from '@/domain/memberships/periods';
 import { getRenewalPlan } from '@/domain/memberships/renewals';
-import { toLastDate } from '@/utility/describeMembership';
 import { ReleasePreview } from './ReleasePreview';
-import { SubmitButton } from './SubmitButton';
 import type { ChangeFormProps } from './types';
 
 type FormProps = ChangeFormProps<MemberChange>;
 
-export function CancelForm({ membership, request, onSubmit }: FormProps): ReactNode {
+export function CancelForm({ membership, action, onSubmit }: FormProps): ReactNode {
   const { t } = useTranslation();
   const endsAt = getLastPaidCycle(membership).periodEnd;
 
@@ -26,7 +25,7 @@ export function CancelForm({ membership, request, onSubmit }: FormProps): ReactN
       <ReleasePreview changedMembership={{ ...membership, endsAt }}>
         {() => (
           <SubmitButton
-            request={request}
+            action={action}
             label={t('memberships.cancel.confirm')}
             onPress={() => onSubmit({ kind: 'cancel' })}
           />
@@ -36,7 +35,7 @@ export function CancelForm({ membership, request, onSubmit }: FormProps): ReactN
   );
 }
 
-export function UndoCancelForm({ membership, request, onSubmit }: FormProps): ReactNode {
+export function UndoCancelForm({ membership, action, onSubmit }: FormProps): ReactNode {
   const { t } = useTranslation();
   const date = toLocalDate(getLastPaidCycle(membership).periodEnd, membership.timeZone);
   const amountCents = getRenewalPlan(membership).terms.priceCents;
@@ -45,7 +44,7 @@ export function UndoCancelForm({ membership, request, onSubmit }: FormProps): Re
     <>
       <Text color="muted">{t('memberships.undoCancel.message', { date, amountCents })}</Text>
       <SubmitButton
-        request={request}
+        action={action}
         label={t('memberships.undoCancel.confirm')}
         onPress={() => onSubmit({ kind: 'undoCancel' })}
       />

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { OptionList } from '@/components/ui/OptionList';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { toLocalDate } from '@/domain/core/time';
 import { toPlanSnapshot } from '@/domain/memberships/buildMembership';
@@ -13,12 +14,11 @@ import { mapLoadable } from '@/hooks/core/loadable';
 import { usePlans } from '@/hooks/memberships/usePlans';
 import { describePrice } from '@/utility/describeMembership';
 import { toPlanOption } from '../planOptions';
-import { SubmitButton } from './SubmitButton';
 import type { ChangeFormProps } from './types';
 
 export function ChangePlanForm({
   membership,
-  request,
+  action,
   onSubmit,
 }: ChangeFormProps<MemberChange>): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ export function ChangePlanForm({
             onChange={setPlanId}
           />
           <SubmitButton
-            request={request}
+            action={action}
             label={t('common.save')}
             isDisabled={planId === scheduledPlanId}
             onPress={() => onSubmit({ kind: 'changePlan', planId })}

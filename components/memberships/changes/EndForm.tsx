@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import type { DeskChange } from '@/domain/memberships/contracts';
 import { previewRefundCents } from '@/domain/memberships/endings';
 import { useNow } from '@/hooks/core/useNow';
 import { ReleasePreview } from './ReleasePreview';
-import { SubmitButton } from './SubmitButton';
 import type { ChangeFormProps } from './types';
 
-export function EndForm({ membership, request, onSubmit }: ChangeFormProps<DeskChange>): ReactNode {
+export function EndForm({ membership, action, onSubmit }: ChangeFormProps<DeskChange>): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const [refundsUnusedPart, setRefundsUnusedPart] = useState(false);
@@ -27,7 +27,7 @@ export function EndForm({ membership, request, onSubmit }: ChangeFormProps<DeskC
           />
         )}
         <SubmitButton
-          request={request}
+          action={action}
           label={t('memberships.end.confirm')}
           onPress={() => onSubmit({ kind: 'end', refundsUnusedPart })}
         />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { FormField } from '@/components/ui/FormField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { addToDate } from '@/domain/core/time';
 import { pauseChangeSchema, type DeskChange } from '@/domain/memberships/contracts';
@@ -13,12 +14,11 @@ import { useNow, useToday } from '@/hooks/core/useNow';
 import { useZodForm } from '@/hooks/core/useZodForm';
 import { describeSchedule } from '@/utility/describeMembership';
 import { ReleasePreview } from './ReleasePreview';
-import { SubmitButton } from './SubmitButton';
 import type { ChangeFormProps } from './types';
 
 type FormProps = ChangeFormProps<DeskChange>;
 
-export function PauseForm({ membership, request, onSubmit }: FormProps): ReactNode {
+export function PauseForm({ membership, action, onSubmit }: FormProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday(membership.timeZone);
   const { control, handleSubmit } = useZodForm(pauseChangeSchema, {
@@ -51,7 +51,7 @@ export function PauseForm({ membership, request, onSubmit }: FormProps): ReactNo
       <ReleasePreview changedMembership={pausedMembership}>
         {() => (
           <SubmitButton
-            request={request}
+            action={action}
             label={t('memberships.pause.confirm')}
             onPress={handleSubmit(onSubmit)}
           />
@@ -61,7 +61,7 @@ export function PauseForm({ membership, request, onSubmit }: FormProps): ReactNo
   );
 }
 
-export function ResumeForm({ membership, request, onSubmit }: FormProps): ReactNode {
+export function ResumeForm({ membership, action, onSubmit }: FormProps): ReactNode {
   const { t } = useTranslation();
   const resumedMembership = endPause(membership, useNow());
 
@@ -72,7 +72,7 @@ export function ResumeForm({ membership, request, onSubmit }: FormProps): ReactN
       <ReleasePreview changedMembership={resumedMembership}>
         {() => (
           <SubmitButton
-            request={request}
+            action={action}
             label={t('memberships.resume.confirm')}
             onPress={() => onSubmit({ kind: 'resume' })}
           />

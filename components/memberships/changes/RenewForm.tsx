@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
+import { toLastDate } from '@/domain/core/time';
 import type { DeskChange } from '@/domain/memberships/contracts';
 import { getRenewalPeriod, getRenewalPlan } from '@/domain/memberships/renewals';
 import { useNow } from '@/hooks/core/useNow';
-import { toLastDate } from '@/utility/describeMembership';
 import { DeskPaymentForm } from '../DeskPaymentForm';
 import type { ChangeFormProps } from './types';
 
 export function RenewForm({
   membership,
-  request,
+  action,
   onSubmit,
 }: ChangeFormProps<DeskChange>): ReactNode {
   const { periodEnd } = getRenewalPeriod(membership, useNow());
@@ -16,7 +16,7 @@ export function RenewForm({
     <DeskPaymentForm
       terms={getRenewalPlan(membership).terms}
       lastDate={toLastDate(periodEnd, membership.timeZone)}
-      request={request}
+      action={action}
       onSubmit={(method) => onSubmit({ kind: 'renew', method })}
     />
   );

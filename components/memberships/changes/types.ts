@@ -2,11 +2,11 @@ import type { ComponentType } from 'react';
 import type { Icon } from '@/components/ui/theme';
 import type { DeskChange } from '@/domain/memberships/contracts';
 import type { Membership } from '@/domain/memberships/schemas';
-import type { ChangeAction } from '@/hooks/memberships/useMembershipChange';
+import type { ActionState } from '@/hooks/core/useAction';
 
 export interface ChangeFormProps<Change> {
   membership: Membership;
-  request: Pick<ChangeAction<Change>, 'isPending' | 'error'>;
+  action: ActionState;
   onSubmit: (change: Change) => void;
 }
 

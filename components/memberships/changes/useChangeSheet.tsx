@@ -17,7 +17,7 @@ interface ChangeSheet<Kind> {
 /** Shows the form of one change at a time in a sheet, which closes once the change is saved. */
 export function useChangeSheet<Change extends DeskChange>(
   membership: Membership,
-  request: ChangeAction<Change>,
+  saveChange: ChangeAction<Change>,
   forms: NoInfer<ChangeForms<Change>>
 ): ChangeSheet<Change['kind']> {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function useChangeSheet<Change extends DeskChange>(
   }
 
   async function submitChange(change: Change): Promise<void> {
-    const outcome = await request.run(change);
+    const outcome = await saveChange.run(change);
     if (!outcome.ok) return;
     setOpenKind(null);
     showToast(getText(change.kind, 'saved'));
@@ -36,7 +36,7 @@ export function useChangeSheet<Change extends DeskChange>(
 
   function renderForm(kind: Change['kind']): ReactNode {
     const { Form } = forms[kind];
-    return <Form membership={membership} request={request} onSubmit={submitChange} />;
+    return <Form membership={membership} action={saveChange} onSubmit={submitChange} />;
   }
 
   return {
@@ -50,7 +50,7 @@ export function useChangeSheet<Change extends DeskChange>(
       label: getText(kind, 'title'),
       icon: forms[kind].icon,
       onPress() {
-        request.reset();
+        saveChange.reset();
         setOpenKind(kind);
       },
     }),

@@ -1,11 +1,11 @@
 import { uniq } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceField, MultiChoiceField } from '@/components/ui/Chips';
 import { FormField } from '@/components/ui/FormField';
 import { SelectField } from '@/components/ui/SelectField';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { createExerciseFormSchema } from '@/domain/train/forms';
 import {
@@ -15,10 +15,9 @@ import {
   MUSCLES,
   type Exercise,
 } from '@/domain/train/schemas';
-import { useAction } from '@/hooks/core/useAction';
 import { useZodForm } from '@/hooks/core/useZodForm';
+import { useSaveRecord } from '@/hooks/sync/useSaveRecord';
 import { useExercises } from '@/hooks/train/useExercises';
-import { saveRecords } from '@/store/records';
 import { createId } from '@/utility/createId';
 
 interface CustomExerciseFormProps {
@@ -41,9 +40,7 @@ export function CustomExerciseForm({ initialValues, onSaved }: CustomExerciseFor
     primaryMuscle: muscles[0] ?? 'other',
     otherMuscles: muscles.slice(1),
   });
-  const saveExercise = useAction((exercise: Exercise) =>
-    saveRecords(customExerciseCollection, [exercise])
-  );
+  const saveExercise = useSaveRecord(customExerciseCollection);
   const muscleOptions = MUSCLES.map((value) => ({ value, label: t(`train.muscles.${value}`) }));
 
   const submitExercise = handleSubmit(async ({ primaryMuscle, otherMuscles, ...details }) => {
@@ -104,12 +101,7 @@ export function CustomExerciseForm({ initialValues, onSaved }: CustomExerciseFor
           onPress={() => setShowsOtherMuscles(true)}
         />
       )}
-      <ErrorBanner error={saveExercise.error} />
-      <Button
-        label={t('common.save')}
-        isLoading={saveExercise.isPending}
-        onPress={submitExercise}
-      />
+      <SubmitButton action={saveExercise} label={t('common.save')} onPress={submitExercise} />
     </>
   );
 }

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { DraftEditor } from '@/components/train/editor/DraftEditor';
 import { useDraftValidation } from '@/components/train/editor/useDraftValidation';
 import { useExerciseDraft } from '@/components/train/editor/useExerciseDraft';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
@@ -14,10 +13,10 @@ import { WeekdaysField } from '@/components/ui/WeekdaysField';
 import type { RecordDraft } from '@/domain/sync/schemas';
 import { createDraftFromPlan, toRoutineExercise } from '@/domain/train/draft';
 import { routineFormSchema } from '@/domain/train/forms';
-import type { Routine } from '@/domain/train/schemas';
+import { routineCollection, type Routine } from '@/domain/train/schemas';
 import { applySetDefaults } from '@/domain/train/setDefaults';
 import { useZodForm } from '@/hooks/core/useZodForm';
-import { useSaveRoutine } from '@/hooks/train/useRoutines';
+import { useSaveRecord } from '@/hooks/sync/useSaveRecord';
 
 interface RoutineFormProps {
   title: string;
@@ -30,7 +29,7 @@ export function RoutineForm({ title, routine, onSaved }: RoutineFormProps): Reac
   const form = useZodForm(routineFormSchema, { name: routine.name, weekdays: routine.weekdays });
   const draft = useExerciseDraft('routine', () => createDraftFromPlan(routine.exercises));
   const validateDraft = useDraftValidation();
-  const saveRoutine = useSaveRoutine();
+  const saveRoutine = useSaveRecord(routineCollection);
   const { allowExit } = useDiscardGuard(form.formState.isDirty || draft.isDirty);
 
   async function submitRoutine(details: Pick<Routine, 'name' | 'weekdays'>): Promise<void> {
@@ -45,14 +44,12 @@ export function RoutineForm({ title, routine, onSaved }: RoutineFormProps): Reac
   }
 
   const footer = (
-    <>
-      <ErrorBanner error={saveRoutine.error} />
-      <Button
-        label={t('common.save')}
-        isLoading={form.formState.isSubmitting}
-        onPress={form.handleSubmit(submitRoutine, () => showToast(t('train.routines.checkName')))}
-      />
-    </>
+    <SubmitButton
+      action={saveRoutine}
+      label={t('common.save')}
+      isLoading={form.formState.isSubmitting}
+      onPress={form.handleSubmit(submitRoutine, () => showToast(t('train.routines.checkName')))}
+    />
   );
 
   return (

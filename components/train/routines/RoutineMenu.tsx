@@ -6,24 +6,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteWithUndo } from '@/components/sync/useDeleteWithUndo';
 import { ActionMenu } from '@/components/ui/ActionMenu';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { copyRoutine } from '@/domain/train/routines';
 import { routineCollection, type Routine } from '@/domain/train/schemas';
-import { useSaveRoutine } from '@/hooks/train/useRoutines';
+import { useSaveRecord } from '@/hooks/sync/useSaveRecord';
 import { createId } from '@/utility/createId';
 
 export function RoutineMenu({ routine }: { routine: Routine }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const saveRoutine = useSaveRoutine();
+  const saveRoutine = useSaveRecord(routineCollection);
   const deleteRoutine = useDeleteWithUndo(routineCollection, t('train.routines.deleted'));
 
   async function duplicateRoutine(): Promise<void> {
     const outcome = await saveRoutine.run(
       copyRoutine(routine, createId(), t('train.routines.copySuffix'))
     );
-    if (outcome.ok) showToast(t('train.routines.duplicated'));
-    else showErrorToast(outcome.error);
+    showOutcomeToast(outcome, t('train.routines.duplicated'));
   }
 
   return (

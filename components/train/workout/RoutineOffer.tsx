@@ -8,12 +8,12 @@ import { showToast } from '@/components/ui/Toast';
 import { getRoutineUpdate } from '@/domain/train/finish';
 import { routineCollection, type Routine, type WorkoutLog } from '@/domain/train/schemas';
 import { useRecord } from '@/hooks/sync/useRecords';
-import { useSaveRoutine } from '@/hooks/train/useRoutines';
+import { useSaveRecord } from '@/hooks/sync/useSaveRecord';
 import { clearFinishedWorkout, useWorkoutStore } from '@/store/workout';
 
 function RoutineUpdateOffer({ updatedRoutine }: { updatedRoutine: Routine }): ReactNode {
   const { t } = useTranslation();
-  const saveRoutine = useSaveRoutine();
+  const saveRoutine = useSaveRecord(routineCollection);
 
   async function answerOffer(isAccepted: boolean): Promise<void> {
     if (isAccepted) {
@@ -31,7 +31,7 @@ function RoutineUpdateOffer({ updatedRoutine }: { updatedRoutine: Routine }): Re
       message={t('train.summary.updateMessage')}
       acceptLabel={t('train.summary.updateAccept')}
       declineLabel={t('train.summary.updateDecline')}
-      request={saveRoutine}
+      action={saveRoutine}
       onAnswer={answerOffer}
     />
   );
