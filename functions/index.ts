@@ -38,7 +38,7 @@ const getPorts = once((): Ports => {
     db: getFirestore(app),
     auth: getAuth(app),
     clock: Date,
-    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM, process.env.APP_URL),
     gateway: null,
     coachModel: createCoachModel(),
   };

@@ -13,7 +13,8 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+/** With `appUrl`, every mail ends with that link. */
+export function createSmtpMailer(smtpUrl: string, from: string, appUrl?: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,
@@ -22,7 +23,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from });
+      const text = appUrl ? `${mail.text}\n\nRallyset: ${appUrl}` : mail.text;
+      await transport.sendMail({ ...mail, from, text });
     },
   };
 }
