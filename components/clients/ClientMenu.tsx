@@ -8,11 +8,16 @@ import { ActionMenu } from '@/components/ui/ActionMenu';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import type { Client } from '@/domain/clients/schemas';
 import { useSetArchived } from './useSetArchived';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { unlinkClientContract } from '@/domain/clients/contracts';
+import { useCallable } from '@/hooks/core/useAction';
 
 export function ClientMenu({ client }: { client: Client }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const setArchived = useSetArchived();
+  const unlink = useCallable(unlinkClientContract);
 
   async function confirmArchive(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -21,6 +26,18 @@ export function ClientMenu({ client }: { client: Client }): ReactNode {
       confirmLabel: t('common.archive'),
     });
     if (isConfirmed) await setArchived(client, true);
+  }
+
+  async function confirmUnlink(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('clients.unlink.title', { name: client.name }),
+      message: t('clients.unlink.message'),
+      confirmLabel: t('clients.unlink.confirm'),
+    });
+    if (!isConfirmed) return;
+    const outcome = await unlink.run({ businessId: client.businessId, clientId: client.id });
+    if (outcome.ok) showToast(t('clients.unlink.done'));
+    else showErrorToast(outcome.error);
   }
 
   return (
@@ -36,6 +53,12 @@ export function ClientMenu({ client }: { client: Client }): ReactNode {
           icon: Merge,
           label: t('clients.merge.title'),
           onPress: () => navigation.navigate('MergeClients', { clientId: client.id }),
+        },
+        client.userId !== null && {
+          icon: Unlink,
+          label: t('clients.unlink.action'),
+          description: t('clients.unlink.hint'),
+          onPress: confirmUnlink,
         },
         !client.archived && {
           icon: Archive,

@@ -6,9 +6,11 @@ export const clientsCodes = {
     'client_email_missing',
     'client_email_in_use',
     'client_plan_renews',
+    'client_created_by_account',
+    'client_payment_in_progress',
     'merge_different_accounts',
     'merge_booking_conflict',
   ],
   noticeTypes: [],
-  auditActions: ['clients_merged'],
+  auditActions: ['clients_merged', 'client_unlinked'],
 } as const;

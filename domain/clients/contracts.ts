@@ -41,6 +41,13 @@ export const inviteClientContract = defineContract({
   output: z.null(),
 });
 
+export const unlinkClientContract = defineContract({
+  name: 'unlinkClient',
+  access: 'manager',
+  input: clientScopeSchema.extend({ requestId: idSchema }),
+  output: z.null(),
+});
+
 export const mergeClientsContract = defineContract({
   name: 'mergeClients',
   access: 'manager',

@@ -6,6 +6,7 @@ import { mergeClients, resumeClientMerges } from './mergeClients';
 import { addClientNote, deleteClientNote } from './notes';
 import { saveClient, setClientArchived } from './saveClient';
 import { resumeClientSyncs } from './syncRecords';
+import { unlinkClient } from './unlinkClient';
 
 export const clientsFunctions: SubjectFunctions = {
   callables: [
@@ -13,6 +14,7 @@ export const clientsFunctions: SubjectFunctions = {
     setClientArchived,
     inviteClient,
     answerLinkOffer,
+    unlinkClient,
     mergeClients,
     addClientNote,
     deleteClientNote,

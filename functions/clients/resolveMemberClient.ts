@@ -7,13 +7,18 @@ import { deriveId } from '@/functions/core/documents';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { findLinkedClient, listLinkOffers } from './queries';
 
+/** Returns the ID of the client that a member's first booking or purchase creates. */
+export function getMemberClientId(businessId: string, userId: string): string {
+  return deriveId('memberClient', businessId, userId);
+}
+
 async function createMemberClient(
   work: UnitOfWork,
   businessId: string,
   { userId, email }: Caller
 ): Promise<Client> {
   // Simultaneous first bookings derive the same ID, so their transactions conflict.
-  const id = deriveId('memberClient', businessId, userId);
+  const id = getMemberClientId(businessId, userId);
   const [offers] = await Promise.all([
     email === null ? [] : listLinkOffers(work, businessId, email),
     work.prefetch([

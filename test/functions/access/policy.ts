@@ -71,6 +71,7 @@ export const CALLABLE_POLICY = {
   saveClient: MANAGERS,
   setClientArchived: MANAGERS,
   inviteClient: MANAGERS,
+  unlinkClient: MANAGERS,
   mergeClients: MANAGERS,
   addClientNote: MANAGERS,
   deleteClientNote: MANAGERS,
