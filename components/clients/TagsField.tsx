@@ -14,13 +14,14 @@ function parseTags(text: string): string[] {
 /** Chips for the tags in use, and a text field for new ones. Both count towards the value. */
 export function TagsField({ value, onChange, error }: FieldBinding<string[]>): ReactNode {
   const { t } = useTranslation();
-  const [chosenTags, setChosenTags] = useState(value);
+  const [editedTags, setEditedTags] = useState<string[] | null>(null);
   const [typedText, setTypedText] = useState('');
+  const chosenTags = editedTags ?? value;
   const knownTags = union(useClientTags(), chosenTags);
   const hasLongTag = value.some((tag) => tag.length > MAX_TAG_LENGTH);
 
   function updateTags(tags: string[], text: string): void {
-    setChosenTags(tags);
+    setEditedTags(tags);
     setTypedText(text);
     onChange(union(tags, parseTags(text)));
   }

@@ -6,7 +6,7 @@ import { listDuplicateKeys } from '@/domain/clients/search';
 import type { Refusal } from '@/domain/core/refusal';
 import { useClub } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
-import { useZodForm } from '@/hooks/core/useZodForm';
+import { useLiveZodForm } from '@/hooks/core/useZodForm';
 import { useLikelyDuplicates } from './useLikelyDuplicates';
 
 interface ClientForm {
@@ -26,7 +26,7 @@ export function useClientForm(
   const { id: clientId = null, name = '', email = null, phone = null, tags = [] } = initial;
   const { business } = useClub();
   const save = useCallable(saveClientContract);
-  const form = useZodForm(clientDetailsSchema, { name, email, phone, tags });
+  const form = useLiveZodForm(clientDetailsSchema, { name, email, phone, tags });
   const values = useWatch({ control: form.control });
   const contact = { name, email, phone, ...values };
   const duplicates = useLikelyDuplicates(contact, clientId);
