@@ -8,6 +8,7 @@ import { hasRole, type StaffRole } from '@/domain/core/roles';
 import { selectActiveClub, useWorkspaceStore } from '@/store/workspace';
 import type { TabParams } from './params';
 import { tabs } from './tabs';
+import { SidebarLinks } from './SidebarLinks';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -25,7 +26,13 @@ export function TabNavigator(): ReactNode {
   const hasSidebar = useIsWideWindow() && club !== null;
 
   function renderTabBar(props: BottomTabBarProps): ReactNode {
-    if (hasSidebar) return <Sidebar {...props} title={club.business.name} />;
+    if (hasSidebar) {
+      return (
+        <Sidebar {...props} title={club.business.name}>
+          <SidebarLinks />
+        </Sidebar>
+      );
+    }
     return <TabBar {...props}>{club === null && <ActiveWorkoutBar />}</TabBar>;
   }
 

@@ -20,7 +20,7 @@ export function QuickActions(): ReactNode {
           size="small"
           variant="tinted"
           icon={UserPlus}
-          label={t('dashboard.walkIn')}
+          label={t('desk.walkIn.title')}
           onPress={() => navigation.navigate('WalkIn')}
           className="flex-1"
         />

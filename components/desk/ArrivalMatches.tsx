@@ -65,7 +65,7 @@ export function ArrivalMatches({ searchText, onSelect }: ArrivalMatchesProps): R
         ) : (
           <EmptyState
             icon={SearchX}
-            title={t('desk.scanner.noMatch')}
+            title={t(searchText.trim() ? 'desk.scanner.noMatch' : 'desk.scanner.noArrivals')}
             message={t('desk.scanner.noMatchHint')}
           />
         )

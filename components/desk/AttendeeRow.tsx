@@ -20,12 +20,21 @@ import { setAttendanceContract } from '@/domain/desk/contracts';
 import { useClub } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
 import { CancelClientBookingSheet } from './CancelClientBookingSheet';
+import { useIsWideWindow } from '@/components/ui/Columns';
+import { i18n } from '@/locales/i18n';
+
+function describePayment(booking: Booking): string {
+  if (booking.holdExpiresAt !== null) return i18n.t('bookings.payments.unpaid');
+  if (booking.hasUnlimitedCredits) return i18n.t('desk.roster.unlimitedPlan');
+  return i18n.t(`bookings.payments.${booking.paidWith}`, { amountCents: booking.priceCents });
+}
 
 /** A booking with everything that staff can do to it. */
 export function AttendeeRow({ booking, now }: { booking: Booking; now: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isManager = hasRole(useClub().staff.role, 'manager');
+  const isWideWindow = useIsWideWindow();
   const setAttendance = useCallable(setAttendanceContract);
   const [isCancelling, setIsCancelling] = useState(false);
   const { businessId, sessionId, clientId, status } = booking;
@@ -42,6 +51,10 @@ export function AttendeeRow({ booking, now }: { booking: Booking; now: number })
       status: nextStatus,
     });
     if (!outcome.ok) showErrorToast(outcome.error);
+  }
+
+  function openClient(): void {
+    navigation.navigate('ClientDetail', { clientId });
   }
 
   const hasCheckInButton = status === 'confirmed' && canChangeTo('checked_in');
@@ -70,7 +83,7 @@ export function AttendeeRow({ booking, now }: { booking: Booking; now: number })
     isManager && {
       icon: User,
       label: t('desk.actions.openClient'),
-      onPress: () => navigation.navigate('ClientDetail', { clientId }),
+      onPress: openClient,
     },
     status !== 'cancelled' && {
       icon: CalendarX,
@@ -80,6 +93,9 @@ export function AttendeeRow({ booking, now }: { booking: Booking; now: number })
     },
   ];
 
+  const statusPill = status !== 'confirmed' && <BookingStatusPill booking={booking} />;
+  // On a phone, the status pill replaces the payment on the second line.
+  const showsPayment = isManager && (isWideWindow || !statusPill);
   const actions = (
     <>
       {hasCheckInButton && (
@@ -97,8 +113,14 @@ export function AttendeeRow({ booking, now }: { booking: Booking; now: number })
   );
   return (
     <>
-      <Row leading={<Avatar name={name} />} title={name} actions={actions}>
-        {!hasCheckInButton && <BookingStatusPill booking={booking} />}
+      <Row
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={showsPayment ? describePayment(booking) : null}
+        trailing={isWideWindow && statusPill}
+        actions={actions}
+        onPress={isManager ? openClient : undefined}>
+        {!isWideWindow && statusPill}
       </Row>
       {isCancelling && (
         <CancelClientBookingSheet booking={booking} onClose={() => setIsCancelling(false)} />

@@ -28,7 +28,7 @@ export function DeskMembershipPage({ membership }: { membership: Membership }): 
         <IconButton
           icon={User}
           variant="tinted"
-          label={t('memberships.detail.openClient')}
+          label={t('desk.actions.openClient')}
           onPress={() => navigation.navigate('ClientDetail', { clientId }, { pop: true })}
         />
       }

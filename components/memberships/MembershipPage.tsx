@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { List } from '@/components/ui/List';
+import { SplitList } from '@/components/ui/SplitList';
 import { Page } from '@/components/ui/Page';
-import { Text } from '@/components/ui/Text';
 import type { Icon } from '@/components/ui/theme';
 import type { Membership } from '@/domain/memberships/schemas';
 import { useLedger } from '@/hooks/memberships/useMemberships';
@@ -50,8 +49,9 @@ export function MembershipPage({
   ));
 
   return (
-    <Page title={title} actions={headerAction} footer={footer} layout="fill">
-      <List
+    <Page isWide title={title} actions={headerAction} footer={footer} layout="fill">
+      <SplitList
+        heading={t('memberships.ledger.title')}
         source={ledger}
         renderItem={(entry) => <LedgerRow entry={entry} timeZone={membership.timeZone} />}
         empty={{ icon: ReceiptText, title: t('memberships.ledger.empty') }}
@@ -59,9 +59,6 @@ export function MembershipPage({
           <>
             <MembershipSummary membership={membership} />
             {buttons.length > 0 && <View className="flex-row flex-wrap gap-2">{buttons}</View>}
-            <Text role="heading" aria-level={2} variant="section" className="mt-2">
-              {t('memberships.ledger.title')}
-            </Text>
           </>
         }
       />

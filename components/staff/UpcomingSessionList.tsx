@@ -1,11 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { SessionRow } from '@/components/catalogue/SessionRow';
-import { List } from '@/components/ui/List';
-import { Pill } from '@/components/ui/Pill';
-import { Text } from '@/components/ui/Text';
+import { SplitList } from '@/components/ui/SplitList';
 import { useClub } from '@/hooks/business/useClub';
 import type { UpcomingSessions } from '@/hooks/staff/useUpcomingSessions';
 
@@ -13,7 +10,7 @@ interface UpcomingSessionListProps {
   sessions: UpcomingSessions;
   emptyMessage: string;
   onOpenSession(sessionId: string): void;
-  /** Scrolls above the list. */
+  /** Shown above the list, or beside it on a wide window. */
   children: ReactNode;
 }
 
@@ -26,22 +23,13 @@ export function UpcomingSessionList({
   const { t } = useTranslation();
   const { timeZone } = useClub().business;
 
-  const header = (
-    <>
-      {children}
-      <View className="mt-2 flex-row items-center gap-2">
-        <Text role="heading" aria-level={2} variant="section">
-          {t('staff.detail.upcoming')}
-        </Text>
-        {sessions.totalCount ? <Pill label={String(sessions.totalCount)} /> : null}
-      </View>
-    </>
-  );
+  const title = t('staff.detail.upcoming');
 
   return (
-    <List
+    <SplitList
       source={sessions}
-      header={header}
+      header={children}
+      heading={sessions.totalCount ? `${title} (${sessions.totalCount})` : title}
       empty={{ icon: CalendarCheck, title: t('staff.detail.noUpcoming'), message: emptyMessage }}
       renderItem={(session) => (
         <SessionRow

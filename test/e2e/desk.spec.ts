@@ -77,7 +77,7 @@ test('the desk waives the loss of a late cancellation', async ({ page, backend }
   await getButton(page, 'Options for Lucía Ejemplo').click();
   await getButton(page, 'Cancel booking').click();
 
-  const sheet = getSheet(page, 'Cancel the booking of Lucía Ejemplo?');
+  const sheet = getSheet(page, "Cancel Lucía Ejemplo's booking?");
   await sheet.getByRole('switch', { name: 'Refund it anyway' }).click();
   await getButton(sheet, 'Cancel booking').click();
 
@@ -94,7 +94,7 @@ test('a new walk-in is added, pays cash and is checked in on one screen', async 
   const { business, owner, session } = await createBookedClass(backend, 10 * MINUTE_MS, 1500);
   await openApp(page, owner, `/business/rosters/${session.id}`, business.id);
 
-  await getButton(page, 'Add a client').click();
+  await getButton(page, 'Book a client').click();
   await getField(page, 'Search name, email or phone').fill('Noé Nuevo');
   await getButton(page, 'Add client').click();
   await getButton(page, 'Save').click();

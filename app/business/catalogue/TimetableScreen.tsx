@@ -63,7 +63,7 @@ export function TimetableScreen(): ReactNode {
       <IconButton
         icon={ClipboardList}
         variant="tinted"
-        label={t('business.menu.dayBookings')}
+        label={t('desk.day.title')}
         onPress={() => navigation.navigate('DayBookings', { date })}
       />
       <IconButton icon={Plus} variant="filled" {...addAction} />

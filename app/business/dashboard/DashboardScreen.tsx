@@ -20,6 +20,8 @@ import {
   useCurrentSessions,
   useRevenueTrend,
 } from '@/hooks/dashboard/useDashboard';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
 
 interface ClubOverviewProps {
   sessions: Session[];
@@ -108,10 +110,15 @@ const DASHBOARD_BY_ROLE = {
 };
 
 export function DashboardScreen(): ReactNode {
-  const Dashboard = DASHBOARD_BY_ROLE[useClub().staff.role];
+  const { t } = useTranslation();
+  const { business, staff } = useClub();
+  const Dashboard = DASHBOARD_BY_ROLE[staff.role];
   return (
     <Page header={<GreetingHeader />} isWide>
       <PendingInvitations />
+      {business.status === 'closed' && (
+        <Banner tone="warning" message={t('refusals.business_closed')} />
+      )}
       <Dashboard />
     </Page>
   );

@@ -43,6 +43,7 @@ export function DayBookingsScreen({ navigation, route }: ScreenProps<'DayBooking
 
   return (
     <Page
+      isWide
       title={t('desk.day.title')}
       layout="fill"
       toolbar={

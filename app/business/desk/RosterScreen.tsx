@@ -11,7 +11,7 @@ import { RosterWaitlist } from '@/components/desk/RosterWaitlist';
 import { Banner } from '@/components/ui/Banner';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconButton } from '@/components/ui/IconButton';
-import { List } from '@/components/ui/List';
+import { SplitList } from '@/components/ui/SplitList';
 import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
 import { StatCard } from '@/components/ui/StatCard';
@@ -75,18 +75,19 @@ function RosterPage({ roster }: { roster: Roster }): ReactNode {
     <IconButton
       icon={Pencil}
       variant="tinted"
-      label={t('desk.roster.editSession')}
+      label={t('catalogue.editor.edit')}
       onPress={() => navigation.navigate('SessionEditor', { sessionId: session.id })}
     />
   );
 
   return (
     <Page
+      isWide
       title={t('desk.roster.title')}
       layout="fill"
       actions={canEdit ? editButton : undefined}
       footer={<RosterFooter roster={roster} now={now} />}>
-      <List
+      <SplitList
         source={roster.bookings}
         header={<RosterSummary roster={roster} now={now} />}
         renderItem={(booking) => <AttendeeRow key={booking.id} booking={booking} now={now} />}

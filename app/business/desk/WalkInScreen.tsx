@@ -23,14 +23,16 @@ import type { DeskParams } from './params';
 interface WalkInFormProps {
   initial: DeskParams['WalkIn'];
   onBooked(booking: Booking | null): void;
+  onSellPlan(clientId: string): void;
 }
 
-function WalkInForm({ initial, onBooked }: WalkInFormProps): ReactNode {
+function WalkInForm({ initial, onBooked, onSellPlan }: WalkInFormProps): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useClub().business;
   const now = useNow();
   const { client, session, payment, bookSeat, selectClient, selectSession, ...walkIn } =
     useWalkIn(initial);
+  const clientId = client?.data?.id;
   const isCheckInOpen = session?.data && now >= getCheckInWindow(session.data.startsAt).opensAt;
 
   const footer = bookSeat && (
@@ -76,8 +78,10 @@ function WalkInForm({ initial, onBooked }: WalkInFormProps): ReactNode {
               <SeatPicker onSelect={selectSession} />
             )}
           </Section>
-          {client?.data && session?.data && (
-            <Section title={t('bookings.detail.payment')}>
+          {clientId !== undefined && session?.data && (
+            <Section
+              title={t('bookings.detail.payment')}
+              link={{ label: t('memberships.sell.title'), onPress: () => onSellPlan(clientId) }}>
               {walkIn.isAlreadyBooked ? (
                 <Banner tone="success" message={t('desk.walkIn.alreadyBooked')} />
               ) : (
@@ -96,7 +100,15 @@ function WalkInForm({ initial, onBooked }: WalkInFormProps): ReactNode {
 export function WalkInScreen({ navigation, route }: ScreenProps<'WalkIn'>): ReactNode {
   const { t } = useTranslation();
   const [booking, setBooking] = useState<Booking | null>(null);
-  if (!booking) return <WalkInForm initial={route.params} onBooked={setBooking} />;
+  if (!booking) {
+    return (
+      <WalkInForm
+        initial={route.params}
+        onBooked={setBooking}
+        onSellPlan={(clientId) => navigation.navigate('SellPlan', { clientId })}
+      />
+    );
+  }
 
   const { clientName, sessionName, startsAt, timeZone } = booking;
   const footer = (

@@ -47,7 +47,7 @@ function RemovalForm({ member, navigation }: RemovalFormProps): ReactNode {
   );
 
   return (
-    <Page layout="fill" title={t('staff.remove.title')} actions={null} footer={footer}>
+    <Page isWide layout="fill" title={t('staff.remove.title')} actions={null} footer={footer}>
       <UpcomingSessionList
         sessions={sessions}
         emptyMessage={t('staff.remove.nothingToReassign')}

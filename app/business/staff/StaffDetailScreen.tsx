@@ -21,6 +21,7 @@ function StaffDetail({ member }: { member: StaffMember }): ReactNode {
 
   return (
     <Page
+      isWide
       layout="fill"
       title={t('staff.detail.title')}
       actions={member.role === 'owner' ? null : <StaffMenu member={member} />}>
