@@ -99,7 +99,7 @@ export class FirestoreRemote implements Remote {
         for (const { doc: snapshot } of page.docChanges()) {
           changesById.set(snapshot.id, parseChange(collection, snapshot));
         }
-        // A page from the cache can have gaps, which the cursor would skip for good.
+        // A page from the cache can have gaps, which the cursor would skip permanently.
         if (page.metadata.fromCache) return;
         observer.onData({
           changes: page.docs.flatMap(({ id }) => changesById.get(id) ?? []),

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconTile } from '@/components/ui/IconTile';
 import { SPORT_ICONS } from '@/components/ui/sportIcons';
 import { Text } from '@/components/ui/Text';
+import { listEntrySets } from '@/domain/train/listEntrySets';
 import type { WorkoutLog } from '@/domain/train/schemas';
 import { useHistoryIndex } from '@/hooks/activity/useHistoryIndex';
 import { useLogSummary } from '@/hooks/activity/useLogSummary';
@@ -22,7 +23,7 @@ function LoggedExercises({ log }: { log: WorkoutLog }): ReactNode {
   const logRecords = useHistoryIndex().listLogRecords(log.id);
 
   return log.exercises.map((exercise, exerciseIndex) => {
-    const sets = log.sets.filter((set) => set.exerciseIndex === exerciseIndex);
+    const sets = listEntrySets(log, exerciseIndex);
     // An exercise can occur twice in a log. A record of its total belongs to the last occurrence.
     const records = logRecords.filter(
       ({ set, performance }) => (set ?? performance.sets.at(-1))?.exerciseIndex === exerciseIndex

@@ -17,7 +17,7 @@ interface ImportQuestionFieldsProps {
   onChange(answers: ImportAnswers): void;
 }
 
-/** Asks what the file leaves open. Nothing is preselected, so that nothing is guessed. */
+/** Asks for what the file does not specify. No option is preselected, so none is assumed. */
 export function ImportQuestionFields({
   questions,
   answers,

@@ -1,12 +1,11 @@
-import { inRange } from 'es-toolkit/math';
 import { z } from 'zod';
 import { HOUR_SECONDS } from '@/domain/core/duration';
 import { localDateSchema, localTimeSchema } from '@/domain/core/fields';
 import { sportSchema } from '@/domain/core/sports';
-import { MINUTE_MS, toLocalDate, toLocalTime, toTimestamp } from '@/domain/core/time';
+import { toLocalDate, toLocalTime, toTimestamp } from '@/domain/core/time';
 import type { RecordDraft } from '@/domain/sync/schemas';
-import { workoutLogSchema, type WorkoutLog } from '@/domain/train/schemas';
-import { buildLogTimes } from './logTimes';
+import { MAX_LOG_NAME_LENGTH, workoutLogSchema, type WorkoutLog } from '@/domain/train/schemas';
+import { buildLogTimes, resolveEditedStart } from './logTimes';
 
 const MAX_DURATION_HOURS = 100;
 /** Faster than any sport's average, so that it catches meters typed as kilometers. */
@@ -16,7 +15,7 @@ const logFields = workoutLogSchema.shape;
 
 const activityFieldsSchema = z.object({
   sportType: sportSchema,
-  name: z.string().trim().max(200),
+  name: z.string().trim().max(MAX_LOG_NAME_LENGTH),
   date: localDateSchema,
   time: localTimeSchema,
   durationSeconds: z.int().min(0).nullable(),
@@ -90,10 +89,7 @@ export function applyActivityForm(
   timeZone: string
 ): RecordDraft<WorkoutLog> {
   const typedStart = toTimestamp(date, time, timeZone);
-  // The form has no seconds, so an unchanged minute keeps the recorded start.
-  const { startedAt: recordedStart = typedStart } = log;
-  const isSameMinute = inRange(recordedStart, typedStart, typedStart + MINUTE_MS);
-  const startedAt = isSameMinute ? recordedStart : typedStart;
+  const startedAt = resolveEditedStart(log.startedAt ?? typedStart, typedStart);
   return {
     routineId: null,
     exercises: [],

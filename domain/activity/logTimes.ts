@@ -1,5 +1,6 @@
+import { inRange } from 'es-toolkit/math';
 import { DateTime, FixedOffsetZone } from 'luxon';
-import { DEVICE_TIME_ZONE, toLocalDate } from '@/domain/core/time';
+import { DEVICE_TIME_ZONE, MINUTE_MS, toLocalDate } from '@/domain/core/time';
 import type { WorkoutLog } from '@/domain/train/schemas';
 
 export type LogTimes = Pick<
@@ -26,4 +27,9 @@ export function buildLogTimes(
 /** Returns a fixed-offset zone, such as `UTC+1`, in which the log shows its original local time. */
 export function getLogTimeZone({ utcOffsetMinutes }: Pick<LogTimes, 'utcOffsetMinutes'>): string {
   return FixedOffsetZone.instance(utcOffsetMinutes).name;
+}
+
+/** A form has no seconds, so `storedStart` is kept when `typedStart` is in the same minute. */
+export function resolveEditedStart(storedStart: number, typedStart: number): number {
+  return inRange(storedStart, typedStart, typedStart + MINUTE_MS) ? storedStart : typedStart;
 }

@@ -52,7 +52,7 @@ export const METRICS = {
 
 export type Metric = keyof typeof METRICS;
 
-/** The metrics that have records and a chart, the most telling first. */
+/** The metrics that have records and a chart, in order of priority. */
 export const METRICS_BY_KIND: Record<ExerciseKind, Metric[]> = {
   weighted: ['oneRepMax', 'maxWeight', 'setVolume', 'totalVolume'],
   bodyweight: ['maxReps', 'totalReps'],

@@ -2,9 +2,8 @@ import { round } from 'es-toolkit/math';
 import { formatClock, HOUR_SECONDS } from '@/domain/core/duration';
 import type { Formatter } from '@/domain/core/formatter';
 import type { Sport } from '@/domain/core/sports';
-import { KM_PER_MILE, toDisplayDistance, type UnitSystem } from '@/domain/core/units';
+import { KM_PER_MILE, KM_PER_YARD, toDisplayDistance, type UnitSystem } from '@/domain/core/units';
 
-const KM_PER_YARD = 0.0009144;
 const SPEED_UNITS = { metric: 'km/h', imperial: 'mph' };
 
 type PaceUnits = Record<UnitSystem, { distanceKm: number; symbol: string }>;

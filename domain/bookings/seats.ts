@@ -35,7 +35,7 @@ export function isHoldExpired({ status, holdExpiresAt }: Booking, now: number): 
 
 export type DisplayStatus = Booking['status'] | 'expired';
 
-/** Distinguishes a hold that ran out, whether or not the server has released it yet. */
+/** Distinguishes an expired hold, whether or not the server has released it yet. */
 export function getDisplayStatus(booking: Booking, now: number): DisplayStatus {
   const hasExpired = booking.cancelReason === 'hold_expired' || isHoldExpired(booking, now);
   return hasExpired ? 'expired' : booking.status;

@@ -5,6 +5,7 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 export const KG_PER_POUND = 0.45359237;
 export const KM_PER_MILE = 1.609344;
+export const KM_PER_YARD = 0.0009144;
 
 export const WEIGHT_UNITS = { metric: 'kg', imperial: 'lb' } as const;
 export const DISTANCE_UNITS = { metric: 'km', imperial: 'mi' } as const;

@@ -1,5 +1,6 @@
 import { wrapLongitude } from 'geofire-common';
 import type { Coordinates } from '@/domain/business/coordinates';
+import { getExtent } from '@/domain/core/extent';
 
 /** About one kilometre of latitude, so that a single marker is not shown at full zoom. */
 const MIN_SPAN_DEGREES = 0.01;
@@ -10,25 +11,20 @@ export interface MapRegion extends Coordinates {
   lngSpan: number;
 }
 
-function measureExtent(values: number[]): { center: number; span: number } {
-  const minimum = Math.min(...values);
-  const maximum = Math.max(...values);
-  return {
-    center: (minimum + maximum) / 2,
-    span: Math.max(maximum - minimum, MIN_SPAN_DEGREES) * PADDING_FACTOR,
-  };
+function padSpan(spanDegrees: number): number {
+  return Math.max(spanDegrees, MIN_SPAN_DEGREES) * PADDING_FACTOR;
 }
 
 /** Returns a region that shows `origin` and all `points` with a margin. */
 export function fitRegion(origin: Coordinates, points: Coordinates[]): MapRegion {
   const allPoints = [origin, ...points];
-  const latExtent = measureExtent(allPoints.map(({ lat }) => lat));
+  const latExtent = getExtent(allPoints.map(({ lat }) => lat));
   // Offsets from the origin stay continuous across the antimeridian.
-  const lngExtent = measureExtent(allPoints.map(({ lng }) => wrapLongitude(lng - origin.lng)));
+  const lngExtent = getExtent(allPoints.map(({ lng }) => wrapLongitude(lng - origin.lng)));
   return {
     lat: latExtent.center,
     lng: wrapLongitude(origin.lng + lngExtent.center),
-    latSpan: latExtent.span,
-    lngSpan: lngExtent.span,
+    latSpan: padSpan(latExtent.size),
+    lngSpan: padSpan(lngExtent.size),
   };
 }

@@ -1,11 +1,11 @@
 import { parseDecimal, parseGroupedNumber } from '@/domain/core/numbers';
-import { KG_PER_POUND, KM_PER_MILE } from '@/domain/core/units';
+import { KG_PER_POUND, KM_PER_MILE, KM_PER_YARD } from '@/domain/core/units';
 import { normalizeTitle } from './columns';
 import { RowError } from './rowProblem';
 import type { Cell } from './rows';
 
 export const KG_PER_UNIT = { kg: 1, lb: KG_PER_POUND };
-export const KM_PER_UNIT = { km: 1, m: 0.001, mi: KM_PER_MILE, yd: 0.0009144, ft: 0.0003048 };
+export const KM_PER_UNIT = { km: 1, m: 0.001, mi: KM_PER_MILE, yd: KM_PER_YARD, ft: 0.0003048 };
 
 export type Unit = keyof typeof KG_PER_UNIT | keyof typeof KM_PER_UNIT;
 

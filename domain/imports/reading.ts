@@ -4,14 +4,14 @@ import type { RowProblem } from './rowProblem';
 export const WEIGHT_UNIT_ANSWERS = ['kg', 'lb'] as const;
 export const DISTANCE_UNIT_ANSWERS = ['km', 'mi', 'm'] as const;
 
-/** The user's answers to what a file leaves open. */
+/** The user's values for the units and date order that a file does not specify. */
 export interface ImportAnswers {
   weightUnit?: (typeof WEIGHT_UNIT_ANSWERS)[number];
   distanceUnit?: (typeof DISTANCE_UNIT_ANSWERS)[number];
   dateOrder?: DateOrder;
 }
 
-/** What a file leaves open. A reading is provisional until each of these is answered. */
+/** What a file does not specify. A reading is provisional until each of these is answered. */
 export interface ImportQuestions {
   needsWeightUnit: boolean;
   needsDistanceUnit: boolean;

@@ -105,7 +105,7 @@ describe('a refused change', () => {
     expect(server.findChange(RUN.id).record.name).toBe('Edited');
   });
 
-  test("can be discarded for good, which restores the server's version", async () => {
+  test("can be discarded permanently, which restores the server's version", async () => {
     await phone.engine.discardChange(phone.engine.listPendingChanges()[0].change);
     await phone.restart();
 

@@ -23,6 +23,12 @@ export function findCatalogueExercise(exerciseId: string, locale: Locale = 'en')
   return entry ? toExercise(entry, locale) : null;
 }
 
+export function getCatalogueExercise(exerciseId: string): Exercise {
+  const exercise = findCatalogueExercise(exerciseId);
+  if (!exercise) throw new Error(`Exercise ${exerciseId} is not in the catalogue`);
+  return exercise;
+}
+
 export function isCustomExercise(exerciseId: string): boolean {
   return !entriesById.has(exerciseId);
 }

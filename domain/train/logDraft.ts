@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit/object';
-import { buildLogTimes, getLogTimeZone } from '@/domain/activity/logTimes';
+import { buildLogTimes, getLogTimeZone, resolveEditedStart } from '@/domain/activity/logTimes';
 import { sumCardioSets } from '@/domain/activity/totals';
 import { toLocalTime, toTimestamp } from '@/domain/core/time';
 import {
@@ -10,16 +10,15 @@ import {
   type DraftExercise,
 } from './draft';
 import type { LogForm } from './forms';
+import { listEntrySets } from './listEntrySets';
 import type { WorkoutLog } from './schemas';
 import { applySetDefaults } from './setDefaults';
 
 export function createDraftFromLog(log: WorkoutLog): DraftExercise[] {
   return log.exercises.map((entry, key) => {
-    const sets = log.sets
-      .filter((set) => set.exerciseIndex === key)
-      .map((set, setKey) =>
-        createDraftSet(setKey, { ...omit(set, ['exerciseIndex']), isCompleted: true })
-      );
+    const sets = listEntrySets(log, key).map((set, setKey) =>
+      createDraftSet(setKey, { ...omit(set, ['exerciseIndex']), isCompleted: true })
+    );
     return { ...entry, key, restSeconds: 0, fields: listSetFields(entry.kind, sets), sets };
   });
 }
@@ -55,9 +54,8 @@ export function applyLogEdits(
   exercises: DraftExercise[]
 ): WorkoutLog {
   const timeZone = getLogTimeZone(log);
-  // The form has no seconds, so an untouched start keeps its exact timestamp.
-  const isStartUnchanged = form.date === log.date && form.time === toLogForm(log).time;
-  const startedAt = isStartUnchanged ? log.startedAt : toTimestamp(form.date, form.time, timeZone);
+  const typedStart = toTimestamp(form.date, form.time, timeZone);
+  const startedAt = resolveEditedStart(log.startedAt, typedStart);
   const content = toLogContent(exercises);
   // An imported run, ride or swim also holds the totals of its sets.
   const hasCardioTotals = log.distanceKm !== null || log.movingSeconds !== null;

@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit/object';
 import type { RecordDraft } from '@/domain/sync/schemas';
+import { listEntrySets } from './listEntrySets';
 import {
   MAX_EXERCISE_SET_COUNT,
   MAX_ROUTINE_NAME_LENGTH,
@@ -23,8 +24,7 @@ export function createPlanFromLog(
     .map((entry, exerciseIndex) => ({
       ...entry,
       restSeconds: getRestSeconds(entry.exerciseId),
-      sets: log.sets
-        .filter((set) => set.exerciseIndex === exerciseIndex)
+      sets: listEntrySets(log, exerciseIndex)
         .slice(0, MAX_EXERCISE_SET_COUNT)
         .map((set) => omit(set, ['exerciseIndex', 'rpe'])),
     }))

@@ -1,4 +1,4 @@
-import { findCatalogueExercise } from './catalogue';
+import { getCatalogueExercise } from './catalogue';
 import { BLANK_VALUES, createExerciseEntry } from './draft';
 import type { RoutineExercise } from './schemas';
 
@@ -54,8 +54,7 @@ const STARTER_EXERCISES: Record<StarterRoutineId, StarterExercise[]> = {
 
 export function getStarterPlan(starterId: StarterRoutineId): RoutineExercise[] {
   return STARTER_EXERCISES[starterId].map(({ exerciseId, setCount, restSeconds, ...values }) => {
-    const exercise = findCatalogueExercise(exerciseId);
-    if (!exercise) throw new Error(`Exercise ${exerciseId} is not in the catalogue`);
+    const exercise = getCatalogueExercise(exerciseId);
     return {
       ...createExerciseEntry(exercise),
       restSeconds,

@@ -7,12 +7,15 @@ import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { createGroupCommit } from './createGroupCommit';
 import { takeSeat, type MemberSeatRequest } from './takeSeat';
 
-async function countVacancies(work: UnitOfWork, { target }: MemberSeatRequest): Promise<number> {
+async function getRemainingCapacity(
+  work: UnitOfWork,
+  { target }: MemberSeatRequest
+): Promise<number> {
   if ('facilityId' in target) return 1;
   return countAvailableSeats(await work.get(sessionCollection, target.sessionId));
 }
 
-const submitRequest = createGroupCommit({ applyRequest: takeSeat, countVacancies });
+const submitRequest = createGroupCommit({ applyRequest: takeSeat, getRemainingCapacity });
 
 export const bookSession = defineCallable(bookSessionContract, async (input, context) => {
   if (input.payWith === 'card' && !context.gateway) throw new Refusal('payments_unavailable');

@@ -11,7 +11,7 @@ const grpcErrorSchema = z.object({ code: z.number() });
 interface GroupCommitOptions<Request, Result> {
   applyRequest(work: UnitOfWork, request: Request): Promise<Result>;
   /** Counts how many requests like `request` can succeed. Their reads are loaded in parallel. */
-  countVacancies(work: UnitOfWork, request: Request): Promise<number>;
+  getRemainingCapacity(work: UnitOfWork, request: Request): Promise<number>;
 }
 
 /** Confines a failure to its own request. A database error still aborts the whole transaction. */
@@ -30,7 +30,7 @@ async function settleRequest<T>(result: Promise<T>): Promise<PromiseSettledResul
  */
 export function createGroupCommit<Request, Result>({
   applyRequest,
-  countVacancies,
+  getRemainingCapacity,
 }: GroupCommitOptions<Request, Result>): (
   ports: Ports,
   key: string,
@@ -40,7 +40,7 @@ export function createGroupCommit<Request, Result>({
     const [firstRequest] = requests;
     if (firstRequest === undefined || requests.length === 1) return;
     const dryRuns = requests
-      .slice(0, await countVacancies(work, firstRequest))
+      .slice(0, await getRemainingCapacity(work, firstRequest))
       .map((request) => work.dryRun((nestedWork) => applyRequest(nestedWork, request)));
     await Promise.all(dryRuns.map(settleRequest));
   }

@@ -73,12 +73,12 @@ async function appendEntry(
   });
 }
 
-async function countVacancies(work: UnitOfWork, { sessionId }: JoinRequest): Promise<number> {
+async function getRemainingCapacity(work: UnitOfWork, { sessionId }: JoinRequest): Promise<number> {
   const { waitlistCount } = await work.get(sessionCollection, sessionId);
   return MAX_WAITLIST_LENGTH - waitlistCount;
 }
 
-const submitRequest = createGroupCommit({ applyRequest: appendEntry, countVacancies });
+const submitRequest = createGroupCommit({ applyRequest: appendEntry, getRemainingCapacity });
 
 export const joinWaitlist = defineCallable(joinWaitlistContract, async ({ sessionId }, context) => {
   const entry = await submitRequest(context, sessionId, { sessionId, caller: context.caller });

@@ -34,7 +34,7 @@ const CLIENT_REFERENCES = [
   { name: auditCollection.name, field: 'subjectId' },
 ];
 
-async function listUpcomingSessions(work: UnitOfWork, clientId: string): Promise<SessionSummary[]> {
+async function listReservedSessions(work: UnitOfWork, clientId: string): Promise<SessionSummary[]> {
   const [bookings, waitlistEntries] = await Promise.all([
     work.findWhere(bookingCollection, { clientId, status: ['pending_payment', 'confirmed'] }),
     work.findWhere(waitlistCollection, { clientId }),
@@ -50,8 +50,8 @@ async function requireMergeable(
 ): Promise<void> {
   if (haveDifferentAccounts(client, duplicate)) throw new Refusal('merge_different_accounts');
 
-  const clientSessions = await listUpcomingSessions(work, client.id);
-  const duplicateSessions = await listUpcomingSessions(work, duplicate.id);
+  const clientSessions = await listReservedSessions(work, client.id);
+  const duplicateSessions = await listReservedSessions(work, duplicate.id);
   const conflict = clientSessions.find(({ sessionId }) =>
     duplicateSessions.some((session) => session.sessionId === sessionId)
   );

@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit/object';
 import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 import { suggestedRoutineSchema, type SuggestedRoutine } from '@/domain/coach/schemas';
-import { findCatalogueExercise } from '@/domain/train/catalogue';
+import { getCatalogueExercise } from '@/domain/train/catalogue';
 import { BLANK_VALUES, createExerciseEntry, listSetFields } from '@/domain/train/draft';
 import { DEFAULT_REST_SECONDS, truncateRoutineName } from '@/domain/train/routines';
 import type { PlannedSet, RoutineExercise } from '@/domain/train/schemas';
@@ -37,8 +37,7 @@ interface ModelOutput {
 }
 
 function buildRoutineExercise(output: z.infer<typeof exerciseOutputSchema>): RoutineExercise {
-  const exercise = findCatalogueExercise(output.exerciseId);
-  if (!exercise) throw new Error(`Exercise ${output.exerciseId} is not in the catalogue`);
+  const exercise = getCatalogueExercise(output.exerciseId);
   const values = pick(output, listSetFields(exercise.kind));
   const set: PlannedSet = { type: 'normal', ...BLANK_VALUES, ...values };
   return {

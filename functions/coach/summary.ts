@@ -15,6 +15,7 @@ import {
 } from '@/domain/nutrition/schemas';
 import type { WeightValues } from '@/domain/nutrition/weights';
 import type { SyncedRecord } from '@/domain/sync/schemas';
+import { listEntrySets } from '@/domain/train/listEntrySets';
 import { workoutLogCollection, type LoggedSet, type WorkoutLog } from '@/domain/train/schemas';
 import { findDocument, getCollection, listDocuments } from '@/functions/core/documents';
 
@@ -50,13 +51,9 @@ function summarizeSet({ weightKg, reps, distanceKm, seconds }: LoggedSet): strin
 
 function summarizeWorkout(log: WorkoutLog): WorkoutSummary {
   const { date, sportType, durationMin, distanceKm } = log;
-  const workingSets = listWorkingSets(log.sets);
   const exercises = log.exercises.slice(0, MAX_EXERCISE_COUNT).map(({ name }, index) => ({
     name,
-    sets: workingSets
-      .filter((set) => set.exerciseIndex === index)
-      .slice(0, MAX_SET_COUNT)
-      .map(summarizeSet),
+    sets: listWorkingSets(listEntrySets(log, index)).slice(0, MAX_SET_COUNT).map(summarizeSet),
   }));
   return { date, sportType, durationMin, distanceKm, exercises };
 }

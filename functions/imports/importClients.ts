@@ -8,7 +8,7 @@ import { defineCollection } from '@/domain/core/collection';
 import { idSchema } from '@/domain/core/fields';
 import { MAX_DISJUNCTION_COUNT } from '@/domain/core/queryLimits';
 import { normalizeText } from '@/domain/core/text';
-import { DAY_MS, getRangeBounds, toLocalDate } from '@/domain/core/time';
+import { addToDate, DAY_MS, getDayStart, toLocalDate } from '@/domain/core/time';
 import { hasExpired, isSamePerson } from '@/domain/imports/clients/matching';
 import { importClientsContract, type ClientRow } from '@/domain/imports/contracts';
 import { membershipCollection, planCollection } from '@/domain/memberships/schemas';
@@ -42,7 +42,7 @@ function getNameKey({ name }: ClientRow): string {
   return listDuplicateKeys({ name, email: null, phone: null }).join();
 }
 
-async function listNamesakes(
+async function listClientsByName(
   work: UnitOfWork,
   businessId: string,
   rows: ClientRow[]
@@ -99,7 +99,7 @@ async function grantMembership(
   if (receipt || earlierMemberships.length > 0) return false;
 
   const periodEnd =
-    expiryDate === null ? null : getRangeBounds({ from: expiryDate, to: expiryDate }, timeZone).end;
+    expiryDate === null ? null : getDayStart(addToDate(expiryDate, { days: 1 }), timeZone);
   await importMembership(work, { client, plan, creditsLeft, periodEnd });
   work.save(importReceiptCollection, { id: receiptId });
   recordAudit(work, staff, {
@@ -120,7 +120,7 @@ export const importClients = defineCallable(
       await work.prefetch(
         rows.map((row) => [importReceiptCollection, getContactReceiptId(businessId, row)])
       );
-      const clients = await listNamesakes(work, businessId, rows);
+      const clients = await listClientsByName(work, businessId, rows);
       const counts = { addedCount: 0, knownCount: 0, membershipCount: 0 };
 
       for (const row of rows) {

@@ -9,6 +9,7 @@ import { planCollection, type Coverage, type MembershipPlan } from '@/domain/mem
 import { defineCallable } from '@/functions/core/callable';
 import { createId } from '@/functions/core/documents';
 import { runOnce } from '@/functions/core/idempotency';
+import { requireBelowLimit } from '@/functions/core/requireBelowLimit';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 
@@ -24,7 +25,7 @@ export async function getPlanOnSale(
 
 async function requireBelowPlanLimit(work: UnitOfWork, businessId: string): Promise<void> {
   const plans = await work.findWhere(planCollection, { businessId, archived: false });
-  if (plans.length >= MAX_PLAN_COUNT) throw new Refusal('limit_reached', { limit: MAX_PLAN_COUNT });
+  requireBelowLimit(plans.length, MAX_PLAN_COUNT);
 }
 
 async function requireCoverageInBusiness(

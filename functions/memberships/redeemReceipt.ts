@@ -27,7 +27,7 @@ interface Purchase {
   payment: Payment;
 }
 
-/** Returns null when the purchase cannot be honoured. */
+/** Returns null when the purchase cannot be granted. */
 async function grantPurchase(work: UnitOfWork, purchase: Purchase): Promise<Membership | null> {
   const { business, client, plan, payment } = purchase;
   const isOnSale = business.status === 'open' && business.payoutsEnabled && !plan.archived;

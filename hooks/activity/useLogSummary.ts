@@ -18,7 +18,7 @@ interface LogSummary {
   title: string;
   /** The wall-clock time where it happened. */
   startTime: string;
-  /** The figures that the log has, the most telling first. */
+  /** The figures that the log has, in order of priority. */
   figures: LogFigure[];
 }
 

@@ -32,7 +32,7 @@ function useRestNotification(endsAt: number | undefined): void {
     const title = t('train.rest.over');
     localNotifications.schedule({ id: NOTIFICATION_ID, title, body, path: '/workout' }, endsAt);
     return () => {
-      // A rest that ran out keeps its notification, which the system may deliver slightly late.
+      // An expired rest keeps its notification, which the system may deliver slightly late.
       if (Date.now() < endsAt) localNotifications.cancel(NOTIFICATION_ID);
     };
   }, [restTimerAlerts, endsAt, body, t]);

@@ -7,12 +7,12 @@ const EMAIL = 'ana@example.com';
 
 const backend = setUpBackend();
 
-test('simultaneous guesses share the five attempts of a code', async () => {
+test('simultaneous incorrect codes share the limit of five attempts', async () => {
   const code = await requestCode(backend, EMAIL);
-  const submitGuess = (offset) => verifyCode(backend, EMAIL, getIncorrectCode(code, offset));
-  for (const offset of range(1, 4)) await expectRefusal(submitGuess(offset), 'code_incorrect');
+  const submitCode = (offset) => verifyCode(backend, EMAIL, getIncorrectCode(code, offset));
+  for (const offset of range(1, 4)) await expectRefusal(submitCode(offset), 'code_incorrect');
 
-  const outcomes = await Promise.allSettled(range(4, 8).map(submitGuess));
+  const outcomes = await Promise.allSettled(range(4, 8).map(submitCode));
 
   expect(outcomes.filter(({ reason }) => reason.code === 'code_incorrect')).toHaveLength(1);
   expect(await backend.listDocuments(signInCodeCollection)).toMatchObject([

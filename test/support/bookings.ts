@@ -11,7 +11,6 @@ import {
 import { bookingCollection, waitlistCollection } from '@/domain/bookings/schemas';
 import { sessionCollection } from '@/domain/catalogue/schemas';
 import { membershipCollection } from '@/domain/memberships/schemas';
-import { noticeCollection } from '@/domain/notices/schemas';
 import { paymentCollection } from '@/domain/payments/schemas';
 import { applySessionChange } from '@/functions/bookings/applySessionChange';
 import { createId } from '@/functions/core/documents';
@@ -63,11 +62,6 @@ export async function getBookedCount(backend, session) {
 
 export function listRefunds(backend, { businessId }) {
   return backend.listDocuments(paymentCollection, { businessId, type: 'refund' });
-}
-
-export async function listNoticeTypes(backend, { userId }) {
-  const notices = await backend.listDocuments(noticeCollection, { userId });
-  return notices.map((notice) => notice.type).sort();
 }
 
 /** Asserts the invariants of seats, waitlist and money that must hold after any sequence of calls. */

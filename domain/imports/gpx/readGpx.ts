@@ -6,12 +6,10 @@ import { Refusal } from '@/domain/core/refusal';
 import { SECOND_MS } from '@/domain/core/time';
 import type { ImportedLog } from '@/domain/imports/history/importedLog';
 import { guessSport } from '@/domain/imports/history/sportNames';
-import { workoutLogSchema } from '@/domain/train/schemas';
+import { MAX_LOG_NAME_LENGTH, workoutLogSchema } from '@/domain/train/schemas';
 import { measureTrack } from './measureTrack';
 import { parseGpx, type GpxPoint } from './parseGpx';
 import { buildRouteOutline } from './routeOutline';
-
-const MAX_NAME_LENGTH = 200;
 
 const measuredFieldsSchema = workoutLogSchema.pick({
   startedAt: true,
@@ -40,7 +38,7 @@ export function readGpx(text: string, timeZone: string): ImportedLog {
 
   const log: ImportedLog = {
     sourceId: null,
-    name: name.slice(0, MAX_NAME_LENGTH).trim() || null,
+    name: name.slice(0, MAX_LOG_NAME_LENGTH).trim() || null,
     sportType: guessSport(type) ?? guessSport(name.replace(/\d/g, '')) ?? 'other',
     ...buildLogTimes(getTimestamp(firstPoint), elapsedSeconds, localZone),
     movingSeconds,

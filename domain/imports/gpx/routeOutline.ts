@@ -1,14 +1,9 @@
 import { round } from 'es-toolkit/math';
+import { getExtent } from '@/domain/core/extent';
 import type { GpxPoint } from './parseGpx';
 
 const MAX_POINT_COUNT = 200;
 const BOX_SIZE = 100;
-
-function getExtent(values: number[]): { center: number; size: number } {
-  const minimum = Math.min(...values);
-  const maximum = Math.max(...values);
-  return { center: (minimum + maximum) / 2, size: maximum - minimum };
-}
 
 /** Scales a route into the outline's box, north up. Returns null if it never moves. */
 export function buildRouteOutline(points: GpxPoint[]): string | null {

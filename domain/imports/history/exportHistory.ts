@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import { DateTime } from 'luxon';
 import { getLogTimeZone } from '@/domain/activity/logTimes';
 import { formatCsv, type CsvCell } from '@/domain/core/csv';
+import { listEntrySets } from '@/domain/train/listEntrySets';
 import type { WorkoutLog } from '@/domain/train/schemas';
 
 const HEADER = [
@@ -32,8 +33,8 @@ const HEADER = [
 
 type ExportRow = Partial<Record<(typeof HEADER)[number], CsvCell>>;
 
-function listExerciseRows({ exercises, sets }: WorkoutLog): ExportRow[] {
-  return exercises.flatMap((exercise, index) => {
+function listExerciseRows(log: WorkoutLog): ExportRow[] {
+  return log.exercises.flatMap((exercise, index) => {
     const exerciseRow: ExportRow = {
       'Exercise #': index + 1,
       'Exercise Name': exercise.name,
@@ -42,17 +43,15 @@ function listExerciseRows({ exercises, sets }: WorkoutLog): ExportRow[] {
       Superset: exercise.supersetId,
       Notes: exercise.note,
     };
-    const setRows = sets
-      .filter((set) => set.exerciseIndex === index)
-      .map((set) => ({
-        ...exerciseRow,
-        'Set Type': set.type,
-        'Weight (kg)': set.weightKg,
-        Reps: set.reps,
-        'Distance (km)': set.distanceKm,
-        Seconds: set.seconds,
-        RPE: set.rpe,
-      }));
+    const setRows = listEntrySets(log, index).map((set) => ({
+      ...exerciseRow,
+      'Set Type': set.type,
+      'Weight (kg)': set.weightKg,
+      Reps: set.reps,
+      'Distance (km)': set.distanceKm,
+      Seconds: set.seconds,
+      RPE: set.rpe,
+    }));
     return setRows.length > 0 ? setRows : [exerciseRow];
   });
 }

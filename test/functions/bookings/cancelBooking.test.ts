@@ -13,10 +13,10 @@ import {
   createCreditHolder,
   getBookedCount,
   getCreditsLeft,
-  listNoticeTypes,
   listRefunds,
   updateSession,
 } from '@/test/support/bookings';
+import { listNoticeTypes } from '@/test/support/notices';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();

@@ -14,9 +14,9 @@ import {
   createCreditHolder,
   getBookedCount,
   getCreditsLeft,
-  listNoticeTypes,
   listRefunds,
 } from '@/test/support/bookings';
+import { listNoticeTypes } from '@/test/support/notices';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();

@@ -11,9 +11,9 @@ import {
   createCreditHolder,
   expectConsistentSession,
   getBookedCount,
-  listNoticeTypes,
   listRefunds,
 } from '@/test/support/bookings';
+import { listNoticeTypes } from '@/test/support/notices';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();

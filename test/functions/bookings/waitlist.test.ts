@@ -9,9 +9,9 @@ import {
   createClubWithSession,
   createCreditHolder,
   getCreditsLeft,
-  listNoticeTypes,
   updateSession,
 } from '@/test/support/bookings';
+import { listNoticeTypes } from '@/test/support/notices';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();

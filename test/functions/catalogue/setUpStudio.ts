@@ -3,12 +3,11 @@ import { createAccount } from '@/dev/fixtures/auth';
 import { createBooking } from '@/dev/fixtures/bookings';
 import { createClub } from '@/dev/fixtures/business';
 import { createActivity, createFacility } from '@/dev/fixtures/catalogue';
-import { bookSessionContract } from '@/domain/bookings/contracts';
 import { publishClassContract, updateSessionContract } from '@/domain/catalogue/contracts';
 import { sessionCollection } from '@/domain/catalogue/schemas';
 import { readSessionDetails } from '@/domain/catalogue/sessionEdits';
 import { toTimestamp } from '@/domain/core/time';
-import { createId } from '@/functions/core/documents';
+import { rentSlot } from '@/test/support/bookings';
 
 const TIME_ZONE = 'Europe/Madrid';
 
@@ -58,12 +57,8 @@ export function setUpStudio(backend) {
     },
 
     async rentSlot(facility, date, startTime, account) {
-      return backend.call(account ?? (await createAccount(backend)), bookSessionContract, {
-        businessId: studio.business.id,
-        target: { facilityId: facility.id, startsAt: toTimestamp(date, startTime, TIME_ZONE) },
-        payWith: 'free',
-        qrToken: createId(),
-      });
+      const member = account ?? (await createAccount(backend));
+      return rentSlot(backend, member, facility, toTimestamp(date, startTime, TIME_ZONE));
     },
   };
 

@@ -1,3 +1,4 @@
+import { listNoticeTypes } from 'test/support/notices';
 import { createAccounts } from '@/dev/fixtures/auth';
 import { createGroup, createPost } from '@/dev/fixtures/community';
 import { buildImageUpload } from '@/dev/fixtures/images';
@@ -10,7 +11,6 @@ import {
 } from '@/domain/community/contracts';
 import { groupCollection, groupMemberCollection, postCollection } from '@/domain/community/schemas';
 import { imageCollection } from '@/domain/images/schemas';
-import { noticeCollection } from '@/domain/notices/schemas';
 import { expectRefusal, setUpBackend } from '../../support/setUpBackend';
 
 const backend = setUpBackend();
@@ -22,10 +22,6 @@ beforeEach(async () => {
 
 async function getMemberCount(groupId) {
   return (await backend.findDocument(groupCollection, groupId)).memberCount;
-}
-
-async function listNoticeTypes({ userId }) {
-  return (await backend.listDocuments(noticeCollection, { userId })).map((notice) => notice.type);
 }
 
 test.each([
@@ -59,7 +55,7 @@ describe('a request to join a private group', () => {
   test('notifies the owner once', async () => {
     await backend.call(outsider, joinGroupContract, { groupId });
 
-    expect(await listNoticeTypes(owner)).toEqual(['group_join_requested']);
+    expect(await listNoticeTypes(backend, owner)).toEqual(['group_join_requested']);
   });
 
   test('does not allow posting', async () => {
@@ -75,7 +71,7 @@ describe('a request to join a private group', () => {
     await answerRequest(owner, true);
 
     expect(await getMemberCount(groupId)).toBe(2);
-    expect(await listNoticeTypes(outsider)).toEqual(['group_join_accepted']);
+    expect(await listNoticeTypes(backend, outsider)).toEqual(['group_join_accepted']);
   });
 
   test('is deleted when declined', async () => {
@@ -100,7 +96,7 @@ test("the owner removes a member's post, and its author is notified", async () =
   await backend.call(owner, deletePostContract, { postId });
 
   expect(await backend.findDocument(postCollection, postId)).toBeNull();
-  expect(await listNoticeTypes(member)).toEqual(['post_removed']);
+  expect(await listNoticeTypes(backend, member)).toEqual(['post_removed']);
 });
 
 test("a member cannot remove another member's post", async () => {
