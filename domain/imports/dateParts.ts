@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { DateTime } from 'luxon';
 import { normalizeText } from '@/domain/core/text';
 
@@ -6,9 +7,12 @@ const SPREADSHEET_SERIAL = /^[3-6]\d{4}([.,]\d+)?$/;
 const SECONDS_PER_DAY = 86_400;
 
 const CLOCK_TIME = /(\d{1,2}):(\d{2})(?::(\d{2})(?:[.,](\d+))?)?/;
+/** Danish and Finnish write 18.05 for 18:05. It follows the year, unlike a day and month. */
+const DOTTED_TIME = /(\d{4}.{0,10} \d{1,2})\.(\d{2})(?:\.(\d{2}))?(?= |$)/;
 const TRAILING_OFFSET = /(?:z|utc|gmt|(?:utc|gmt)?([+-])(\d{1,2}):?(\d{2})?)$/;
-const BEFORE_NOON = /(?:^|[\d\s])a\.? ?m\b|上午|午前|오전/;
-const AFTER_NOON = /(?:^|[\d\s])p\.? ?m\b|下午|午後|오후/;
+const BEFORE_NOON = /(?:^|[\d\s])(?:a\.? ?m|vorm|fm|oo)\b|π\.μ|上午|早上|清晨|凌晨|午前|오전/;
+const AFTER_NOON = /(?:^|[\d\s])(?:p\.? ?m|nachm|em$|os)\b|μ\.μ|下午|中午|傍晚|晚上|午後|오후/;
+const NUMBERED_MONTH = /(\d{1,2}) ?[月월]/;
 const WORD = /[^\d\s.,/'-]{3,}/g;
 
 /** The components of a written date, before their order and language are known. */
@@ -42,12 +46,28 @@ function expandSerialDate(text: string): string {
   return SPREADSHEET_EPOCH.plus({ seconds }).toISO({ includeOffset: false }) ?? text;
 }
 
+function replaceDottedTime(text: string): string {
+  return text.replace(
+    DOTTED_TIME,
+    (_match, prefix: string, minutes: string, seconds = '00') => `${prefix}:${minutes}:${seconds}`
+  );
+}
+
+/** Lists a date with a marked month, such as "3 2月 2027", as year, month and day. */
+function listCalendarNumbers(calendarText: string): string[] {
+  const month = NUMBERED_MONTH.exec(calendarText)?.[1];
+  const numbers = calendarText.replace(NUMBERED_MONTH, ' ').match(/\d+/g) ?? [];
+  if (!month) return numbers;
+  const [years, days] = partition(numbers, (digits) => digits.length === 4);
+  return years.length === 1 ? [...years, month, ...days] : [];
+}
+
 export function splitDate(dateText: string): DateParts {
-  const text = normalizeText(expandSerialDate(dateText)).normalize('NFKC');
+  const text = replaceDottedTime(normalizeText(expandSerialDate(dateText)).normalize('NFKC'));
   const offset = CLOCK_TIME.test(text) ? TRAILING_OFFSET.exec(text) : null;
   const calendarText = text.slice(0, offset?.index).replace(CLOCK_TIME, ' ');
   return {
-    numbers: calendarText.match(/\d+/g) ?? [],
+    numbers: listCalendarNumbers(calendarText),
     words: calendarText.match(WORD) ?? [],
     hasPeriods: /\d\. ?\d+\./.test(calendarText),
     time: parseTime(text),

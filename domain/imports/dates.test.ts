@@ -21,6 +21,12 @@ test.each([
   '14 mrt 2026, 18:05',
   '14 марта 2026, 18:05',
   '2026年3月14日 18:05',
+  '14 3월 2026, 18:05',
+  '2026-03-14 晚上6:05:00',
+  '2026-03-14 6:05:00 nachm.',
+  '2026-03-14 6:05:00 μ.μ.',
+  '2026-03-14 18.05.00',
+  '14.3.2026 klo 18.05',
 ])('%j is 14 March 2026 at 18:05', (text) => {
   expect(readDate(text)).toBe('2026-03-14 18:05');
 });
@@ -31,6 +37,10 @@ test('another date in the file settles whether the month comes first', () => {
 
 test('a date that nothing settles is reported as ambiguous', () => {
   expect(createDateReader(['02/02/2027', '03/02/2027'], 'utc').ambiguousDate).toBe('03/02/2027');
+});
+
+test('a date with a marked month is not ambiguous', () => {
+  expect(createDateReader(['3 2月 2027, 18:05'], 'utc').ambiguousDate).toBeNull();
 });
 
 test('the answer settles an ambiguous date', () => {

@@ -13,6 +13,7 @@ export type ProblemReason =
   | 'too_long'
   | 'workout_too_large'
   | 'duplicate_row'
+  | 'merged_row'
   | 'total_row'
   | 'unknown_set_type';
 

@@ -2,6 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { Refusal } from '@/domain/core/refusal';
 import type { ColumnMapping } from './columns';
+import { escapeInnerQuotes } from './unescapedQuotes';
 
 /** XML, JSON, PDF, or binary data. */
 const OTHER_FILE_FORMAT = /^\s*([<{]|\[\s*[{"[]|%PDF)|\0/;
@@ -13,7 +14,7 @@ const MAX_HEADER_LENGTH = 10_000;
 export interface TableRow {
   rowNumber: number;
   cells: string[];
-  /** A misplaced quote joined several lines into this row. */
+  /** A misplaced quote joined several values or lines of this row. */
   hasMisplacedQuote: boolean;
 }
 
@@ -54,8 +55,15 @@ function locateHeader(lines: string[], guessColumns: ColumnGuesser): HeaderLocat
   return maxBy(candidates, ({ score }) => score);
 }
 
+function parseCsv(text: string, delimiter: string): Papa.ParseResult<string[]> {
+  const options = { delimiter, newline: '\n' } as const;
+  const result = Papa.parse<string[]>(text, options);
+  if (result.errors.length === 0) return result;
+  return Papa.parse<string[]>(escapeInnerQuotes(text, delimiter), options);
+}
+
 function parseRows(text: string, { lineIndex, delimiter }: HeaderLocation): TableRow[] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const { data, errors } = parseCsv(text, delimiter);
   const unclosedQuote = errors.find(({ code }) => code === 'MissingQuotes');
   if (unclosedQuote) {
     throw new Refusal('import_unclosed_quote', {
@@ -67,7 +75,9 @@ function parseRows(text: string, { lineIndex, delimiter }: HeaderLocation): Tabl
   return data.map((cells, index) => ({
     rowNumber: lineIndex + index + 1,
     cells,
-    hasMisplacedQuote: malformedRowIndexes.has(index) && cells.some((cell) => cell.includes('\n')),
+    hasMisplacedQuote:
+      malformedRowIndexes.has(index) &&
+      (cells.length !== data[0]?.length || cells.some((cell) => cell.includes('\n'))),
   }));
 }
 

@@ -53,3 +53,11 @@ test.each([
 
   expect(unreadableRows).toMatchObject([{ rowNumber: 3, reason }]);
 });
+
+test('namesakes who share a phone number are reported as one client', async () => {
+  const { adjustedRows } = await readClientsText(
+    'Name,Email,Phone\nLuis,padre@example.com,600000001\nLuis,hijo@example.com,600000001'
+  );
+
+  expect(adjustedRows).toMatchObject([{ rowNumber: 3, reason: 'merged_row' }]);
+});

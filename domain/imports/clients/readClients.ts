@@ -6,7 +6,7 @@ import { importedClientSchema, type ImportedClient } from '@/domain/imports/cont
 import { createDateReader, type DateReader } from '@/domain/imports/dates';
 import { readCount } from '@/domain/imports/quantities';
 import { NO_QUESTIONS, type ImportAnswers, type Reading } from '@/domain/imports/reading';
-import { RowError } from '@/domain/imports/rowProblem';
+import { RowError, type RowProblem } from '@/domain/imports/rowProblem';
 import {
   listDistinctTexts,
   readRows,
@@ -16,10 +16,14 @@ import {
 } from '@/domain/imports/rows';
 import { parseTable, type Table } from '@/domain/imports/table';
 import { guessClientColumns, type ClientField } from './columns';
+import { isSamePerson } from './matching';
 
 const NO_VALUE = /^([-–—]+|n\/a|none|ningun[oa]|sin plan)$/i;
 const TOTAL_LABEL = /^((sub|grand )?total(e?s)?|suma?):?$/i;
 const UNLIMITED = /^(unlimited|ilimitad[oa]s?|never|nunca|∞)$/i;
+
+/** Keeps reading linear when a wrongly assigned column gives every row the same name. */
+const MAX_COMPARED_NAMESAKE_COUNT = 20;
 
 const { shape } = importedClientSchema;
 
@@ -75,20 +79,34 @@ export async function readClients(
     answers.dateOrder
   );
   const clientsByKey = new Map<string, ImportedClient>();
+  const clientsByName = new Map<string, ImportedClient[]>();
+  const adjustedRows: RowProblem[] = [];
 
-  const unreadableRows = await readRows(table, columns, (getCell) => {
+  /** Reports a row that the server will match with the client of an earlier row. */
+  function reportMergedRow(client: ImportedClient, rowNumber: number): void {
+    const [nameKey = ''] = listDuplicateKeys(client);
+    const namesakes = clientsByName.get(nameKey) ?? [];
+    if (namesakes.some((namesake) => isSamePerson(namesake, client))) {
+      adjustedRows.push({ rowNumber, reason: 'merged_row', column: '', value: client.name });
+    } else {
+      clientsByName.set(nameKey, [...namesakes, client].slice(-MAX_COMPARED_NAMESAKE_COUNT));
+    }
+  }
+
+  const unreadableRows = await readRows(table, columns, (getCell, rowNumber) => {
     const client = readClient(getCell, dates);
     const key = getRowKey(client);
     if (clientsByKey.has(key)) {
       throw new RowError('duplicate_row', { column: '', text: client.name });
     }
     clientsByKey.set(key, client);
+    reportMergedRow(client, rowNumber);
   });
 
   return {
     records: [...clientsByKey.values()],
     unreadableRows,
-    adjustedRows: [],
+    adjustedRows,
     questions: { ...NO_QUESTIONS, ambiguousDate: dates.ambiguousDate },
   };
 }

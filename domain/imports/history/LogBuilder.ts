@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumCardioSets } from '@/domain/activity/totals';
 import { RowError } from '@/domain/imports/rowProblem';
 import { getGroupKey, validateCell, type Cell, type CellGetter } from '@/domain/imports/rows';
 import {
@@ -15,11 +15,17 @@ import { guessSport } from './sportNames';
 
 const { shape } = exerciseEntrySchema;
 const optionalKindSchema = shape.kind.nullable();
+const cardioTotalsSchema = workoutLogSchema.pick({ distanceKm: true, movingSeconds: true });
 
 /** Exports repeat a note on every row, or write it on only one. */
 function mergeNote(note: string, cell: Cell): string {
   if (note.includes(cell.text)) return note;
   return validateCell(cell, shape.note, `${note}\n${cell.text}`);
+}
+
+/** Strong and Hevy write a line break in a note as a backslash and an n. */
+function restoreLineBreaks<T extends { note: string }>(record: T): T {
+  return { ...record, note: record.note.replaceAll('\\n', '\n').trim() };
 }
 
 function readExercise(getCell: CellGetter<HistoryField>): ImportedExercise {
@@ -36,15 +42,11 @@ function readExercise(getCell: CellGetter<HistoryField>): ImportedExercise {
 /** Turns a workout that is only a run, ride or swim into an activity of that sport. */
 function applyCardioSport(log: ImportedLog): ImportedLog {
   const [sport, ...otherSports] = new Set(log.exercises.map(({ name }) => guessSport(name)));
-  const isCardio = log.sets.length > 0 && log.sets.every((set) => set.reps === null);
+  const isCardio = log.sets.length > 0 && log.sets.every((set) => !set.reps);
   if (!sport || otherSports.length > 0 || !isCardio) return log;
 
-  const totalKm = sumBy(log.sets, (set) => set.distanceKm ?? 0);
-  return {
-    ...log,
-    sportType: sport,
-    distanceKm: workoutLogSchema.shape.distanceKm.safeParse(totalKm).data || null,
-  };
+  const totals = cardioTotalsSchema.safeParse(sumCardioSets(log.sets)).data;
+  return { ...log, ...totals, sportType: sport };
 }
 
 /** Collects the rows of one workout. A rejected row changes nothing. */
@@ -64,7 +66,8 @@ export class LogBuilder {
     const sets = [...this.log.sets].sort(
       (first, second) => first.exerciseIndex - second.exerciseIndex
     );
-    return applyCardioSport({ ...this.log, sets });
+    const exercises = this.log.exercises.map(restoreLineBreaks);
+    return applyCardioSport({ ...restoreLineBreaks(this.log), exercises, sets });
   }
 
   private addExerciseRow(

@@ -1,14 +1,11 @@
 import { memoize } from 'es-toolkit/function';
-import { round } from 'es-toolkit/math';
+import { convertUnit } from '@/domain/core/units';
 import { RowError } from '@/domain/imports/rowProblem';
 import type { Cell } from '@/domain/imports/rows';
 import { findUnit, readDecimal, type DecimalMark, type Unit } from '@/domain/imports/quantities';
 
 const AMOUNT_WITH_UNIT = /^(.*\d)\s*([a-z]+)\.?$/i;
 const UNITS_WRITTEN_IN_THOUSANDS: (Unit | undefined)[] = ['m', 'yd', 'ft'];
-
-/** Removes the floating-point noise of a unit conversion. */
-const CONVERSION_PRECISION = 10;
 
 /** Reads the weights or the distances of one file, and converts them to the stored unit. */
 export class MeasureReader {
@@ -42,6 +39,6 @@ export class MeasureReader {
       throw new RowError('unknown_unit', { column: cell.column, text: unitText });
     }
     if (!statedUnit) this.isUnitMissing = true;
-    return factor === 1 ? amount : round(amount * factor, CONVERSION_PRECISION);
+    return convertUnit(amount, factor);
   }
 }

@@ -40,23 +40,23 @@ export type HistoryField = (typeof HISTORY_FIELDS)[number] | ExportField;
 
 // Each pattern is one concept in the languages of the exporting apps, after `normalizeTitle`.
 const WORKOUT =
-  /workout|training|entrena|entraine|seance|treino|allenamento|tr(a|ae|e)ning|treeni|antrenman|edzes|трениров|тренуван|锻炼|鍛鍊|训练|訓練|ワークアウト|워크아웃/;
+  /work ?out|training|entrena|rutina|entraine|seance|treino|allenamento|tr(a|ae|e)ning|treeni|antrenman|edzes|трениров|тренуван|锻炼|鍛[鍊煉]|训练|訓練|ワークアウト|トレーニング|워크아웃/;
 const EXERCISE =
   /exerci[sc]|ejercicio|ubung|esercizio|oefening|ovning|ovelse|cwiczeni|cvik|liike|egzersiz|gyakorlat|movement|^menu$|упражнен|вправ|运动|運動|动作|動作|エクササイズ|種目|운동/;
 const NAME = /name|title|nom|naam|namn|navn|nazwa|nazev|nimi|\badi\b|titulo|titel|назв|имя|名|이름/;
 const NOTE =
-  /\bnot|anteckning|anmerkung|remarque|observac|comment|descri|заметк|примечан|нотатк|备注|備註|メモ|ノート|메모/;
+  /\bnot|noti[zt]|anotac|anteckning|aantekening|opmerking|anmerkung|remarque|observac|comment|descri|заметк|примечан|нотатк|备注|備註|笔记|筆記|メモ|ノート|메모|노트/;
 const UNIT = /\bunit|unidad|einheit|eenheid|enhe[td]|jednostka|birim|единиц|单位|単位|단위/;
 const WEIGHT =
-  /weight|gewicht|poids|peso|carga|vikt|vekt|vaegt|ciezar|waga|vaha|paino|agirlik|suly|^(kgs?|lbs?)$|вес|вага|重量|重さ|무게|중량/;
+  /weight|gewicht|poids|peso|carga|vikt|vekt|vaegt|ciezar|waga|vaha|paino|agirlik|suly|^(kgs?|lbs?)$|вес|вага|重量|重さ|ウ[ェエ]イト|무게|중량|체중/;
 const DISTANCE =
   /distan[cz]|entfernung|strecke|afstand|avstand|distans|dystans|odleglosc|mesafe|^(km|mi|miles?)$|расстоян|дистанц|відстан|距离|距離|거리/;
 const REPS =
-  /\breps?\b|repeti|wiederh|wdh|ripetiz|^rip$|herhaling|powtorz|opakovan|toisto|tekrar|ismetles|повтор|次|回数|レップ|횟수|반복|렙/;
-const SECONDS = /^secs?$|second|segundo|sekun|saniye|секунд|秒|^초$/;
+  /\breps?\b|repeti|wiederh|wdh|ripetiz|^rip$|herhaling|^herh$|powtorz|opakovan|toisto|tekrar|ismetles|повт|次|回|レップ|횟수|^회$|반복|렙/;
+const SECONDS = /^secs?$|second|segundo|sekun|saniye|секунд|^сек$|秒|^초$/;
 const DURATION =
-  /durat|dauer|duree|durac|duur|varighe[td]|varaktighet|czas trwania|kesto|\bsure|длительн|продолжит|тривал|时长|時長|持续|時間|期間|시간/;
-const DATE = /\bdat(e|a|o|um)\b|fecha|tarih|paiva|\bstart|timestamp|дата|日期|日付|날짜/;
+  /durat|dauer|duree|durac|duur|varighe[td]|varaktighet|czas trwania|kesto|\bsure|длительн|продолжит|тривал|时长|時長|持续|時間|期間|시간|기간/;
+const DATE = /\bdat(e|a|o|um)\b|fecha|tarih|paiva|\bstart|timestamp|дата|日期|日付|日時|날짜/;
 const SET =
   /\bset\b|order|reihenfolge|satz|seri[ea]|serii|orde[nm]|ordre|ordine|volgorde|ordning|kolejnosc|подход|порядок|підх|顺序|順序|组|組|セット|세트/;
 
@@ -82,7 +82,7 @@ const HISTORY_RULES: ColumnRule<HistoryField>[] = [
   ['weightUnit', /^units?$/],
   ['weight', WEIGHT],
   ['distance', DISTANCE],
-  ['rpe', /\brpe\b/],
+  ['rpe', /\b(rpe|pse)\b/],
   // Hevy's `duration_seconds` times a set, whereas Strong's `Duration (sec)` times the workout.
   ['seconds', /^(duration seconds|set duration)/],
   ['duration', DURATION],
@@ -100,7 +100,14 @@ const HISTORY_RULES: ColumnRule<HistoryField>[] = [
 ];
 
 export function guessHistoryColumns(header: string[]): ColumnMapping<HistoryField> {
-  return guessColumns(header, HISTORY_RULES);
+  const columns = guessColumns(header, HISTORY_RULES);
+  const { workoutName, exerciseName } = columns;
+  if (workoutName !== undefined || exerciseName === undefined) return columns;
+
+  // Korean has one word for both a workout and an exercise.
+  const lastIndex = header.lastIndexOf(header[exerciseName] ?? '');
+  if (lastIndex === exerciseName) return columns;
+  return { ...columns, workoutName: exerciseName, exerciseName: lastIndex };
 }
 
 export function hasRequiredHistoryColumns(columns: ColumnMapping<HistoryField>): boolean {

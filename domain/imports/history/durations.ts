@@ -4,6 +4,8 @@ import type { Cell } from '@/domain/imports/rows';
 import { readCount } from '@/domain/imports/quantities';
 
 const CLOCK_DURATION = /^(?:(\d+):)?(\d+):(\d{2})$/;
+/** In the Turkish "1s 4d", s and d are hours and minutes. */
+const TURKISH_DURATION = /^(?:(\d+) ?sa?\.? )?(\d+) ?dk?\.?$/i;
 const DURATION_PART = /(\d+(?:[.,]\d+)?)\s*([^\d\s]*)/g;
 
 const SECONDS_PER_UNIT: [unitPattern: RegExp, seconds: number][] = [
@@ -27,8 +29,9 @@ function readWordedDuration(cell: Cell): number {
 
 /** Reads a duration in seconds. A bare number is seconds, unless its column is titled minutes. */
 export function readDuration(cell: Cell): number | null {
-  const [isClockDuration, hours = 0, minutes, seconds] = CLOCK_DURATION.exec(cell.text) ?? [];
-  if (isClockDuration) return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
+  const [match, hours = 0, minutes, seconds = 0] =
+    CLOCK_DURATION.exec(cell.text) ?? TURKISH_DURATION.exec(cell.text) ?? [];
+  if (match) return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
   if (/[^\d\s.,e+-]/i.test(cell.text.normalize('NFKC'))) return readWordedDuration(cell);
 
   const amount = readCount(cell);

@@ -2,6 +2,7 @@ import { omit } from 'es-toolkit/object';
 import { buildActivity, buildExercise, buildWorkout } from '@/dev/fixtures/train';
 import { buildTrainingHistory } from '@/dev/fixtures/trainingHistory';
 import { KG_PER_POUND } from '@/domain/core/units';
+import { readGpx } from '@/domain/imports/gpx/readGpx';
 import { findCatalogueExercise } from '@/domain/train/catalogue';
 import { readFixture, readHistoryText } from '@/test/support/importFiles';
 import exerciseAliases from './exerciseAliases.json';
@@ -31,6 +32,27 @@ test('an unknown name becomes one custom exercise', async () => {
   );
 
   expect(newExercises).toMatchObject([{ name: 'Подтягивания' }]);
+});
+
+test.each([
+  [0, 'bodyweight'],
+  [10, 'weighted'],
+])('a custom exercise that is later loaded with %d kg is %s', async (weightKg, kind) => {
+  const { newExercises } = await planImport(
+    `Date,Exercise,kg,Reps\n2026-03-02,Frog Jump,0,8\n2026-03-09,Frog Jump,${weightKg},8`
+  );
+
+  expect(newExercises).toMatchObject([{ kind }]);
+});
+
+test('a GPX file adds nothing when it is imported again in another zone', () => {
+  const text = readFixture('run.gpx').replace(/[+-]\d\d:\d\d</g, 'Z<');
+  const records = { userId: 'user', logs: [], routines: [], customExercises: [] };
+  const { newLogs: logs } = planHistoryImport([readGpx(text, 'Europe/Madrid')], records);
+
+  const plan = planHistoryImport([readGpx(text, 'Asia/Tokyo')], { ...records, logs });
+
+  expect(plan.newLogs).toEqual([]);
 });
 
 test('an overlapping export adds only its new workouts, also after a rename and in another zone', async () => {

@@ -28,15 +28,20 @@ function getImportedIdPrefix(userId: string): string {
   return `${userId}_import_`;
 }
 
+/** Strong and Hevy state a wall-clock time, whereas a GPX file states a time in UTC. */
+function getStartKey({ startedAt, utcOffsetMinutes, exercises }: ImportedLog): string {
+  const utcMinute = Math.floor(startedAt / MINUTE_MS);
+  return exercises.length > 0 ? `workout_${utcMinute + utcOffsetMinutes}` : `activity_${utcMinute}`;
+}
+
 /**
- * Derives IDs from the wall-clock minute of the start. The same workout therefore has the same ID
+ * Derives IDs from the minute of the start. The same workout therefore has the same ID
  * in a later export, after a rename, and on a device in another time zone.
  */
 function assignLogIds(logs: ImportedLog[], userId: string): (ImportedLog & { id: string })[] {
   const countsByKey = new Map<string, number>();
   return logs.map((log) => {
-    const localMinute = Math.floor(log.startedAt / MINUTE_MS) + log.utcOffsetMinutes;
-    const key = `${log.exercises.length > 0 ? 'workout' : 'activity'}_${localMinute}`;
+    const key = getStartKey(log);
     const occurrence = (countsByKey.get(key) ?? 0) + 1;
     countsByKey.set(key, occurrence);
     return { ...log, id: `${getImportedIdPrefix(userId)}${key}_${occurrence}` };
@@ -49,15 +54,14 @@ export function planHistoryImport(
   { userId, logs, customExercises }: TrainingRecords
 ): HistoryImportPlan {
   const knownIds = new Set<string | null>(logs.map((log) => log.id));
-  const matcher = new ExerciseMatcher(getImportedIdPrefix(userId), customExercises);
+  const matcher = new ExerciseMatcher(getImportedIdPrefix(userId), customExercises, importedLogs);
 
   const newLogs = assignLogIds(importedLogs, userId)
     .filter(({ id, sourceId }) => !knownIds.has(id) && !knownIds.has(sourceId))
     .map(({ sourceId, ...log }) => ({
       ...log,
-      exercises: log.exercises.map((entry, index) => {
-        const sets = log.sets.filter((set) => set.exerciseIndex === index);
-        const { id, name, kind } = matcher.matchExercise(entry, sets);
+      exercises: log.exercises.map((entry) => {
+        const { id, name, kind } = matcher.matchExercise(entry);
         return { ...entry, exerciseId: id, name, kind: entry.kind ?? kind };
       }),
     }));

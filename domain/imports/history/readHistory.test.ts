@@ -47,7 +47,7 @@ describe('the sample exports', () => {
   test('a workout of only a run is a running activity', async () => {
     const { records } = await readHistoryText(readFixture('strong-semicolon.csv'));
 
-    expect(records[1]).toMatchObject({ sportType: 'running', distanceKm: 5 });
+    expect(records[1]).toMatchObject({ sportType: 'running', distanceKm: 5, movingSeconds: 1477 });
   });
 
   test('superset 0 is a group', async () => {
@@ -70,6 +70,7 @@ describe('another spelling of the same file', () => {
       'spaces before quoted values',
       `${HEADER}\n${ROW.replace('Legs', '"Legs"')}`.replaceAll(',', ', '),
     ],
+    ['a Turkish duration', `${HEADER}\n${ROW.replace('1h 4m', '1s 4d')}`],
     ['a unit as the title', `${HEADER.replace('Weight (kg)', 'kg')}\n${ROW}`],
     ['a unit column', `Weight Unit,${HEADER.replace(' (kg)', '')}\nkg,${ROW}`],
     [
@@ -87,6 +88,42 @@ describe('another spelling of the same file', () => {
   });
 });
 
+test.each([
+  ['felt "heavy"', 'felt "heavy"'],
+  ['box of 20"', 'box of 20"'],
+  ['a "pause", then up', 'a "pause", then up'],
+  ['a \\"pause\\"', 'a "pause"'],
+  ['wide grip\\nslow', 'wide grip\nslow'],
+])('a note that is written as %j is read as %j', async (writtenNote, note) => {
+  const text = [`${HEADER},Notes`, `${ROW},"${writtenNote}"`, `${ROW},""`].join('\n');
+
+  const { records } = await readHistoryText(text);
+
+  expect(records).toMatchObject([{ exercises: [{ note }], sets: [{ reps: 5 }, { reps: 5 }] }]);
+});
+
+test('a note row adds its note and no set', async () => {
+  const noteRow = `${ROW.replace('1,82.5,5', 'Note,,')},Belt`;
+
+  const { records } = await readHistoryText([`${HEADER},Notes`, noteRow, ROW].join('\n'));
+
+  expect(records).toMatchObject([{ exercises: [{ note: 'Belt' }], sets: [{ reps: 5 }] }]);
+});
+
+test('a failed attempt keeps its 0 reps', async () => {
+  const { records } = await readHistoryText(`${HEADER}\n${ROW.replace('.5,5', '.5,0')}`);
+
+  expect(records[0].sets).toMatchObject([{ weightKg: 82.5, reps: 0 }]);
+});
+
+test('a timed set of an unknown type is not taken for a rest timer', async () => {
+  const { records } = await readHistoryText(
+    'start_time,exercise_title,set_type,duration_seconds\n2026-03-02,Plank,amrap,60'
+  );
+
+  expect(records[0].sets).toMatchObject([{ seconds: 60 }]);
+});
+
 describe('a bad row', () => {
   test.each([
     [ROW.replace('82.5', 'n/a'), 'invalid_number'],
@@ -97,6 +134,7 @@ describe('a bad row', () => {
     [ROW.replace('2026', '2062'), 'future_date'],
     [ROW.replace('Squat (Barbell)', ''), 'missing_value'],
     [ROW.replace('.5,5', ''), 'cut_off'],
+    [ROW.replace('Legs,1h 4m', '"Legs,"1h 4m"'), 'misplaced_quote'],
   ])('%j is reported as %s, and the other rows are read', async (badRow, reason) => {
     const { records, unreadableRows } = await readHistoryText([HEADER, badRow, ROW].join('\n'));
 

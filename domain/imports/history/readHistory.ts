@@ -19,7 +19,7 @@ import { LogBuilder } from './LogBuilder';
 import { MeasureReader } from './MeasureReader';
 import { inferDecimalMark, KG_PER_UNIT, KM_PER_UNIT, readCount } from '@/domain/imports/quantities';
 import { readLogFields } from './readLogFields';
-import { findSetType, getSetLabel, readSetValues } from './readSet';
+import { findSetType, getSetLabel, isAnnotationRow, readSetValues } from './readSet';
 
 const setCountSchema = z.int().min(1).max(50);
 
@@ -66,10 +66,7 @@ export async function readHistory(
     const values = readSetValues(getCell, { weights, distances }, isOwnExport);
     const type = findSetType(label.text);
     if (!type) {
-      // Strong writes rest timers and notes as rows with a translated word and no load.
-      if (label.text.length > 1 && !values.weightKg && !values.reps && !values.distanceKm) {
-        return [];
-      }
+      if (isAnnotationRow(getCell, values)) return [];
       adjustedRows.push({
         rowNumber,
         reason: 'unknown_set_type',

@@ -49,7 +49,7 @@ export function readSetValues(
     return validateCell(cell, loggedSetSchema.shape[property], keepsZeros ? value : value || null);
   }
 
-  return {
+  const values = {
     weightKg: readValue('weight', 'weightKg', (cell) =>
       weights.readMeasure(cell, getCell('weightUnit'))
     ),
@@ -60,4 +60,13 @@ export function readSetValues(
     seconds: readValue('seconds', 'seconds', readDuration),
     rpe: readValue('rpe', 'rpe', readCount),
   };
+  const hasResult = Boolean(values.reps || values.distanceKm || values.seconds);
+  // Without another result, 0 reps is a failed attempt.
+  return hasResult ? values : { ...values, reps: readCount(getCell('reps')) };
+}
+
+/** Strong writes rest timers and notes as rows with no load, and a translated word as set number. */
+export function isAnnotationRow(getCell: CellGetter<HistoryField>, values: SetValues): boolean {
+  const isWord = /^\D{2,}$/.test(getCell('setOrder').text);
+  return isWord && !values.weightKg && !values.reps && !values.distanceKm;
 }
