@@ -1,4 +1,3 @@
-import type { TimeSpan } from '@/domain/business/timeSpan';
 import {
   activityCollection,
   facilityCollection,
@@ -9,6 +8,7 @@ import {
 } from '@/domain/catalogue/schemas';
 import { MAX_CATALOGUE_ITEMS } from '@/domain/catalogue/limits';
 import { getEarliestOverlappingStart } from '@/domain/catalogue/sessions';
+import type { TimeSpan } from '@/domain/core/timeSpan';
 import type { QuerySpec } from './core/query';
 
 /** Matches the sessions that start from `start` (inclusive) to `end` (exclusive). */

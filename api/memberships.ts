@@ -1,7 +1,7 @@
 import { bookingCollection, type Booking } from '@/domain/bookings/schemas';
 import {
   ledgerCollection,
-  LIVE_STATUSES,
+  LIVE_MEMBERSHIP_STATUSES,
   membershipCollection,
   planCollection,
   type LedgerEntry,
@@ -35,7 +35,7 @@ export function buildLiveMembershipsQuery(
     where: [
       ['businessId', '==', businessId],
       [holderField, '==', holderId],
-      ['status', 'in', LIVE_STATUSES],
+      ['status', 'in', LIVE_MEMBERSHIP_STATUSES],
     ],
     limit: MAX_LISTED_COUNT,
   };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeBalance, describeSchedule } from '@/components/memberships/describeMembership';
 import { Avatar } from '@/components/ui/Avatar';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
@@ -13,7 +14,6 @@ import { getRenewalPlan } from '@/domain/memberships/renewals';
 import type { Membership } from '@/domain/memberships/schemas';
 import { RENEWAL_GROUPS, type RenewalGroup } from '@/domain/memberships/status';
 import { useRenewals } from '@/hooks/memberships/useRenewals';
-import { describeBalance, describeSchedule } from '@/utility/describeMembership';
 
 /** A card renewal needs nothing from staff, so only the others are highlighted. */
 function getTone({ status, dueAt, cardChargeId }: Membership): Tone {

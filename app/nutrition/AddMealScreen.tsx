@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import Apple from 'lucide-react-native/icons/apple';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { PortionForm } from '@/components/nutrition/PortionForm';
@@ -21,6 +22,26 @@ import { useToday } from '@/hooks/core/useNow';
 import { useFoodSearch } from '@/hooks/nutrition/useFoodSearch';
 import { useAddMeal, useMealTarget } from '@/hooks/nutrition/useMeals';
 
+function FoodRow({ food, onPress }: { food: FoodSuggestion; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row
+      title={food.name}
+      subtitle={t('nutrition.food.kcalPer100g', { kcal: food.kcalPer100g })}
+      onPress={onPress}
+      actions={
+        <IconButton
+          icon={Pencil}
+          variant="muted"
+          label={t('nutrition.food.editNamed', { name: food.name })}
+          onPress={() => navigation.navigate('FoodEditor', { foodId: food.id })}
+        />
+      }
+    />
+  );
+}
+
 export function AddMealScreen({ navigation, route }: ScreenProps<'AddMeal'>): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
@@ -38,24 +59,6 @@ export function AddMealScreen({ navigation, route }: ScreenProps<'AddMeal'>): Re
     if (!outcome.ok) return;
     setSelectedFood(null);
     navigation.popTo('Tabs', { screen: 'Nutrition' });
-  }
-
-  function renderFood(food: FoodSuggestion): ReactElement {
-    return (
-      <Row
-        title={food.name}
-        subtitle={t('nutrition.food.kcalPer100g', { kcal: food.kcalPer100g })}
-        onPress={() => setSelectedFood(food)}
-        actions={
-          <IconButton
-            icon={Pencil}
-            variant="muted"
-            label={t('nutrition.food.editNamed', { name: food.name })}
-            onPress={() => navigation.navigate('FoodEditor', { foodId: food.id })}
-          />
-        }
-      />
-    );
   }
 
   return (
@@ -86,7 +89,7 @@ export function AddMealScreen({ navigation, route }: ScreenProps<'AddMeal'>): Re
       }>
       <List
         source={foods}
-        renderItem={renderFood}
+        renderItem={(food) => <FoodRow food={food} onPress={() => setSelectedFood(food)} />}
         empty={{
           icon: Apple,
           title: t(`nutrition.food.${emptyKey}.title`),

@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { DraftEditor } from '@/components/train/editor/DraftEditor';
 import { useDraftValidation } from '@/components/train/editor/useDraftValidation';
+import { DiscardWorkoutButton } from '@/components/train/workout/DiscardWorkoutButton';
 import { FinishForm } from '@/components/train/workout/FinishForm';
 import { RestTimerBar } from '@/components/train/workout/RestTimerBar';
 import { useWorkoutController } from '@/components/train/workout/useWorkoutController';
 import { WorkoutHeader } from '@/components/train/workout/WorkoutHeader';
 import { WorkoutStats } from '@/components/train/workout/WorkoutStats';
-import { Button } from '@/components/ui/Button';
-import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { Sheet } from '@/components/ui/Sheet';
@@ -68,16 +67,6 @@ function RunningWorkout({ navigation }: ScreenProps<'Workout'>): ReactNode {
     navigation.goBack();
   }
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('train.workout.discardTitle'),
-      message: t('train.workout.discardMessage'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('train.workout.keepTraining'),
-    });
-    if (isConfirmed) discardWorkout();
-  }
-
   return (
     <Page
       header={
@@ -97,7 +86,7 @@ function RunningWorkout({ navigation }: ScreenProps<'Workout'>): ReactNode {
         />
       )}
       <DraftEditor key={workout.id} exercises={workout.exercises} controller={controller} />
-      <Button variant="plain" label={t('train.workout.discard')} onPress={confirmDiscard} />
+      <DiscardWorkoutButton onDiscard={discardWorkout} />
       {reviewOpenedAt !== null && (
         <Sheet isOpen title={t('train.finish.title')} onClose={closeReview}>
           <FinishForm

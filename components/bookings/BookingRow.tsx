@@ -8,8 +8,8 @@ import { Row } from '@/components/ui/Row';
 import { SPORT_ICONS } from '@/components/ui/sportIcons';
 import { colors } from '@/components/ui/theme';
 import type { Booking, WaitlistEntry } from '@/domain/bookings/schemas';
+import { useSpanFormatter } from '@/hooks/bookings/useSpanFormatter';
 import { BookingStatusPill } from './BookingStatusPill';
-import { useSpanFormatter } from './useSpanFormatter';
 
 function WaitlistPill({ entry }: { entry: WaitlistEntry }): ReactNode {
   const { t } = useTranslation();

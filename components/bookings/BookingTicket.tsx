@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
 import type { Booking } from '@/domain/bookings/schemas';
+import { useSpanFormatter } from '@/hooks/bookings/useSpanFormatter';
 import { BookingStatusPill } from './BookingStatusPill';
-import { useSpanFormatter } from './useSpanFormatter';
 
 const QR_CODE_SIZE = 184;
 

@@ -2,10 +2,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import { getEnclosingSpan } from '@/domain/business/timeSpan';
 import type { Session } from '@/domain/catalogue/schemas';
 import { getEarliestOverlappingStart, listInstructorOverlaps } from '@/domain/catalogue/sessions';
 import { toLocalDate } from '@/domain/core/time';
+import { getEnclosingSpan } from '@/domain/core/timeSpan';
 import { useClub } from '@/hooks/business/useClub';
 import { useSessions } from '@/hooks/catalogue/useSessions';
 

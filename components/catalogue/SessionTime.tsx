@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import type { TimeSpan } from '@/domain/business/timeSpan';
+import type { TimeSpan } from '@/domain/core/timeSpan';
 import { useFormatter } from '@/hooks/core/useFormatter';
 
 /** The start above the end, as the leading tile of a row. */

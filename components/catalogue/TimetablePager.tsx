@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { useIsWideWindow } from '@/components/ui/Columns';
 import { DayStrip } from '@/components/ui/DayStrip';
 import { PeriodPager } from '@/components/ui/PeriodPager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 
 const UNITS = ['day', 'week'] as const;
 export type TimetableUnit = (typeof UNITS)[number];

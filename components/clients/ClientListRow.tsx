@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsWideWindow } from '@/components/ui/Columns';
 import { Text } from '@/components/ui/Text';
 import type { Client } from '@/domain/clients/schemas';
 import type { Segment } from '@/domain/clients/segments';
 import { toLastDate, toLocalDate } from '@/domain/core/time';
 import { useClub } from '@/hooks/business/useClub';
+import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { ClientPills } from './ClientPills';
 import { ClientRow } from './ClientRow';
 

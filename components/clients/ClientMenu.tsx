@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import type { Client } from '@/domain/clients/schemas';
 import { useSetArchived } from './useSetArchived';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
 import { unlinkClientContract } from '@/domain/clients/contracts';
 import { useCallable } from '@/hooks/core/useAction';
 
@@ -36,8 +36,7 @@ export function ClientMenu({ client }: { client: Client }): ReactNode {
     });
     if (!isConfirmed) return;
     const outcome = await unlink.run({ businessId: client.businessId, clientId: client.id });
-    if (outcome.ok) showToast(t('clients.unlink.done'));
-    else showErrorToast(outcome.error);
+    showOutcomeToast(outcome, t('clients.unlink.done'));
   }
 
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, FilterChips } from '@/components/ui/Chips';
-import { useIsWideWindow } from '@/components/ui/Columns';
 import { SEGMENTS, type Segment } from '@/domain/clients/segments';
+import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 
 interface SegmentChipsProps {
   value: Segment;

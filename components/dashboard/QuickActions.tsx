@@ -5,13 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { hasRole } from '@/domain/core/roles';
-import { useClub } from '@/hooks/business/useClub';
+import { useHasRole } from '@/hooks/business/useClub';
 
 export function QuickActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isManager = hasRole(useClub().staff.role, 'manager');
+  const isManager = useHasRole('manager');
 
   return (
     <View className="flex-row gap-3">

@@ -6,9 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { showErrorToast } from '@/components/ui/Toast';
 import { countAvailableSeats } from '@/domain/bookings/seats';
-import { hasRole } from '@/domain/core/roles';
 import { markRemainingNoShowsContract } from '@/domain/desk/contracts';
-import { useClub } from '@/hooks/business/useClub';
+import { useHasRole } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
 import type { Roster } from '@/hooks/desk/useRoster';
 
@@ -22,7 +21,7 @@ export function RosterFooter({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { staff } = useClub();
+  const isManager = useHasRole('manager');
   const markNoShows = useCallable(markRemainingNoShowsContract);
   const count = bookings.filter(({ status }) => status === 'confirmed').length;
 
@@ -52,7 +51,7 @@ export function RosterFooter({
       )
     );
   }
-  const canAddClient = hasRole(staff.role, 'manager') && countAvailableSeats(session) > 0;
+  const canAddClient = isManager && countAvailableSeats(session) > 0;
   return (
     canAddClient && (
       <Button

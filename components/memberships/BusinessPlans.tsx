@@ -14,7 +14,7 @@ import type { MembershipPlan } from '@/domain/memberships/schemas';
 import { combineLoadables } from '@/hooks/core/loadable';
 import { useMyMembershipsAt } from '@/hooks/memberships/useMemberships';
 import { usePlans } from '@/hooks/memberships/usePlans';
-import { describePrice } from '@/utility/describeMembership';
+import { describePlanPrice } from './describeMembership';
 import { MembershipRow } from './MembershipRow';
 import { PlanFeatures } from './PlanFeatures';
 
@@ -29,7 +29,7 @@ function PlanCard({ plan }: { plan: MembershipPlan }): ReactNode {
         <View className="flex-1">
           <Text variant="strong">{plan.name}</Text>
           <Text variant="labelStrong" color="brand">
-            {describePrice(plan)}
+            {describePlanPrice(plan)}
           </Text>
         </View>
         <Button

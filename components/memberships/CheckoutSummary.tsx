@@ -12,7 +12,7 @@ import type { Membership, MembershipPlan } from '@/domain/memberships/schemas';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useNow } from '@/hooks/core/useNow';
 import { useCoverageText } from '@/hooks/memberships/useCoverageText';
-import { describeAllowance, describePrice } from '@/utility/describeMembership';
+import { describeAllowance, describePlanPrice } from './describeMembership';
 
 interface CheckoutSummaryProps {
   plan: MembershipPlan;
@@ -38,7 +38,7 @@ export function CheckoutSummary({
 
   return (
     <>
-      <HeroCard label={plan.name} figure={describePrice(plan)} caption={business.name} />
+      <HeroCard label={plan.name} figure={describePlanPrice(plan)} caption={business.name} />
       <DividedList>
         <DetailRow label={t('memberships.terms.includes')} value={describeAllowance(plan)} />
         <DetailRow label={t('memberships.terms.covers')} value={coverageText} />

@@ -5,12 +5,15 @@ import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import type { Tone } from '@/components/ui/theme';
 import type { Membership } from '@/domain/memberships/schemas';
-import { getDisplayStatus, type DisplayStatus } from '@/domain/memberships/status';
+import {
+  getMembershipDisplayStatus,
+  type MembershipDisplayStatus,
+} from '@/domain/memberships/status';
 import { useNow } from '@/hooks/core/useNow';
-import { describeBalance, describeSchedule } from '@/utility/describeMembership';
+import { describeBalance, describeSchedule } from './describeMembership';
 import { PlanIcon } from './PlanIcon';
 
-const STATUS_TONES: Record<DisplayStatus, Tone> = {
+const STATUS_TONES: Record<MembershipDisplayStatus, Tone> = {
   active: 'success',
   paused: 'warning',
   ending: 'warning',
@@ -27,7 +30,7 @@ interface MembershipRowProps {
 export function MembershipRow({ membership, hasBusinessName }: MembershipRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const status = getDisplayStatus(membership, useNow());
+  const status = getMembershipDisplayStatus(membership, useNow());
   const schedule = describeSchedule(membership);
 
   return (

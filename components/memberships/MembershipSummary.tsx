@@ -8,16 +8,16 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { toLastDate } from '@/domain/core/time';
 import { getRemainingPause } from '@/domain/memberships/pauses';
 import type { Membership } from '@/domain/memberships/schemas';
-import { getDisplayStatus } from '@/domain/memberships/status';
+import { getMembershipDisplayStatus } from '@/domain/memberships/status';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useNow } from '@/hooks/core/useNow';
 import { useCoverageText } from '@/hooks/memberships/useCoverageText';
 import {
   describeAllowance,
   describeBalance,
-  describePrice,
+  describePlanPrice,
   describeSchedule,
-} from '@/utility/describeMembership';
+} from './describeMembership';
 
 function MembershipTerms({ membership }: { membership: Membership }): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ function MembershipTerms({ membership }: { membership: Membership }): ReactNode 
 
   return (
     <DividedList>
-      <DetailRow label={t('memberships.terms.price')} value={describePrice(terms)} />
+      <DetailRow label={t('memberships.terms.price')} value={describePlanPrice(terms)} />
       <DetailRow label={t('memberships.terms.includes')} value={describeAllowance(terms)} />
       <DetailRow label={t('memberships.terms.covers')} value={coverageText} />
       {dueAt !== null && (
@@ -52,7 +52,7 @@ function MembershipTerms({ membership }: { membership: Membership }): ReactNode 
       {nextPlan && (
         <DetailRow
           label={t('memberships.terms.nextPlan')}
-          value={`${nextPlan.terms.name} · ${describePrice(nextPlan.terms)}`}
+          value={`${nextPlan.terms.name} · ${describePlanPrice(nextPlan.terms)}`}
         />
       )}
       {pause && hasPause && (
@@ -69,7 +69,7 @@ function MembershipTerms({ membership }: { membership: Membership }): ReactNode 
 export function MembershipSummary({ membership }: { membership: Membership }): ReactNode {
   const { t } = useTranslation();
   const { terms, creditsLeft, graceEndsAt, timeZone } = membership;
-  const status = getDisplayStatus(membership, useNow());
+  const status = getMembershipDisplayStatus(membership, useNow());
   const statusText = t(`memberships.statuses.${status}`);
 
   return (

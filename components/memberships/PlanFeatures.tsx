@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
 import type { MembershipPlan } from '@/domain/memberships/schemas';
 import { useCoverageText } from '@/hooks/memberships/useCoverageText';
-import { describeAllowance } from '@/utility/describeMembership';
+import { describeAllowance } from './describeMembership';
 
 export function PlanFeatures({ plan }: { plan: MembershipPlan }): ReactNode {
   const features = [describeAllowance(plan), useCoverageText(plan.businessId, plan.coverage)];

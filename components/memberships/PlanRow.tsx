@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import type { MembershipPlan } from '@/domain/memberships/schemas';
-import { describeAllowance, describePrice } from '@/utility/describeMembership';
+import { describeAllowance, describePlanPrice } from './describeMembership';
 import { PlanIcon } from './PlanIcon';
 
 interface PlanRowProps {
@@ -18,7 +18,7 @@ export function PlanRow({ plan, ...row }: PlanRowProps): ReactNode {
       title={plan.name}
       subtitle={describeAllowance(plan)}
       leading={<PlanIcon terms={plan} isMuted={plan.archived} />}>
-      <Pill label={describePrice(plan)} />
+      <Pill label={describePlanPrice(plan)} />
     </Row>
   );
 }

@@ -11,7 +11,7 @@ import { Page } from '@/components/ui/Page';
 import { SuccessView } from '@/components/ui/SuccessView';
 import type { MembershipPlan } from '@/domain/memberships/schemas';
 import type { PurchaseOutcome } from '@/hooks/memberships/usePurchases';
-import { describeAllowance } from '@/utility/describeMembership';
+import { describeAllowance } from './describeMembership';
 
 const STATUS_ICONS = { refunded: Undo2, unconfirmed: Hourglass };
 

@@ -1,11 +1,6 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-
-const WIDE_WINDOW_WIDTH = 900;
-
-export function useIsWideWindow(): boolean {
-  return useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
-}
+import { View } from 'react-native';
+import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 
 /** Places each child in a column of its own on a wide window, and stacks them otherwise. */
 export function Columns({ children }: { children: ReactNode }): ReactNode {

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useIsWideWindow } from './Columns';
+import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { List } from './List';
-import { Text } from './Text';
+import { SectionTitle } from './Section';
 
 type SplitListProps<T extends { id: string }> = ComponentProps<typeof List<T>> & {
   /** Stays directly above the items. */
@@ -17,11 +17,7 @@ export function SplitList<T extends { id: string }>({
   ...list
 }: SplitListProps<T>): ReactNode {
   const isWideWindow = useIsWideWindow();
-  const headingText = heading ? (
-    <Text role="heading" aria-level={2} variant="section" className="mt-2">
-      {heading}
-    </Text>
-  ) : null;
+  const headingText = heading ? <SectionTitle title={heading} className="mt-2" /> : null;
 
   if (!isWideWindow) {
     return (

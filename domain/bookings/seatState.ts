@@ -7,7 +7,7 @@ import type { Booking, WaitlistEntry } from './schemas';
 import {
   countAvailableSeats,
   findBookingRestriction,
-  getDisplayStatus,
+  getBookingDisplayStatus,
   isHoldExpired,
   isUpcoming,
 } from './seats';
@@ -48,7 +48,7 @@ export function getSeatState(
   const seatCount = countAvailableSeats({ ...session, bookedCount });
   if (seatCount > 0) {
     const lastBooking = maxBy(sessionBookings, ({ createdAt }) => createdAt);
-    const lastStatus = lastBooking && getDisplayStatus(lastBooking, now);
+    const lastStatus = lastBooking && getBookingDisplayStatus(lastBooking, now);
     return { kind: 'available', seatCount, hasExpiredHold: lastStatus === 'expired' };
   }
   return isRental(session) ? { kind: 'closed', reason: 'slot_taken' } : { kind: 'full' };

@@ -33,10 +33,10 @@ export function isHoldExpired({ status, holdExpiresAt }: Booking, now: number): 
   return status === 'pending_payment' && holdExpiresAt !== null && holdExpiresAt <= now;
 }
 
-export type DisplayStatus = Booking['status'] | 'expired';
+export type BookingDisplayStatus = Booking['status'] | 'expired';
 
 /** Distinguishes an expired hold, whether or not the server has released it yet. */
-export function getDisplayStatus(booking: Booking, now: number): DisplayStatus {
+export function getBookingDisplayStatus(booking: Booking, now: number): BookingDisplayStatus {
   const hasExpired = booking.cancelReason === 'hold_expired' || isHoldExpired(booking, now);
   return hasExpired ? 'expired' : booking.status;
 }

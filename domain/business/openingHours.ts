@@ -9,8 +9,8 @@ import {
   toLocalTime,
   toTimestamp,
 } from '@/domain/core/time';
+import { hasOverlap, type TimeSpan } from '@/domain/core/timeSpan';
 import type { Business, OpeningSpan } from './schemas';
-import { hasOverlap, type TimeSpan } from './timeSpan';
 
 export const DEFAULT_OPENING_TIMES = { opensAt: '08:00', closesAt: '22:00' };
 

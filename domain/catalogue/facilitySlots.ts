@@ -3,8 +3,8 @@ import {
   listOpenPeriods,
   type OpeningCalendar,
 } from '@/domain/business/openingHours';
-import type { TimeSpan } from '@/domain/business/timeSpan';
 import { MINUTE_MS } from '@/domain/core/time';
+import type { TimeSpan } from '@/domain/core/timeSpan';
 import type { Facility, Session } from './schemas';
 
 type SlotLength = Pick<Facility, 'slotMinutes'>;

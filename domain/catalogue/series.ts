@@ -1,6 +1,6 @@
 import type { OpeningCalendar } from '@/domain/business/openingHours';
-import type { TimeSpan } from '@/domain/business/timeSpan';
 import { addToDate, countDays, MINUTE_MS, toTimestamp } from '@/domain/core/time';
+import type { TimeSpan } from '@/domain/core/timeSpan';
 import { MAX_ADVANCE_DAYS } from './limits';
 import type { Activity, Series, Session } from './schemas';
 

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { hasOverlap, type TimeSpan } from '@/domain/business/timeSpan';
 import { MINUTE_MS, toLocalDate } from '@/domain/core/time';
+import { hasOverlap, type TimeSpan } from '@/domain/core/timeSpan';
 import { MAX_SESSION_MINUTES, type Session } from './schemas';
 
 export function isRental(session: Session): boolean {

@@ -44,7 +44,7 @@ export type PlanSnapshot = z.infer<typeof planSnapshotSchema>;
 const anchorDaySchema = z.int().min(1).max(31);
 
 /** The statuses of a membership that has not ended. */
-export const LIVE_STATUSES = ['active', 'past_due'] as const;
+export const LIVE_MEMBERSHIP_STATUSES = ['active', 'past_due'] as const;
 
 export const membershipSchema = z.object({
   id: idSchema,
@@ -53,7 +53,7 @@ export const membershipSchema = z.object({
   clientId: idSchema,
   businessId: idSchema,
   ...planSnapshotSchema.shape,
-  status: z.enum([...LIVE_STATUSES, 'cancelled']),
+  status: z.enum([...LIVE_MEMBERSHIP_STATUSES, 'cancelled']),
   /** Null means unlimited. */
   creditsLeft: z.int().min(0).nullable(),
   ledgerEntryCount: z.int().min(0),

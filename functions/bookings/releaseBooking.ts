@@ -4,7 +4,7 @@ import { sessionCollection } from '@/domain/catalogue/schemas';
 import type { AuditAction, NoticeType } from '@/domain/core/codes';
 import type { StaffMember } from '@/domain/staff/schemas';
 import { recordAudit } from '@/functions/audit/recordAudit';
-import { updateVisitFigures } from '@/functions/clients/visitFigures';
+import { updateVisitStatistics } from '@/functions/clients/visitStatistics';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { returnCredit } from '@/functions/memberships/credits';
 import { sendNotice } from '@/functions/notices/sendNotice';
@@ -82,7 +82,7 @@ export async function releaseBooking(
     checkedInAt: null,
   });
   if (booking.isRefunded) await refundBooking(work, booking);
-  await updateVisitFigures(work, liveBooking, booking);
+  await updateVisitStatistics(work, liveBooking, booking);
   notifyMember(work, booking, reason);
   if (actor) {
     recordAudit(work, actor, {

@@ -1,11 +1,11 @@
 import type { Business } from '@/domain/business/schemas';
-import type { TimeSpan } from '@/domain/business/timeSpan';
 import { MAX_ADVANCE_DAYS } from '@/domain/catalogue/limits';
 import type { Series } from '@/domain/catalogue/schemas';
 import { getLastReservableDate, listPendingOccurrences } from '@/domain/catalogue/series';
 import type { Collection } from '@/domain/core/collection';
 import { Refusal } from '@/domain/core/refusal';
 import { addToDate, toLocalDate } from '@/domain/core/time';
+import type { TimeSpan } from '@/domain/core/timeSpan';
 import { getStaffId, staffCollection } from '@/domain/staff/schemas';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { businessCollection } from '@/domain/business/schemas';
-import { getEnclosingSpan, hasOverlap, type TimeSpan } from '@/domain/business/timeSpan';
 import { seriesCollection, sessionCollection } from '@/domain/catalogue/schemas';
 import { getLastReservableDate, listPendingOccurrences } from '@/domain/catalogue/series';
 import { getEarliestOverlappingStart, isActiveSession } from '@/domain/catalogue/sessions';
@@ -8,6 +7,7 @@ import { defineCollection } from '@/domain/core/collection';
 import { idSchema } from '@/domain/core/fields';
 import { Refusal } from '@/domain/core/refusal';
 import { toLocalDate } from '@/domain/core/time';
+import { getEnclosingSpan, hasOverlap, type TimeSpan } from '@/domain/core/timeSpan';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 
 const facilityLockCollection = defineCollection(

@@ -1,5 +1,4 @@
 import type { Business } from '@/domain/business/schemas';
-import { getEnclosingSpan } from '@/domain/business/timeSpan';
 import { publishClassContract, type NewClass } from '@/domain/catalogue/contracts';
 import { MAX_RUNNING_SERIES } from '@/domain/catalogue/limits';
 import { planClass, type ClassPlan } from '@/domain/catalogue/planClass';
@@ -11,6 +10,7 @@ import {
 } from '@/domain/catalogue/schemas';
 import { Refusal } from '@/domain/core/refusal';
 import { toLocalDate } from '@/domain/core/time';
+import { getEnclosingSpan } from '@/domain/core/timeSpan';
 import { getOpenBusiness } from '@/functions/business/getOpenBusiness';
 import { defineCallable } from '@/functions/core/callable';
 import { createId } from '@/functions/core/documents';

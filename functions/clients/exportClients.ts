@@ -14,7 +14,7 @@ import { buildSegmentQuery, getSegmentBounds, type SegmentQuery } from '@/domain
 import { formatCsv } from '@/domain/core/csv';
 import { Refusal } from '@/domain/core/refusal';
 import { toLocalDate } from '@/domain/core/time';
-import { LIVE_STATUSES, membershipCollection } from '@/domain/memberships/schemas';
+import { LIVE_MEMBERSHIP_STATUSES, membershipCollection } from '@/domain/memberships/schemas';
 import { defineCallable } from '@/functions/core/callable';
 import { getDocument } from '@/functions/core/documents';
 import { i18n } from '@/locales/i18n';
@@ -32,7 +32,7 @@ function buildMembershipsQuery(db: Firestore, businessId: string): Query {
   return db
     .collection(membershipCollection.name)
     .where('businessId', '==', businessId)
-    .where('status', 'in', LIVE_STATUSES);
+    .where('status', 'in', LIVE_MEMBERSHIP_STATUSES);
 }
 
 /** Streams only the fields of `schema`, so that no snapshot stays in memory. */

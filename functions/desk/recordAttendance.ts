@@ -4,7 +4,7 @@ import { getCheckInWindow, type AttendanceStatus } from '@/domain/desk/attendanc
 import type { StaffMember } from '@/domain/staff/schemas';
 import { recordAudit } from '@/functions/audit/recordAudit';
 import { getSessionParams } from '@/functions/bookings/noticeParams';
-import { updateVisitFigures } from '@/functions/clients/visitFigures';
+import { updateVisitStatistics } from '@/functions/clients/visitStatistics';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 
 function getAuditAction({ status, startsAt }: Booking, now: number): AuditAction {
@@ -24,7 +24,7 @@ export async function recordAttendance(
 
   const checkedInAt = status === 'checked_in' ? work.now : null;
   const booking = work.update(bookingCollection, before.id, { status, checkedInAt });
-  await updateVisitFigures(work, before, booking);
+  await updateVisitStatistics(work, before, booking);
   recordAudit(work, staff, {
     category: 'attendance',
     action: getAuditAction(booking, work.now),

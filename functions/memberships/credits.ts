@@ -6,7 +6,7 @@ import {
 } from '@/domain/memberships/chooseMembership';
 import {
   ledgerCollection,
-  LIVE_STATUSES,
+  LIVE_MEMBERSHIP_STATUSES,
   membershipCollection,
   type LedgerEntry,
   type Membership,
@@ -20,7 +20,7 @@ type BalanceChange = Pick<LedgerEntry, 'kind' | 'balance'> &
   Partial<Pick<LedgerEntry, 'booking' | 'reason'>>;
 
 export function listLiveMemberships(work: UnitOfWork, clientId: string): Promise<Membership[]> {
-  return work.findWhere(membershipCollection, { clientId, status: LIVE_STATUSES });
+  return work.findWhere(membershipCollection, { clientId, status: LIVE_MEMBERSHIP_STATUSES });
 }
 
 export async function findPayingMembership(

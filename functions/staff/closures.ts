@@ -4,7 +4,11 @@ import { sessionCollection } from '@/domain/catalogue/schemas';
 import { linkOfferCollection } from '@/domain/clients/schemas';
 import { defineCollection } from '@/domain/core/collection';
 import { idSchema, timestampSchema } from '@/domain/core/fields';
-import { LIVE_STATUSES, membershipCollection, type Membership } from '@/domain/memberships/schemas';
+import {
+  LIVE_MEMBERSHIP_STATUSES,
+  membershipCollection,
+  type Membership,
+} from '@/domain/memberships/schemas';
 import { cancelSessions } from '@/functions/bookings/cancelSessions';
 import { deleteDocuments, iteratePages, processDocuments } from '@/functions/core/batches';
 import { getCollection } from '@/functions/core/documents';
@@ -67,7 +71,7 @@ async function completeClosure(ports: Ports, closure: Closure): Promise<void> {
 
   const memberships = getCollection(db, membershipCollection)
     .where('businessId', '==', closure.id)
-    .where('status', 'in', LIVE_STATUSES);
+    .where('status', 'in', LIVE_MEMBERSHIP_STATUSES);
   await processDocuments(memberships, (membership) =>
     runUnitOfWork(ports, (work) => endClientMemberships(work, membership, closure))
   );

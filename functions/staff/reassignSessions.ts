@@ -1,6 +1,6 @@
-import { hasOverlap } from '@/domain/business/timeSpan';
 import { seriesCollection, sessionCollection, type Session } from '@/domain/catalogue/schemas';
 import { getEarliestOverlappingStart, isActiveSession } from '@/domain/catalogue/sessions';
+import { hasOverlap } from '@/domain/core/timeSpan';
 import type { StaffMember } from '@/domain/staff/schemas';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 

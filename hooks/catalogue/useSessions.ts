@@ -1,10 +1,10 @@
 import { buildFacilitySessionsQuery, buildSessionsQuery } from '@/api/catalogue';
 import type { Business } from '@/domain/business/schemas';
-import { getEnclosingSpan, hasOverlap, type TimeSpan } from '@/domain/business/timeSpan';
 import { listFacilitySlots } from '@/domain/catalogue/facilitySlots';
 import type { Facility, Session } from '@/domain/catalogue/schemas';
 import { isActiveSession, isVacantRental } from '@/domain/catalogue/sessions';
 import { getRangeBounds, type DateRange } from '@/domain/core/time';
+import { getEnclosingSpan, hasOverlap, type TimeSpan } from '@/domain/core/timeSpan';
 import { mapLoadable, type Loadable } from '@/hooks/core/loadable';
 import { useLiveQuery } from '@/hooks/core/useLiveData';
 

@@ -1,12 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { buildRecentCheckInsQuery } from '@/api/dashboard';
 import { buildTotalsQuery } from '@/api/finances';
 import type { Booking } from '@/domain/bookings/schemas';
 import type { Session } from '@/domain/catalogue/schemas';
 import { isActiveSession } from '@/domain/catalogue/sessions';
-import { getCalendarRange, MINUTE_MS } from '@/domain/core/time';
+import { getCalendarRange } from '@/domain/core/time';
 import {
   buildRevenueTrend,
   getChartRange,
@@ -18,8 +15,6 @@ import { useSessions } from '@/hooks/catalogue/useSessions';
 import { combineLoadables, mapLoadable, type Loadable } from '@/hooks/core/loadable';
 import { useLiveQuery } from '@/hooks/core/useLiveData';
 import { useToday } from '@/hooks/core/useNow';
-
-const COUNT_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** Watches the sessions that take place today or this week. An instructor gets only their own. */
 export function useCurrentSessions(unit: 'day' | 'week'): Loadable<Session[]> {
@@ -42,19 +37,4 @@ export function useRevenueTrend(): Loadable<RevenueTrend> {
 
 export function useRecentCheckIns(): Loadable<Booking[]> {
   return useLiveQuery(buildRecentCheckInsQuery(useClub().business.id));
-}
-
-/** Firestore has no listener for a count, so counts are refetched while the screen is focused. */
-export function useCountRefresh(): void {
-  const queryClient = useQueryClient();
-  useFocusEffect(
-    useCallback(() => {
-      function refetchCounts(): void {
-        void queryClient.refetchQueries({ queryKey: ['count'], type: 'active', stale: true });
-      }
-      refetchCounts();
-      const timer = setInterval(refetchCounts, COUNT_REFRESH_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }, [queryClient])
-  );
 }

@@ -2,24 +2,23 @@ import { sortBy } from 'es-toolkit/array';
 import { buildSessionsQuery } from '@/api/catalogue';
 import { buildBookingsInRangeQuery, buildSessionBookingsQuery } from '@/api/desk';
 import type { Booking } from '@/domain/bookings/schemas';
-import { hasRole } from '@/domain/core/roles';
 import { matchesSearch } from '@/domain/core/text';
 import { HOUR_MS } from '@/domain/core/time';
-import { useClub } from '@/hooks/business/useClub';
+import { useClub, useHasRole } from '@/hooks/business/useClub';
 import { mapLoadable, type Loadable } from '@/hooks/core/loadable';
 import { useLiveQuery } from '@/hooks/core/useLiveData';
 import { useNow } from '@/hooks/core/useNow';
 
 const SEARCH_RADIUS_MS = 2 * HOUR_MS;
 
-/** The rules look up each session, and allow ten look-ups in a query. */
+/** Below `MAX_RULE_LOOKUP_COUNT`, since the rules look up the staff record and each session. */
 const MAX_INSTRUCTOR_SESSION_COUNT = 8;
 
 /** Searches by name the bookings that start within about two hours of now, nearest first. */
 export function useArrivalSearch(searchText: string): Loadable<Booking[]> {
   const { business, staff } = useClub();
   const now = useNow();
-  const isManager = hasRole(staff.role, 'manager');
+  const isManager = useHasRole('manager');
 
   // Rounded, so that the listeners restart hourly instead of every minute.
   const hourStart = now - (now % HOUR_MS);

@@ -1,21 +1,11 @@
 import { sortBy } from 'es-toolkit/array';
-import {
-  buildBookingsInRangeQuery,
-  buildSessionBookingsQuery,
-  buildSessionWaitlistQuery,
-} from '@/api/desk';
+import { buildSessionBookingsQuery, buildSessionWaitlistQuery } from '@/api/desk';
 import type { Booking, WaitlistEntry } from '@/domain/bookings/schemas';
 import { sessionCollection, type Session } from '@/domain/catalogue/schemas';
 import { normalizeText } from '@/domain/core/text';
-import { getRangeBounds } from '@/domain/core/time';
 import { useClub } from '@/hooks/business/useClub';
-import {
-  combineLoadables,
-  mapLoadable,
-  type Loadable,
-  type PagedLoadable,
-} from '@/hooks/core/loadable';
-import { useLiveDocument, useLivePagedQuery, useLiveQuery } from '@/hooks/core/useLiveData';
+import { combineLoadables, mapLoadable, type Loadable } from '@/hooks/core/loadable';
+import { useLiveDocument, useLiveQuery } from '@/hooks/core/useLiveData';
 
 export interface Roster {
   session: Session;
@@ -40,11 +30,4 @@ export function useRoster(sessionId: string): Loadable<Roster> {
     bookings: mapLoadable(bookings, sortBookings),
     waitlist: mapLoadable(waitlist, (entries) => sortBy(entries, ['position'])),
   });
-}
-
-export function useDayBookings(date: string): PagedLoadable<Booking> {
-  const { id, timeZone } = useClub().business;
-  return useLivePagedQuery(
-    buildBookingsInRangeQuery(id, getRangeBounds({ from: date, to: date }, timeZone))
-  );
 }

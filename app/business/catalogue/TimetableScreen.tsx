@@ -11,19 +11,56 @@ import { TimetablePager, type TimetableUnit } from '@/components/catalogue/Timet
 import { TimetableSummary } from '@/components/catalogue/TimetableSummary';
 import { WeekGrid } from '@/components/catalogue/WeekGrid';
 import { Banner } from '@/components/ui/Banner';
-import { useIsWideWindow } from '@/components/ui/Columns';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import type { Session } from '@/domain/catalogue/schemas';
 import { getHorizonDate, SERIES_HORIZON_WEEKS } from '@/domain/catalogue/series';
 import { filterSessions, type SessionFilter } from '@/domain/catalogue/sessions';
 import { localDateSchema } from '@/domain/core/fields';
-import { hasRole } from '@/domain/core/roles';
 import { getCalendarRange } from '@/domain/core/time';
-import { useClub } from '@/hooks/business/useClub';
+import { useClub, useHasRole } from '@/hooks/business/useClub';
 import { useSessions } from '@/hooks/catalogue/useSessions';
 import { mapLoadable } from '@/hooks/core/loadable';
+import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { useToday } from '@/hooks/core/useNow';
+
+function ManagerActions({ date }: { date: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon={ClipboardList}
+        variant="tinted"
+        label={t('desk.day.title')}
+        onPress={() => navigation.navigate('DayBookings', { date })}
+      />
+      <IconButton
+        icon={Plus}
+        variant="filled"
+        label={t('catalogue.editor.new')}
+        onPress={() => navigation.navigate('SessionEditor', { date })}
+      />
+    </>
+  );
+}
+
+function useEmptyState(scope: TimetableUnit | 'filtered', date: string): EmptyStateProps {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isManager = useHasRole('manager');
+  const addAction = {
+    label: t('catalogue.timetable.empty.add'),
+    onPress: () => navigation.navigate('SessionEditor', { date }),
+  };
+  return {
+    icon: CalendarDays,
+    title: t(`catalogue.timetable.empty.${scope}`),
+    message: t(`catalogue.timetable.empty.${isManager ? 'managerHint' : 'instructorHint'}`),
+    action: isManager ? addAction : undefined,
+  };
+}
 
 export function TimetableScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,13 +74,10 @@ export function TimetableScreen(): ReactNode {
 
   const date = localDateSchema.safeParse(params?.date).data ?? today;
   const range = getCalendarRange(date, unit);
-  const isManager = hasRole(staff.role, 'manager');
+  const isManager = useHasRole('manager');
   const allSessions = useSessions(business, range, isManager ? null : staff.userId);
   const sessions = mapLoadable(allSessions, (data) => filterSessions(data, filter));
-  const addAction = {
-    label: t('catalogue.editor.new'),
-    onPress: () => navigation.navigate('SessionEditor', { date }),
-  };
+  const emptyState = useEmptyState(filter === 'scheduled' ? unit : 'filtered', date);
 
   function showDate(nextDate: string): void {
     navigation.navigate('Tabs', { screen: 'Timetable', params: { date: nextDate } });
@@ -58,24 +92,12 @@ export function TimetableScreen(): ReactNode {
     navigation.navigate('Roster', { sessionId: session.id });
   }
 
-  const managerActions = (
-    <>
-      <IconButton
-        icon={ClipboardList}
-        variant="tinted"
-        label={t('desk.day.title')}
-        onPress={() => navigation.navigate('DayBookings', { date })}
-      />
-      <IconButton icon={Plus} variant="filled" {...addAction} />
-    </>
-  );
-
   return (
     <Page
       isWide
       layout="fill"
       title={t('common.tabs.Timetable')}
-      actions={isManager ? managerActions : undefined}
+      actions={isManager ? <ManagerActions date={date} /> : undefined}
       toolbar={
         <>
           <TimetablePager
@@ -113,14 +135,7 @@ export function TimetableScreen(): ReactNode {
           timeZone={business.timeZone}
           hasDayHeadings={unit === 'week'}
           onOpenSession={openRoster}
-          empty={{
-            icon: CalendarDays,
-            title: t(`catalogue.timetable.empty.${filter === 'scheduled' ? unit : 'filtered'}`),
-            message: t(`catalogue.timetable.empty.${isManager ? 'managerHint' : 'instructorHint'}`),
-            action: isManager
-              ? { ...addAction, label: t('catalogue.timetable.empty.add') }
-              : undefined,
-          }}
+          empty={emptyState}
         />
       )}
     </Page>

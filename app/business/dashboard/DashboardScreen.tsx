@@ -9,19 +9,17 @@ import { TodaySessions } from '@/components/dashboard/TodaySessions';
 import { GreetingHeader } from '@/components/navigation/GreetingHeader';
 import { OwedRefundsBanner } from '@/components/payments/OwedRefundsBanner';
 import { PendingInvitations } from '@/components/staff/PendingInvitations';
-import { Columns, useIsWideWindow } from '@/components/ui/Columns';
+import { Columns } from '@/components/ui/Columns';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
 import type { Session } from '@/domain/catalogue/schemas';
 import { useClub } from '@/hooks/business/useClub';
 import { combineLoadables } from '@/hooks/core/loadable';
-import {
-  useCountRefresh,
-  useCurrentSessions,
-  useRevenueTrend,
-} from '@/hooks/dashboard/useDashboard';
+import { useCurrentSessions, useRevenueTrend } from '@/hooks/dashboard/useDashboard';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
+import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
+import { useCountRefresh } from '@/hooks/dashboard/useCountRefresh';
 
 interface ClubOverviewProps {
   sessions: Session[];

@@ -14,7 +14,7 @@ import { localDateSchema } from '@/domain/core/fields';
 import { useClub } from '@/hooks/business/useClub';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useNow, useToday } from '@/hooks/core/useNow';
-import { useDayBookings } from '@/hooks/desk/useRoster';
+import { useDayBookings } from '@/hooks/desk/useDayBookings';
 
 export function DayBookingsScreen({ navigation, route }: ScreenProps<'DayBookings'>): ReactNode {
   const { t } = useTranslation();

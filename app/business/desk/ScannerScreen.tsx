@@ -6,20 +6,20 @@ import { ArrivalMatches } from '@/components/desk/ArrivalMatches';
 import { QrCamera } from '@/components/desk/QrCamera';
 import { ScanResultSheet } from '@/components/desk/ScanResultSheet';
 import { Button } from '@/components/ui/Button';
-import { Columns, useIsWideWindow } from '@/components/ui/Columns';
+import { Columns } from '@/components/ui/Columns';
 import { Page } from '@/components/ui/Page';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { qrTokenSchema } from '@/domain/bookings/schemas';
-import { hasRole } from '@/domain/core/roles';
-import { useClub } from '@/hooks/business/useClub';
+import { useHasRole } from '@/hooks/business/useClub';
 import { useIsForeground } from '@/hooks/core/useIsForeground';
+import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { useScanner } from '@/hooks/desk/useScanner';
 
 export function ScannerScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { staff } = useClub();
+  const isManager = useHasRole('manager');
   const scanner = useScanner();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -57,7 +57,7 @@ export function ScannerScreen(): ReactNode {
           onChange={handleSearchChange}
         />
       }
-      footer={hasRole(staff.role, 'manager') && walkInButton}>
+      footer={isManager && walkInButton}>
       <Columns>
         {(isWideWindow || !isSearching) && (
           <>

@@ -6,12 +6,13 @@ import { ClientPicker } from '@/components/clients/ClientPicker';
 import { ClientRow } from '@/components/clients/ClientRow';
 import { SeatPicker } from '@/components/desk/SeatPicker';
 import { WalkInPaymentField } from '@/components/desk/WalkInPaymentField';
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { SuccessView } from '@/components/ui/SuccessView';
 import type { Booking } from '@/domain/bookings/schemas';
 import { getCheckInWindow } from '@/domain/desk/attendance';
@@ -36,14 +37,11 @@ function WalkInForm({ initial, onBooked, onSellPlan }: WalkInFormProps): ReactNo
   const isCheckInOpen = session?.data && now >= getCheckInWindow(session.data.startsAt).opensAt;
 
   const footer = bookSeat && (
-    <>
-      <ErrorBanner error={walkIn.error} />
-      <Button
-        label={t(isCheckInOpen ? 'desk.walkIn.bookAndCheckIn' : 'bookings.checkout.book')}
-        isLoading={walkIn.isPending}
-        onPress={() => bookSeat().then(onBooked)}
-      />
-    </>
+    <SubmitButton
+      action={walkIn}
+      label={t(isCheckInOpen ? 'desk.walkIn.bookAndCheckIn' : 'bookings.checkout.book')}
+      onPress={() => bookSeat().then(onBooked)}
+    />
   );
 
   return (

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { SubstituteField } from '@/components/staff/SubstituteField';
 import { UpcomingSessionList } from '@/components/staff/UpcomingSessionList';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { removeStaffContract } from '@/domain/staff/contracts';
@@ -36,14 +35,11 @@ function RemovalForm({ member, navigation }: RemovalFormProps): ReactNode {
   }
 
   const footer = (
-    <>
-      <ErrorBanner error={remove.error} />
-      <Button
-        label={t('staff.remove.submit', { name })}
-        isLoading={remove.isPending}
-        onPress={removeMember}
-      />
-    </>
+    <SubmitButton
+      action={remove}
+      label={t('staff.remove.submit', { name })}
+      onPress={removeMember}
+    />
   );
 
   return (

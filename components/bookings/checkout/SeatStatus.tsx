@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { TABULAR_DIGITS } from '@/components/ui/textStyles';
 import { formatClock } from '@/domain/core/duration';
 import { SECOND_MS } from '@/domain/core/time';
 import type { Checkout } from '@/hooks/bookings/useCheckout';
@@ -24,7 +25,7 @@ function CountdownRow({ title, subtitle, remainingMs }: CountdownRowProps): Reac
       subtitle={subtitle}
       leading={<IconTile icon={Timer} tone="warning" />}
       trailing={
-        <Text role="timer" variant="section" style={{ fontVariant: ['tabular-nums'] }}>
+        <Text role="timer" variant="section" style={TABULAR_DIGITS}>
           {formatClock(Math.floor(remainingMs / SECOND_MS))}
         </Text>
       }

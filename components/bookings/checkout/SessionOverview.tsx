@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefundDeadlineRow } from '@/components/bookings/RefundDeadlineRow';
-import { useSpanFormatter } from '@/components/bookings/useSpanFormatter';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { DividedList } from '@/components/ui/DividedList';
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -9,6 +8,7 @@ import type { Business } from '@/domain/business/schemas';
 import type { Session } from '@/domain/catalogue/schemas';
 import { isRental } from '@/domain/catalogue/sessions';
 import type { Checkout } from '@/hooks/bookings/useCheckout';
+import { useSpanFormatter } from '@/hooks/bookings/useSpanFormatter';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { SeatStatus } from './SeatStatus';
 

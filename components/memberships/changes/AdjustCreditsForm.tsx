@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeBalance } from '@/components/memberships/describeMembership';
 import { FormField } from '@/components/ui/FormField';
 import { IntegerField } from '@/components/ui/NumberField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -7,7 +8,6 @@ import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { creditAdjustmentSchema, type DeskChange } from '@/domain/memberships/contracts';
 import { useZodForm } from '@/hooks/core/useZodForm';
-import { describeBalance } from '@/utility/describeMembership';
 import type { ChangeFormProps } from './types';
 
 export function AdjustCreditsForm({

@@ -1,8 +1,9 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeAllowance, describePlanPrice } from '@/components/memberships/describeMembership';
 import { LoadableView } from '@/components/ui/LoadableView';
-import { OptionList } from '@/components/ui/OptionList';
+import { OptionList, type DescribedOption } from '@/components/ui/OptionList';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { toLocalDate } from '@/domain/core/time';
@@ -10,11 +11,18 @@ import { toPlanSnapshot } from '@/domain/memberships/buildMembership';
 import type { MemberChange } from '@/domain/memberships/contracts';
 import { getLastPaidCycle } from '@/domain/memberships/periods';
 import { getRenewalPlan } from '@/domain/memberships/renewals';
+import type { MembershipPlan } from '@/domain/memberships/schemas';
 import { mapLoadable } from '@/hooks/core/loadable';
 import { usePlans } from '@/hooks/memberships/usePlans';
-import { describePrice } from '@/utility/describeMembership';
-import { toPlanOption } from '../planOptions';
 import type { ChangeFormProps } from './types';
+
+function toPlanOption(plan: MembershipPlan): DescribedOption<string> {
+  return {
+    value: plan.id,
+    label: plan.name,
+    description: `${describePlanPrice(plan)} · ${describeAllowance(plan)}`,
+  };
+}
 
 export function ChangePlanForm({
   membership,
@@ -29,7 +37,9 @@ export function ChangePlanForm({
   const currentOption = {
     value: null,
     label: currentPlan.terms.name,
-    description: t('memberships.changePlan.current', { price: describePrice(currentPlan.terms) }),
+    description: t('memberships.changePlan.current', {
+      price: describePlanPrice(currentPlan.terms),
+    }),
   };
   // The current plan is offered again once its terms differ from those that the member holds.
   const otherPlans = mapLoadable(usePlans(membership.businessId), (plans) =>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { describeSchedule } from '@/components/memberships/describeMembership';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { FormField } from '@/components/ui/FormField';
@@ -12,7 +13,6 @@ import { pauseChangeSchema, type DeskChange } from '@/domain/memberships/contrac
 import { addPause, endPause } from '@/domain/memberships/pauses';
 import { useNow, useToday } from '@/hooks/core/useNow';
 import { useZodForm } from '@/hooks/core/useZodForm';
-import { describeSchedule } from '@/utility/describeMembership';
 import { ReleasePreview } from './ReleasePreview';
 import type { ChangeFormProps } from './types';
 

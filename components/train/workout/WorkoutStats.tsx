@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TABULAR_DIGITS } from '@/components/train/textStyles';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { TABULAR_DIGITS } from '@/components/ui/textStyles';
 import { getVolumeKg } from '@/domain/activity/metrics';
 import { formatClock } from '@/domain/core/duration';
 import { SECOND_MS } from '@/domain/core/time';

@@ -1,7 +1,7 @@
 import { getPseudoRandom } from '@/dev/fixtures/pseudoRandom';
 import { bookingCollection } from '@/domain/bookings/schemas';
 import { MINUTE_MS } from '@/domain/core/time';
-import { updateVisitFigures } from '@/functions/clients/visitFigures';
+import { updateVisitStatistics } from '@/functions/clients/visitStatistics';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 
 const NO_SHOW_PROBABILITY = 0.07;
@@ -25,6 +25,6 @@ export async function seedAttendance(work: UnitOfWork): Promise<void> {
       id,
       isAbsent ? { status: 'no_show' } : { status: 'checked_in', checkedInAt }
     );
-    await updateVisitFigures(work, booking, updatedBooking);
+    await updateVisitStatistics(work, booking, updatedBooking);
   }
 }

@@ -2,7 +2,7 @@ import { toLastDate, toLocalDate } from '@/domain/core/time';
 import type { Membership, PlanTerms } from '@/domain/memberships/schemas';
 import { i18n } from '@/locales/i18n';
 
-export function describePrice({ interval, priceCents }: PlanTerms): string {
+export function describePlanPrice({ interval, priceCents }: PlanTerms): string {
   return i18n.t(`memberships.price.${interval ?? 'pack'}`, { priceCents });
 }
 

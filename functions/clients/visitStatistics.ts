@@ -24,7 +24,7 @@ async function getLastVisitAt(
 }
 
 /** Updates a client's visits, no-shows and last visit after a booking has changed its status. */
-export async function updateVisitFigures(
+export async function updateVisitStatistics(
   work: UnitOfWork,
   before: Booking,
   after: Booking

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { TimeSpan } from '@/domain/business/timeSpan';
+import type { TimeSpan } from '@/domain/core/timeSpan';
 import { useFormatter } from '@/hooks/core/useFormatter';
 
 /** Formats a span in club time, and says so when the device's clock shows another time. */
