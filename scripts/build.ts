@@ -6,6 +6,7 @@ import { functionsBuildOptions } from './functionsBuildOptions';
 import { resolveFromRoot } from './paths';
 import { runScript } from './runScript';
 
+const TARGETS = ['functions', 'web', 'ios', 'android'];
 const DEVELOPMENT_SOURCE = /^\/?(dev|test|bench)\//;
 
 function assertProductionSources(bundleName: string, sources: string[]): void {
@@ -32,25 +33,26 @@ function extractSources(outputDirectory: string): string[] {
     });
 }
 
-runScript(async () => {
+async function buildFunctions(): Promise<string[]> {
   const { metafile } = await build({
     ...functionsBuildOptions,
     entryPoints: ['functions/index.ts'],
     outfile: 'functions/lib/index.js',
     metafile: true,
   });
-  assertProductionSources('functions', Object.keys(metafile.inputs));
+  return Object.keys(metafile.inputs);
+}
 
-  for (const platform of ['web', 'ios', 'android']) {
-    const outputDirectory = resolveFromRoot('dist', platform);
-    await runExpo([
-      'export',
-      '--platform',
-      platform,
-      '--source-maps',
-      '--output-dir',
-      outputDirectory,
-    ]);
-    assertProductionSources(platform, extractSources(outputDirectory));
+async function buildApp(platform: string): Promise<string[]> {
+  const directory = resolveFromRoot('dist', platform);
+  await runExpo(['export', '--platform', platform, '--source-maps', '--output-dir', directory]);
+  return extractSources(directory);
+}
+
+runScript(async () => {
+  const requestedTargets = process.argv.slice(2);
+  for (const target of requestedTargets.length > 0 ? requestedTargets : TARGETS) {
+    const sources = target === 'functions' ? await buildFunctions() : await buildApp(target);
+    assertProductionSources(target, sources);
   }
 });
