@@ -8,6 +8,7 @@ import { exportHistory } from '@/domain/imports/history/exportHistory';
 import { workoutLogCollection } from '@/domain/train/schemas';
 import { useAction } from '@/hooks/core/useAction';
 import { useToday } from '@/hooks/core/useNow';
+import { useIsHistoryComplete } from '@/hooks/imports/useHistoryImport';
 import { useRecords } from '@/hooks/sync/useRecords';
 import { shareCsv } from '@/utility/shareCsv';
 
@@ -15,6 +16,7 @@ export function HistoryExport(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const logs = useRecords(workoutLogCollection);
+  const isHistoryComplete = useIsHistoryComplete();
   const shareHistory = useAction(() =>
     shareCsv(t('imports.export.fileName', { date: today }), exportHistory(logs))
   );
@@ -23,10 +25,13 @@ export function HistoryExport(): ReactNode {
   return (
     <Section title={t('imports.export.section')}>
       <Text variant="label" color="muted">
-        {t('imports.export.description', { count: logs.length })}
+        {isHistoryComplete
+          ? t('imports.export.description', { count: logs.length })
+          : t('imports.history.syncFirst')}
       </Text>
       <SubmitButton
         action={shareHistory}
+        isDisabled={!isHistoryComplete}
         variant="secondary"
         icon={Download}
         label={t('imports.export.action')}

@@ -2,7 +2,11 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportedLog } from '@/domain/imports/history/importedLog';
 import { planHistoryImport, type HistoryImportPlan } from '@/domain/imports/history/planImport';
-import { useHistoryImport, useTrainingRecords } from '@/hooks/imports/useHistoryImport';
+import {
+  useHistoryImport,
+  useIsHistoryComplete,
+  useTrainingRecords,
+} from '@/hooks/imports/useHistoryImport';
 import { PreviewPage } from './PreviewPage';
 
 interface LogImportPageProps {
@@ -24,6 +28,7 @@ export function LogImportPage({
 }: LogImportPageProps): ReactNode {
   const { t } = useTranslation();
   const records = useTrainingRecords();
+  const isHistoryComplete = useIsHistoryComplete();
   const historyImport = useHistoryImport();
   // Fixed during the import, since every saved batch changes `records`.
   const [runningPlan, setRunningPlan] = useState<HistoryImportPlan | null>(null);
@@ -31,7 +36,12 @@ export function LogImportPage({
     () => runningPlan ?? planHistoryImport(logs ?? [], records),
     [runningPlan, logs, records]
   );
-  const emptyMessage = plan.newLogs.length === 0 ? t('imports.preview.nothingNew') : null;
+
+  function getBlockingMessage(): string | null {
+    if (!isHistoryComplete) return t('imports.history.syncFirst');
+    if (!isFinal) return t('imports.preview.answerFirst');
+    return plan.newLogs.length === 0 ? t('imports.preview.nothingNew') : null;
+  }
 
   async function importLogs(): Promise<void> {
     setRunningPlan(plan);
@@ -44,7 +54,7 @@ export function LogImportPage({
     <PreviewPage
       importState={historyImport}
       importLabel={t('imports.history.import', { count: plan.newLogs.length })}
-      blockingMessage={isFinal ? emptyMessage : t('imports.preview.answerFirst')}
+      blockingMessage={getBlockingMessage()}
       onImport={importLogs}
       onCancel={onCancel}>
       {children(plan)}

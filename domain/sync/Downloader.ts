@@ -27,6 +27,8 @@ export class Downloader {
   isLoading = true;
   /** Whether the download was interrupted. It is retried automatically. */
   hasFailed = false;
+  /** Whether the last page has been reached since the app started. */
+  hasCompleted = false;
 
   private readonly retryTimer = new RetryTimer(() => this.start());
   private subscription: Subscription | null = null;
@@ -93,6 +95,7 @@ export class Downloader {
     if (page.isFull && lastCursor) {
       this.watchPage(lastCursor, subscription.canSaveCursor && lastCursor === settledCursor);
     } else {
+      this.hasCompleted = true;
       this.finishLoading();
     }
   }

@@ -13,6 +13,7 @@ import {
 import { useIdentity } from '@/hooks/auth/useAccount';
 import { useAction, type Action } from '@/hooks/core/useAction';
 import { useRecords } from '@/hooks/sync/useRecords';
+import { useSyncState } from '@/hooks/sync/useSyncState';
 import { deleteRecords, saveRecords } from '@/store/records';
 import { useBatchProgress } from './useBatchProgress';
 
@@ -26,6 +27,15 @@ export function useTrainingRecords(): TrainingRecords {
   return useMemo(
     () => ({ userId, logs, routines, customExercises }),
     [userId, logs, routines, customExercises]
+  );
+}
+
+/** A partial history would make an export incomplete, and an import overwrite edited logs. */
+export function useIsHistoryComplete(): boolean {
+  return useSyncState((engine) =>
+    [workoutLogCollection, customExerciseCollection].every(
+      (collection) => engine.getDownloader(collection).hasCompleted
+    )
   );
 }
 
