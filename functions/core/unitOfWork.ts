@@ -28,9 +28,9 @@ function getPath(collection: { name: string }, id: string): string {
   return `${collection.name}/${id}`;
 }
 
-function matchesFilters<T extends StoredDocument>(document: T, filters: Filters<T>): boolean {
+function matchesFilters<T>(document: DocumentData, filters: Filters<T>): boolean {
   return Object.entries(filters).every(([field, expected]) => {
-    const actual = document[field as keyof T];
+    const actual = document[field];
     return Array.isArray(expected) ? expected.includes(actual) : actual === expected;
   });
 }
@@ -113,10 +113,11 @@ export class UnitOfWork {
       query = query.where(field, Array.isArray(expected) ? 'in' : '==', expected);
     }
     await this.fetchQuery(query);
+    // Filtering precedes parsing, since `staff` holds documents of two schemas.
     return [...new Set([...this.readCache.documents.keys(), ...this.pendingDocuments.keys()])]
       .filter((path) => path.startsWith(`${collection.name}/`))
-      .flatMap((path) => this.readCached(collection, path) ?? [])
-      .filter((document) => matchesFilters(document, filters));
+      .filter((path) => matchesFilters(this.getCached(path) ?? {}, filters))
+      .flatMap((path) => this.readCached(collection, path) ?? []);
   }
 
   /** Creates or replaces a document. */
