@@ -4,20 +4,20 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { Refusal } from '@/domain/core/refusal';
 import { DEVICE_TIME_ZONE } from '@/domain/core/time';
-import { guessClientColumns } from '@/domain/imports/clients/columns';
+import { inferClientColumns } from '@/domain/imports/clients/columns';
 import { parseClientTable, readClients } from '@/domain/imports/clients/readClients';
 import { DATE_ORDERS } from '@/domain/imports/dates';
 import { decodeFileText, isXmlText, requireImportableSize } from '@/domain/imports/fileText';
 import { readGpx } from '@/domain/imports/gpx/readGpx';
-import { guessHistoryColumns, hasRequiredHistoryColumns } from '@/domain/imports/history/columns';
+import { inferHistoryColumns, hasRequiredHistoryColumns } from '@/domain/imports/history/columns';
 import { countSets, getDateRange } from '@/domain/imports/history/importedLog';
 import { parseHistoryTable, readHistory } from '@/domain/imports/history/readHistory';
 import {
   DISTANCE_UNIT_ANSWERS,
   WEIGHT_UNIT_ANSWERS,
   type ImportAnswers,
-  type Reading,
-} from '@/domain/imports/reading';
+  type ReadResult,
+} from '@/domain/imports/readResult';
 import { describeRefusal } from '@/utility/describeRefusal';
 import { describeRowProblem } from '@/utility/describeRowProblem';
 
@@ -53,9 +53,9 @@ function readArguments(): { filePath: string; answers: ImportAnswers } {
   };
 }
 
-/** Throws if the reading depends on a missing answer, or has no readable row. */
-function describeReading(
-  { records, questions, unreadableRows, adjustedRows }: Reading<unknown>,
+/** Throws if the result depends on a missing answer, or has no readable row. */
+function describeResult(
+  { records, questions, unreadableRows, adjustedRows }: ReadResult<unknown>,
   answers: ImportAnswers
 ): object {
   if (questions.needsWeightUnit && !answers.weightUnit) {
@@ -83,14 +83,14 @@ function describeReading(
 
 async function previewClients(text: string, answers: ImportAnswers): Promise<object> {
   const table = parseClientTable(text);
-  const columns = guessClientColumns(table.header);
+  const columns = inferClientColumns(table.header);
   if (columns.name === undefined) {
     throw new Error(
       'The file has neither the date and exercise columns of a history nor the name column of a client list.'
     );
   }
-  const reading = await readClients(table, columns, answers);
-  return { clients: reading.records.length, ...describeReading(reading, answers) };
+  const result = await readClients(table, columns, answers);
+  return { clients: result.records.length, ...describeResult(result, answers) };
 }
 
 async function previewText(text: string, answers: ImportAnswers): Promise<object> {
@@ -100,24 +100,24 @@ async function previewText(text: string, answers: ImportAnswers): Promise<object
   }
 
   const table = parseHistoryTable(text);
-  const columns = guessHistoryColumns(table.header);
+  const columns = inferHistoryColumns(table.header);
   if (columns.exerciseName === undefined && columns.reps === undefined) {
     return previewClients(text, answers);
   }
   if (!hasRequiredHistoryColumns(columns)) throw new Refusal('import_not_history');
 
-  const reading = await readHistory(table, columns, {
+  const result = await readHistory(table, columns, {
     timeZone: DEVICE_TIME_ZONE,
     now: Date.now(),
     answers,
   });
-  const range = getDateRange(reading.records);
+  const range = getDateRange(result.records);
   return {
-    workouts: reading.records.length,
-    sets: countSets(reading.records),
+    workouts: result.records.length,
+    sets: countSets(result.records),
     first: range?.from,
     last: range?.to,
-    ...describeReading(reading, answers),
+    ...describeResult(result, answers),
   };
 }
 

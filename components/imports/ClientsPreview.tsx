@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { LoadableView } from '@/components/ui/LoadableView';
-import { CLIENT_FIELDS, guessClientColumns } from '@/domain/imports/clients/columns';
+import { CLIENT_FIELDS, inferClientColumns } from '@/domain/imports/clients/columns';
 import {
   findPlanId,
   hasExpired,
@@ -16,7 +16,7 @@ import type { Table } from '@/domain/imports/table';
 import { useClub } from '@/hooks/business/useClub';
 import { useToday } from '@/hooks/core/useNow';
 import { useClientImport } from '@/hooks/imports/useClientImport';
-import { useTableReading } from '@/hooks/imports/useTableReading';
+import { useTableReader } from '@/hooks/imports/useTableReader';
 import { usePlans } from '@/hooks/memberships/usePlans';
 import { ClientSample } from './ClientSample';
 import { PlanChoiceFields } from './PlanChoiceFields';
@@ -34,11 +34,11 @@ export function ClientsPreview({
   const today = useToday(business.timeZone);
   const plans = usePlans(business.id);
   const clientImport = useClientImport(business.id);
-  const table = useTableReading(content, guessClientColumns, readClients);
+  const table = useTableReader(content, inferClientColumns, readClients);
   const [planChoices, setPlanChoices] = useState<PlanChoices>(new Map());
 
   const hasNameColumn = table.columns.name !== undefined;
-  const clients = useMemo(() => table.reading.data?.records ?? [], [table.reading.data]);
+  const clients = useMemo(() => table.result.data?.records ?? [], [table.result.data]);
   const planNames = useMemo(() => listPlanNames(clients, today), [clients, today]);
   const expiredCount = clients.filter((client) => hasExpired(client, today)).length;
 

@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { DEVICE_TIME_ZONE } from '@/domain/core/time';
 import {
-  guessHistoryColumns,
+  inferHistoryColumns,
   hasRequiredHistoryColumns,
   HISTORY_FIELDS,
 } from '@/domain/imports/history/columns';
@@ -18,7 +18,7 @@ import type { HistoryImportPlan } from '@/domain/imports/history/planImport';
 import { readHistory } from '@/domain/imports/history/readHistory';
 import type { Table } from '@/domain/imports/table';
 import { useFormatter } from '@/hooks/core/useFormatter';
-import { useTableReading } from '@/hooks/imports/useTableReading';
+import { useTableReader } from '@/hooks/imports/useTableReader';
 import { formatSet } from '@/utility/formatSet';
 import { LogImportPage } from './LogImportPage';
 import type { PreviewProps } from './PreviewPage';
@@ -91,11 +91,11 @@ export function HistoryPreview({
   ...pageProps
 }: PreviewProps<Table, HistoryImportPlan>): ReactNode {
   const { t } = useTranslation();
-  const table = useTableReading(content, guessHistoryColumns, (rows, columns, answers) =>
+  const table = useTableReader(content, inferHistoryColumns, (rows, columns, answers) =>
     readHistory(rows, columns, { timeZone: DEVICE_TIME_ZONE, now: Date.now(), answers })
   );
   const hasColumns = hasRequiredHistoryColumns(table.columns);
-  const logs = hasColumns ? table.reading.data?.records : undefined;
+  const logs = hasColumns ? table.result.data?.records : undefined;
   const latestLog = logs?.at(-1);
 
   return (

@@ -7,7 +7,7 @@ import {
   WEIGHT_UNIT_ANSWERS,
   type ImportAnswers,
   type ImportQuestions,
-} from '@/domain/imports/reading';
+} from '@/domain/imports/readResult';
 
 type Answer = Required<ImportAnswers>[keyof ImportAnswers];
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { LoadableView } from '@/components/ui/LoadableView';
 import type { Option } from '@/components/ui/theme';
-import type { TableReading } from '@/hooks/imports/useTableReading';
+import type { TableReader } from '@/hooks/imports/useTableReader';
 import { ColumnMappingRow } from './ColumnMappingRow';
 import { ImportQuestionFields } from './ImportQuestionFields';
 import { RowProblemList } from './RowProblemList';
 
 interface TableReviewProps<Field extends string> {
-  table: TableReading<Field, unknown>;
+  table: TableReader<Field, unknown>;
   fields: Option<Field>[];
   /** Replaces the review while a required column is not assigned. */
   missingColumnMessage: string | null;
@@ -46,7 +46,7 @@ export function TableReview<Field extends string>({
     );
   }
   return (
-    <LoadableView source={table.reading}>
+    <LoadableView source={table.result}>
       {({ questions, unreadableRows, adjustedRows }) => (
         <>
           {summary}

@@ -15,7 +15,7 @@ export function normalizeTitle(title: string): string {
 }
 
 /** The first matching rule gives a title its field. Of several titles, the shortest takes it. */
-export function guessColumns<Field extends string>(
+export function inferColumns<Field extends string>(
   header: string[],
   rules: ColumnRule<Field>[]
 ): ColumnMapping<Field> {
@@ -26,9 +26,8 @@ export function guessColumns<Field extends string>(
 
   const columns: ColumnMapping<Field> = {};
   for (const { text, index } of titles) {
-    const field = rules.find(([, ...patterns]) =>
-      patterns.every((pattern) => pattern.test(text))
-    )?.[0];
+    const rule = rules.find(([, ...patterns]) => patterns.every((pattern) => pattern.test(text)));
+    const field = rule?.[0];
     if (field) columns[field] ??= index;
   }
   return columns;

@@ -29,7 +29,7 @@ interface HeaderLocation {
   score: number;
 }
 
-type ColumnGuesser = (header: string[]) => ColumnMapping<string>;
+type InferColumns = (header: string[]) => ColumnMapping<string>;
 
 /** A quote opens a field only directly after the delimiter, which may therefore include a space. */
 function listDelimiters(sample: string): string[] {
@@ -39,18 +39,22 @@ function listDelimiters(sample: string): string[] {
   });
 }
 
-function locateHeader(lines: string[], guessColumns: ColumnGuesser): HeaderLocation | undefined {
+function scoreHeader(line: string, delimiter: string, inferColumns: InferColumns): number {
+  const [cells = []] = Papa.parse<string[]>(line.slice(0, MAX_HEADER_LENGTH), { delimiter }).data;
+  const knownColumnCount = Object.keys(inferColumns(cells)).length;
+  // The fraction prefers a real header to a title that happens to contain a known word.
+  const hasSeveralCells = cells.filter(Boolean).length > 1;
+  return knownColumnCount + (hasSeveralCells ? 0.5 : 0);
+}
+
+function locateHeader(lines: string[], inferColumns: InferColumns): HeaderLocation | undefined {
   const delimiters = listDelimiters(lines.join('\n'));
   const candidates = lines.flatMap((line, lineIndex) =>
-    delimiters.map((delimiter) => {
-      const [cells = []] = Papa.parse<string[]>(line.slice(0, MAX_HEADER_LENGTH), {
-        delimiter,
-      }).data;
-      // The fraction prefers a real header to a title that happens to contain a known word.
-      const score =
-        Object.keys(guessColumns(cells)).length + (cells.filter(Boolean).length > 1 ? 0.5 : 0);
-      return { lineIndex, delimiter, score };
-    })
+    delimiters.map((delimiter) => ({
+      lineIndex,
+      delimiter,
+      score: scoreHeader(line, delimiter, inferColumns),
+    }))
   );
   return maxBy(candidates, ({ score }) => score);
 }
@@ -82,10 +86,10 @@ function parseRows(text: string, { lineIndex, delimiter }: HeaderLocation): Tabl
 }
 
 /** Parses delimited text from its most recognizable header on. */
-export function parseTable(fileText: string, guessColumns: ColumnGuesser): Table {
+export function parseTable(fileText: string, inferColumns: InferColumns): Table {
   const text = fileText.replace(/\r*\n|\r/g, '\n');
   const firstLines = text.split('\n', HEADER_SEARCH_LINE_COUNT);
-  const location = locateHeader(firstLines, guessColumns);
+  const location = locateHeader(firstLines, inferColumns);
   if (!location || OTHER_FILE_FORMAT.test(text)) throw new Refusal('import_not_csv');
 
   const headerOffset = firstLines.slice(0, location.lineIndex).join('').length + location.lineIndex;

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { guessClientColumns } from '@/domain/imports/clients/columns';
+import { inferClientColumns } from '@/domain/imports/clients/columns';
 import { parseClientTable, readClients } from '@/domain/imports/clients/readClients';
 import { decodeFileText } from '@/domain/imports/fileText';
-import { guessHistoryColumns } from '@/domain/imports/history/columns';
+import { inferHistoryColumns } from '@/domain/imports/history/columns';
 import { parseHistoryTable, readHistory } from '@/domain/imports/history/readHistory';
 import { resolveFromRoot } from '@/scripts/paths';
 
@@ -16,7 +16,7 @@ export function readFixture(fileName) {
 
 export async function readHistoryText(text, answers = {}, timeZone = 'Europe/Madrid') {
   const table = parseHistoryTable(text);
-  return readHistory(table, guessHistoryColumns(table.header), {
+  return readHistory(table, inferHistoryColumns(table.header), {
     timeZone,
     now: Date.UTC(2027, 0, 1),
     answers,
@@ -25,5 +25,5 @@ export async function readHistoryText(text, answers = {}, timeZone = 'Europe/Mad
 
 export async function readClientsText(text, answers = {}) {
   const table = parseClientTable(text);
-  return readClients(table, guessClientColumns(table.header), answers);
+  return readClients(table, inferClientColumns(table.header), answers);
 }

@@ -1,4 +1,4 @@
-import { guessClientColumns } from './columns';
+import { inferClientColumns } from './columns';
 
 test.each([
   ['Number of credits', 'creditsLeft'],
@@ -9,7 +9,7 @@ test.each([
   ['Apellido materno', 'secondLastName'],
   ['Home phone', 'phone'],
 ])('%j is the column for %s', (title, field) => {
-  expect(guessClientColumns([title])).toEqual({ [field]: 0 });
+  expect(inferClientColumns([title])).toEqual({ [field]: 0 });
 });
 
 test.each([
@@ -22,9 +22,9 @@ test.each([
   'Total credits',
   'Credits used',
 ])('%j is not imported', (title) => {
-  expect(guessClientColumns([title])).toEqual({});
+  expect(inferClientColumns([title])).toEqual({});
 });
 
 test('a mobile number is preferred to a home number', () => {
-  expect(guessClientColumns(['Home phone', 'Mobile phone'])).toEqual({ phone: 1 });
+  expect(inferClientColumns(['Home phone', 'Mobile phone'])).toEqual({ phone: 1 });
 });

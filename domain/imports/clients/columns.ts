@@ -1,4 +1,4 @@
-import { guessColumns, type ColumnMapping, type ColumnRule } from '@/domain/imports/columns';
+import { inferColumns, type ColumnMapping, type ColumnRule } from '@/domain/imports/columns';
 
 export const CLIENT_FIELDS = [
   'name',
@@ -60,8 +60,8 @@ const CLIENT_RULES: ColumnRule<ClientField | 'firstName' | 'person' | 'landline'
   ['person', /^(cliente?|customer|member|student|socio|alumno|miembro)( a)?$/],
 ];
 
-export function guessClientColumns(header: string[]): ColumnMapping<ClientField> {
-  const { firstName, person, landline, ...columns } = guessColumns(header, CLIENT_RULES);
+export function inferClientColumns(header: string[]): ColumnMapping<ClientField> {
+  const { firstName, person, landline, ...columns } = inferColumns(header, CLIENT_RULES);
   if (landline !== undefined) columns.phone ??= landline;
   // A column titled "Member" often holds a number, so any titled "Name" takes precedence.
   const preferredName = columns.lastName === undefined ? columns.name : firstName;

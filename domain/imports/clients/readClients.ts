@@ -5,7 +5,7 @@ import type { ColumnMapping } from '@/domain/imports/columns';
 import { importedClientSchema, type ImportedClient } from '@/domain/imports/contracts';
 import { createDateReader, type DateReader } from '@/domain/imports/dates';
 import { readCount } from '@/domain/imports/quantities';
-import { NO_QUESTIONS, type ImportAnswers, type Reading } from '@/domain/imports/reading';
+import { NO_QUESTIONS, type ImportAnswers, type ReadResult } from '@/domain/imports/readResult';
 import { RowError, type RowProblem } from '@/domain/imports/rowProblem';
 import {
   listDistinctTexts,
@@ -15,7 +15,7 @@ import {
   type CellGetter,
 } from '@/domain/imports/rows';
 import { parseTable, type Table } from '@/domain/imports/table';
-import { guessClientColumns, type ClientField } from './columns';
+import { inferClientColumns, type ClientField } from './columns';
 import { isSamePerson } from './matching';
 
 const NO_VALUE = /^([-–—]+|n\/a|none|ningun[oa]|sin plan)$/i;
@@ -65,14 +65,14 @@ function getRowKey(client: ImportedClient): string {
 }
 
 export function parseClientTable(text: string): Table {
-  return parseTable(text, guessClientColumns);
+  return parseTable(text, inferClientColumns);
 }
 
 export async function readClients(
   table: Table,
   columns: ColumnMapping<ClientField>,
   answers: ImportAnswers
-): Promise<Reading<ImportedClient>> {
+): Promise<ReadResult<ImportedClient>> {
   const dates = createDateReader(
     listDistinctTexts(table, [columns.expiry]),
     'utc',

@@ -5,7 +5,7 @@ import { buildLogTimes } from '@/domain/activity/logTimes';
 import { Refusal } from '@/domain/core/refusal';
 import { SECOND_MS } from '@/domain/core/time';
 import type { ImportedLog } from '@/domain/imports/history/importedLog';
-import { guessSport } from '@/domain/imports/history/sportNames';
+import { inferSport } from '@/domain/imports/history/sportNames';
 import { MAX_LOG_NAME_LENGTH, workoutLogSchema } from '@/domain/train/schemas';
 import { measureTrack } from './measureTrack';
 import { parseGpx, type GpxPoint } from './parseGpx';
@@ -39,7 +39,7 @@ export function readGpx(text: string, timeZone: string): ImportedLog {
   const log: ImportedLog = {
     sourceId: null,
     name: name.slice(0, MAX_LOG_NAME_LENGTH).trim() || null,
-    sportType: guessSport(type) ?? guessSport(name.replace(/\d/g, '')) ?? 'other',
+    sportType: inferSport(type) ?? inferSport(name.replace(/\d/g, '')) ?? 'other',
     ...buildLogTimes(getTimestamp(firstPoint), elapsedSeconds, localZone),
     movingSeconds,
     distanceKm: round(distanceKm, 3),

@@ -11,7 +11,7 @@ import {
 import type { HistoryField } from './columns';
 import type { ImportedExercise, ImportedLog } from './importedLog';
 import { readCount } from '@/domain/imports/quantities';
-import { guessSport } from './sportNames';
+import { inferSport } from './sportNames';
 
 const { shape } = exerciseEntrySchema;
 const optionalKindSchema = shape.kind.nullable();
@@ -29,7 +29,8 @@ function restoreLineBreaks<T extends { note: string }>(record: T): T {
 }
 
 function readExercise(getCell: CellGetter<HistoryField>): ImportedExercise {
-  const [kind, superset] = [getCell('exerciseKind'), getCell('supersetId')];
+  const kind = getCell('exerciseKind');
+  const superset = getCell('supersetId');
   return {
     name: validateCell(getCell('exerciseName'), shape.name).replace(/\s+/g, ' '),
     exerciseId: getCell('exerciseId').text || null,
@@ -41,7 +42,7 @@ function readExercise(getCell: CellGetter<HistoryField>): ImportedExercise {
 
 /** Turns a workout that is only a run, ride or swim into an activity of that sport. */
 function applyCardioSport(log: ImportedLog): ImportedLog {
-  const [sport, ...otherSports] = new Set(log.exercises.map(({ name }) => guessSport(name)));
+  const [sport, ...otherSports] = new Set(log.exercises.map(({ name }) => inferSport(name)));
   const isCardio = log.sets.length > 0 && log.sets.every((set) => !set.reps);
   if (!sport || otherSports.length > 0 || !isCardio) return log;
 

@@ -1,4 +1,4 @@
-import { guessHistoryColumns } from './columns';
+import { inferHistoryColumns } from './columns';
 
 test.each([
   'Fecha,Nombre de la rutina,Duración,Nombre del ejercicio,Orden de las series,Peso,Rep.,Distancia,Segundos,Notas,Notas de la rutina,RPE',
@@ -11,7 +11,7 @@ test.each([
   '날짜,워크아웃 이름,기간,운동 이름,세트 순서,체중,회,거리,초,노트,워크아웃 노트,RPE',
   '日期,鍛煉名稱,持續時間,運動名稱,組順序,重量,次數,距離,秒,筆記,鍛煉筆記,RPE',
 ])('every column of %j is recognized', (header) => {
-  expect(guessHistoryColumns(header.split(','))).toEqual({
+  expect(inferHistoryColumns(header.split(','))).toEqual({
     startedAt: 0,
     workoutName: 1,
     duration: 2,
@@ -28,7 +28,7 @@ test.each([
 });
 
 test('of two identical name titles, the first is the workout and the second the exercise', () => {
-  expect(guessHistoryColumns(['날짜', '운동 이름', '운동 이름'])).toMatchObject({
+  expect(inferHistoryColumns(['날짜', '운동 이름', '운동 이름'])).toMatchObject({
     workoutName: 1,
     exerciseName: 2,
   });

@@ -1,4 +1,4 @@
-import { guessColumns, type ColumnMapping, type ColumnRule } from '@/domain/imports/columns';
+import { inferColumns, type ColumnMapping, type ColumnRule } from '@/domain/imports/columns';
 
 /** The fields that a user can assign to a column. */
 export const HISTORY_FIELDS = [
@@ -99,8 +99,8 @@ const HISTORY_RULES: ColumnRule<HistoryField>[] = [
   ['workoutName', NAME],
 ];
 
-export function guessHistoryColumns(header: string[]): ColumnMapping<HistoryField> {
-  const columns = guessColumns(header, HISTORY_RULES);
+export function inferHistoryColumns(header: string[]): ColumnMapping<HistoryField> {
+  const columns = inferColumns(header, HISTORY_RULES);
   const { workoutName, exerciseName } = columns;
   if (workoutName !== undefined || exerciseName === undefined) return columns;
 

@@ -1,27 +1,16 @@
 import { sortBy } from 'es-toolkit/array';
-import { z } from 'zod';
 import type { ColumnMapping } from '@/domain/imports/columns';
 import { createDateReader } from '@/domain/imports/dates';
-import type { ImportAnswers, Reading } from '@/domain/imports/reading';
-import type { RowProblem } from '@/domain/imports/rowProblem';
-import {
-  getGroupKey,
-  listDistinctTexts,
-  readRows,
-  validateCell,
-  type CellGetter,
-} from '@/domain/imports/rows';
+import { getGroupKey, listDistinctTexts, readRows, type CellGetter } from '@/domain/imports/rows';
 import { parseTable, type Table } from '@/domain/imports/table';
-import type { LoggedSet } from '@/domain/train/schemas';
-import { guessHistoryColumns, type HistoryField } from './columns';
+import { inferHistoryColumns, type HistoryField } from './columns';
 import type { ImportedLog } from './importedLog';
 import { LogBuilder } from './LogBuilder';
 import { MeasureReader } from './MeasureReader';
-import { inferDecimalMark, KG_PER_UNIT, KM_PER_UNIT, readCount } from '@/domain/imports/quantities';
+import { inferDecimalMark, KG_PER_UNIT, KM_PER_UNIT } from '@/domain/imports/quantities';
+import type { ImportAnswers, ReadResult } from '@/domain/imports/readResult';
 import { readLogFields } from './readLogFields';
-import { findSetType, getSetLabel, isAnnotationRow, readSetValues } from './readSet';
-
-const setCountSchema = z.int().min(1).max(50);
+import { SetReader } from './SetReader';
 
 interface HistoryOptions {
   /** The zone of dates that have no UTC offset. */
@@ -31,14 +20,14 @@ interface HistoryOptions {
 }
 
 export function parseHistoryTable(text: string): Table {
-  return parseTable(text, guessHistoryColumns);
+  return parseTable(text, inferHistoryColumns);
 }
 
 export async function readHistory(
   table: Table,
   columns: ColumnMapping<HistoryField>,
   { timeZone, now, answers }: HistoryOptions
-): Promise<Reading<ImportedLog>> {
+): Promise<ReadResult<ImportedLog>> {
   const dateTexts = listDistinctTexts(table, [columns.startedAt, columns.endedAt]);
   const dates = createDateReader(dateTexts, timeZone, answers.dateOrder);
   const numberColumns = [
@@ -52,32 +41,8 @@ export async function readHistory(
   const weights = new MeasureReader(KG_PER_UNIT, decimalMark, answers.weightUnit ?? 'kg');
   const distances = new MeasureReader(KM_PER_UNIT, decimalMark, answers.distanceUnit ?? 'km');
   const isOwnExport = columns.logId !== undefined;
-
+  const setReader = new SetReader({ weights, distances }, isOwnExport);
   const builders = new Map<string, LogBuilder>();
-  const adjustedRows: RowProblem[] = [];
-
-  function readSets(
-    getCell: CellGetter<HistoryField>,
-    rowNumber: number
-  ): Omit<LoggedSet, 'exerciseIndex'>[] {
-    const label = getSetLabel(getCell);
-    if (isOwnExport && label.text === '') return [];
-
-    const values = readSetValues(getCell, { weights, distances }, isOwnExport);
-    const type = findSetType(label.text);
-    if (!type) {
-      if (isAnnotationRow(getCell, values)) return [];
-      adjustedRows.push({
-        rowNumber,
-        reason: 'unknown_set_type',
-        column: label.column,
-        value: label.text,
-      });
-    }
-    const countCell = getCell('setCount');
-    const length = validateCell(countCell, setCountSchema, readCount(countCell) ?? 1);
-    return Array.from({ length }, () => ({ type: type ?? 'normal', ...values }));
-  }
 
   function readRow(getCell: CellGetter<HistoryField>, rowNumber: number): void {
     const startedAt = dates.readDate(getCell('startedAt')).toMillis();
@@ -86,19 +51,17 @@ export async function readHistory(
 
     const builder =
       builders.get(key) ?? new LogBuilder(readLogFields(getCell, dates, decimalMark, now));
-    builder.addRow(getCell, readSets(getCell, rowNumber));
+    builder.addRow(getCell, setReader.readSets(getCell, rowNumber));
     builders.set(key, builder);
   }
 
   const minimumCellCount = Math.max(columns.weight ?? 0, columns.reps ?? 0) + 1;
   const unreadableRows = await readRows(table, columns, readRow, minimumCellCount);
+  const logs = [...builders.values()].map((builder) => builder.buildLog());
   return {
-    records: sortBy(
-      [...builders.values()].map((builder) => builder.buildLog()),
-      ['startedAt']
-    ),
+    records: sortBy(logs, ['startedAt']),
     unreadableRows,
-    adjustedRows,
+    adjustedRows: setReader.adjustedRows,
     questions: {
       needsWeightUnit: weights.isUnitMissing,
       needsDistanceUnit: distances.isUnitMissing,

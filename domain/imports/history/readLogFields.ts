@@ -43,12 +43,10 @@ export function readLogFields(
     return validateCell(getCell(field), shape[property], getCell(field).text || null);
   }
 
-  const [sport, moving, distance, kcal] = [
-    getCell('sport'),
-    getCell('movingSeconds'),
-    getCell('totalDistanceKm'),
-    getCell('kcal'),
-  ];
+  const sport = getCell('sport');
+  const moving = getCell('movingSeconds');
+  const distance = getCell('totalDistanceKm');
+  const kcal = getCell('kcal');
   return {
     sourceId: getCell('logId').text || null,
     name: readOptionalText('workoutName', 'name'),

@@ -12,7 +12,7 @@ const SPORT_PATTERNS: [Sport, RegExp][] = [
   ['skiing', /^[237]$|\bski(ing)?$|esqui/],
 ];
 
-export function guessSport(text: string): Sport | undefined {
+export function inferSport(text: string): Sport | undefined {
   const normalizedText = normalizeTitle(text);
   return SPORT_PATTERNS.find(([, pattern]) => pattern.test(normalizedText))?.[0];
 }

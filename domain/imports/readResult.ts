@@ -11,7 +11,7 @@ export interface ImportAnswers {
   dateOrder?: DateOrder;
 }
 
-/** What a file does not specify. A reading is provisional until each of these is answered. */
+/** What a file does not specify. A result is provisional until each of these is answered. */
 export interface ImportQuestions {
   needsWeightUnit: boolean;
   needsDistanceUnit: boolean;
@@ -25,7 +25,7 @@ export const NO_QUESTIONS: ImportQuestions = {
 };
 
 /** What every reader returns. Each row of the file is in `records` or in `unreadableRows`. */
-export interface Reading<ImportedRecord> {
+export interface ReadResult<ImportedRecord> {
   records: ImportedRecord[];
   unreadableRows: RowProblem[];
   /** Rows that were read with an assumption. */
