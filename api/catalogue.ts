@@ -11,16 +11,16 @@ import { getEarliestOverlappingStart } from '@/domain/catalogue/sessions';
 import type { TimeSpan } from '@/domain/core/timeSpan';
 import type { QuerySpec } from './core/query';
 
-/** Matches the sessions that start from `start` (inclusive) to `end` (exclusive). */
+/** Matches the sessions that start within the given span. */
 export function buildSessionsQuery(
   businessId: string,
-  { start, end }: { start: number; end: number },
+  { startsAt, endsAt }: TimeSpan,
   instructorId: string | null = null
 ): QuerySpec<Session> {
   const where: QuerySpec<Session>['where'] = [
     ['businessId', '==', businessId],
-    ['startsAt', '>=', start],
-    ['startsAt', '<', end],
+    ['startsAt', '>=', startsAt],
+    ['startsAt', '<', endsAt],
   ];
   if (instructorId !== null) where.push(['instructorId', '==', instructorId]);
   return { collection: sessionCollection, where, orderBy: [['startsAt', 'asc']] };

@@ -4,6 +4,7 @@ import {
   type Booking,
   type WaitlistEntry,
 } from '@/domain/bookings/schemas';
+import type { TimeSpan } from '@/domain/core/timeSpan';
 import type { QuerySpec } from './core/query';
 
 // The rules admit an instructor only to queries that name both the business and the sessions.
@@ -36,14 +37,14 @@ export function buildSessionWaitlistQuery(
 
 export function buildBookingsInRangeQuery(
   businessId: string,
-  { start, end }: { start: number; end: number }
+  { startsAt, endsAt }: TimeSpan
 ): QuerySpec<Booking> {
   return {
     collection: bookingCollection,
     where: [
       ['businessId', '==', businessId],
-      ['startsAt', '>=', start],
-      ['startsAt', '<', end],
+      ['startsAt', '>=', startsAt],
+      ['startsAt', '<', endsAt],
     ],
     orderBy: [
       ['startsAt', 'asc'],

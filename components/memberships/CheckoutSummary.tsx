@@ -35,6 +35,7 @@ export function CheckoutSummary({
     ? getRenewalPeriod(overdueMembership, now)
     : buildPeriod(toLocalDate(now, timeZone), plan, timeZone);
   const isPack = plan.interval === null;
+  const endDate = isPack ? toLastDate(periodEnd, timeZone) : toLocalDate(periodEnd, timeZone);
 
   return (
     <>
@@ -44,7 +45,7 @@ export function CheckoutSummary({
         <DetailRow label={t('memberships.terms.covers')} value={coverageText} />
         <DetailRow
           label={t(isPack ? 'memberships.terms.validUntil' : 'memberships.terms.nextPayment')}
-          value={formatDate((isPack ? toLastDate : toLocalDate)(periodEnd, timeZone))}
+          value={formatDate(endDate)}
         />
       </DividedList>
       <Text variant="label" color="muted">

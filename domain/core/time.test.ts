@@ -1,14 +1,17 @@
 import fc from 'fast-check';
-import { getCalendarRange, getRangeBounds, HOUR_MS, toLocalDate } from './time';
+import { getCalendarRange, toTimeSpan, HOUR_MS, toLocalDate } from './time';
 
 test('a week runs from Monday to Sunday', () => {
   expect(getCalendarRange('2027-01-10', 'week')).toEqual({ from: '2027-01-04', to: '2027-01-10' });
 });
 
 test('the day on which daylight saving starts has 23 hours', () => {
-  const { start, end } = getRangeBounds({ from: '2027-03-28', to: '2027-03-28' }, 'Europe/Madrid');
+  const { startsAt, endsAt } = toTimeSpan(
+    { from: '2027-03-28', to: '2027-03-28' },
+    'Europe/Madrid'
+  );
 
-  expect(end - start).toBe(23 * HOUR_MS);
+  expect(endsAt - startsAt).toBe(23 * HOUR_MS);
 });
 
 test('every timestamp lies within the bounds of its local date', () => {
@@ -18,9 +21,9 @@ test('every timestamp lies within the bounds of its local date', () => {
   fc.assert(
     fc.property(timestamps, timeZones, (timestamp, timeZone) => {
       const date = toLocalDate(timestamp, timeZone);
-      const { start, end } = getRangeBounds({ from: date, to: date }, timeZone);
-      expect(timestamp).toBeGreaterThanOrEqual(start);
-      expect(timestamp).toBeLessThan(end);
+      const { startsAt, endsAt } = toTimeSpan({ from: date, to: date }, timeZone);
+      expect(timestamp).toBeGreaterThanOrEqual(startsAt);
+      expect(timestamp).toBeLessThan(endsAt);
     }),
     { seed: 1 }
   );

@@ -1,4 +1,5 @@
 import { DateTime, type DurationLike } from 'luxon';
+import type { TimeSpan } from './timeSpan';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -88,10 +89,9 @@ export function listDates(range: DateRange): string[] {
   return Array.from({ length: countDays(range) }, (_, days) => addToDate(range.from, { days }));
 }
 
-/** Returns the timestamps that bound `range` in `timeZone`: `start` inclusive, `end` exclusive. */
-export function getRangeBounds(range: DateRange, timeZone: string): { start: number; end: number } {
+export function toTimeSpan(range: DateRange, timeZone: string): TimeSpan {
   return {
-    start: getDayStart(range.from, timeZone),
-    end: getDayStart(addToDate(range.to, { days: 1 }), timeZone),
+    startsAt: getDayStart(range.from, timeZone),
+    endsAt: getDayStart(addToDate(range.to, { days: 1 }), timeZone),
   };
 }

@@ -39,7 +39,10 @@ export function searchFoods(
 
   return foods
     .filter((food) => matchesSearch(food.name, searchText))
-    .sort((a, b) => getLastUse(b.id) - getLastUse(a.id) || a.name.localeCompare(b.name))
+    .sort(
+      (first, second) =>
+        getLastUse(second.id) - getLastUse(first.id) || first.name.localeCompare(second.name)
+    )
     .map((food) => ({
       ...food,
       suggestedGrams: latestEntries.get(food.id)?.grams ?? DEFAULT_PORTION_GRAMS,

@@ -6,7 +6,7 @@ import { businessCollection } from '@/domain/business/schemas';
 import { sessionCollection, type Session } from '@/domain/catalogue/schemas';
 import { isActiveSession } from '@/domain/catalogue/sessions';
 import { MAX_DISJUNCTION_COUNT } from '@/domain/core/queryLimits';
-import { getCalendarRange, getRangeBounds, HOUR_MS } from '@/domain/core/time';
+import { getCalendarRange, toTimeSpan, HOUR_MS } from '@/domain/core/time';
 import { getStaffMonthContract } from '@/domain/staff/contracts';
 import { getStaffId, staffCollection } from '@/domain/staff/schemas';
 import { defineCallable } from '@/functions/core/callable';
@@ -29,13 +29,13 @@ export const getStaffMonth = defineCallable(getStaffMonthContract, async (input,
     getDocument(db, businessCollection, input.businessId),
     getDocument(db, staffCollection, getStaffId(input.businessId, input.userId)),
   ]);
-  const { start, end } = getRangeBounds(getCalendarRange(input.date, 'month'), timeZone);
+  const month = toTimeSpan(getCalendarRange(input.date, 'month'), timeZone);
   const startedSessions = await listDocuments(
     getCollection(db, sessionCollection)
       .where('businessId', '==', member.businessId)
       .where('instructorId', '==', member.userId)
-      .where('startsAt', '>=', start)
-      .where('startsAt', '<', Math.min(end, clock.now()))
+      .where('startsAt', '>=', month.startsAt)
+      .where('startsAt', '<', Math.min(month.endsAt, clock.now()))
   );
   const sessions = startedSessions.filter(isActiveSession);
 

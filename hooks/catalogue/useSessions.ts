@@ -3,7 +3,7 @@ import type { Business } from '@/domain/business/schemas';
 import { listFacilitySlots } from '@/domain/catalogue/facilitySlots';
 import type { Facility, Session } from '@/domain/catalogue/schemas';
 import { isActiveSession, isVacantRental } from '@/domain/catalogue/sessions';
-import { getRangeBounds, type DateRange } from '@/domain/core/time';
+import { toTimeSpan, type DateRange } from '@/domain/core/time';
 import { getEnclosingSpan, hasOverlap, type TimeSpan } from '@/domain/core/timeSpan';
 import { mapLoadable, type Loadable } from '@/hooks/core/loadable';
 import { useLiveQuery } from '@/hooks/core/useLiveData';
@@ -17,8 +17,8 @@ export function useSessions(
   range: DateRange,
   instructorId: string | null = null
 ): Loadable<Session[]> {
-  const bounds = getRangeBounds(range, business.timeZone);
-  const sessions = useLiveQuery(buildSessionsQuery(business.id, bounds, instructorId));
+  const span = toTimeSpan(range, business.timeZone);
+  const sessions = useLiveQuery(buildSessionsQuery(business.id, span, instructorId));
   return mapLoadable(sessions, (data) => data.filter((session) => !isVacantRental(session)));
 }
 

@@ -22,12 +22,12 @@ export function useArrivalSearch(searchText: string): Loadable<Booking[]> {
 
   // Rounded, so that the listeners restart hourly instead of every minute.
   const hourStart = now - (now % HOUR_MS);
-  const bounds = {
-    start: hourStart - SEARCH_RADIUS_MS,
-    end: hourStart + HOUR_MS + SEARCH_RADIUS_MS,
+  const span = {
+    startsAt: hourStart - SEARCH_RADIUS_MS,
+    endsAt: hourStart + HOUR_MS + SEARCH_RADIUS_MS,
   };
   const ownSessions = useLiveQuery(
-    isManager ? null : buildSessionsQuery(business.id, bounds, staff.userId)
+    isManager ? null : buildSessionsQuery(business.id, span, staff.userId)
   );
 
   function sortByProximity<T extends { startsAt: number }>(items: T[]): T[] {
@@ -41,7 +41,7 @@ export function useArrivalSearch(searchText: string): Loadable<Booking[]> {
   const instructorQuery =
     sessionIds.length > 0 ? buildSessionBookingsQuery(business.id, sessionIds) : null;
   const bookings = useLiveQuery(
-    isManager ? buildBookingsInRangeQuery(business.id, bounds) : instructorQuery
+    isManager ? buildBookingsInRangeQuery(business.id, span) : instructorQuery
   );
 
   if (!isManager && !instructorQuery) return mapLoadable(ownSessions, () => []);

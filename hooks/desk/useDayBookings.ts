@@ -1,6 +1,6 @@
 import { buildBookingsInRangeQuery } from '@/api/desk';
 import type { Booking } from '@/domain/bookings/schemas';
-import { getRangeBounds } from '@/domain/core/time';
+import { toTimeSpan } from '@/domain/core/time';
 import { useClub } from '@/hooks/business/useClub';
 import type { PagedLoadable } from '@/hooks/core/loadable';
 import { useLivePagedQuery } from '@/hooks/core/useLiveData';
@@ -8,6 +8,6 @@ import { useLivePagedQuery } from '@/hooks/core/useLiveData';
 export function useDayBookings(date: string): PagedLoadable<Booking> {
   const { id, timeZone } = useClub().business;
   return useLivePagedQuery(
-    buildBookingsInRangeQuery(id, getRangeBounds({ from: date, to: date }, timeZone))
+    buildBookingsInRangeQuery(id, toTimeSpan({ from: date, to: date }, timeZone))
   );
 }
