@@ -9,12 +9,6 @@ module.exports = {
   corePlugins: { fontWeight: false },
   theme: {
     colors,
-    fontFamily: {
-      sans: ['PlusJakartaSans_400Regular'],
-      medium: ['PlusJakartaSans_500Medium'],
-      semibold: ['PlusJakartaSans_600SemiBold'],
-      bold: ['PlusJakartaSans_700Bold'],
-    },
     fontSize: {
       hero: ['32px', '40px'],
       stat: ['28px', '36px'],
@@ -29,6 +23,13 @@ module.exports = {
       tab: ['10px', '14px'],
     },
     extend: {
+      // Outside `extend`, NativeWind's preset would replace `sans` with the system font on a phone.
+      fontFamily: {
+        sans: ['PlusJakartaSans_400Regular'],
+        medium: ['PlusJakartaSans_500Medium'],
+        semibold: ['PlusJakartaSans_600SemiBold'],
+        bold: ['PlusJakartaSans_700Bold'],
+      },
       borderRadius: { thumbnail: '12px', control: '16px', sheet: '24px' },
       maxWidth: { page: '640px', wide: '1200px' },
     },

@@ -51,7 +51,7 @@ export function TabBar({
               role="tab"
               aria-selected={isActive}
               onPress={onPress}
-              className="flex-auto basis-12 items-center justify-end gap-1 active:opacity-70">
+              className="shrink grow basis-12 items-center justify-end gap-1 active:opacity-70">
               {icon}
               <Text
                 variant="tab"

@@ -27,7 +27,7 @@ export function SegmentedControl<const Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-auto items-center justify-center rounded-thumbnail px-2 active:opacity-70 ${isSelected ? 'bg-white' : ''}`}>
+            className={`min-h-11 shrink grow items-center justify-center rounded-thumbnail px-2 active:opacity-70 ${isSelected ? 'bg-white' : ''}`}>
             <Text
               variant="labelStrong"
               color={isSelected ? 'brand' : 'muted'}
