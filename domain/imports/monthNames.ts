@@ -1,18 +1,31 @@
 import { memoize } from 'es-toolkit/function';
-import { Info } from 'luxon';
-import { normalizeText } from '@/domain/core/text';
+import { range } from 'es-toolkit/math';
+import { splitDate } from './dateParts';
 
 const LANGUAGES = 'en es pt de fr it nl ca sv da nb pl cs sk hr ro hu tr fi el ru uk id'.split(' ');
 
 /** Abbreviations in use that are not a prefix of the month's name. */
 const IRREGULAR_ABBREVIATIONS: Record<string, number> = { mrz: 3, mrt: 3 };
 
-const listMonthSpellings = memoize((locale: string): string[][] =>
-  [
-    Info.months('long', { locale }),
-    Info.monthsFormat('long', { locale }),
-    Info.monthsFormat('short', { locale }),
-  ].map((names) => names.map(normalizeText))
+/** Many languages inflect the month when it follows a day. */
+const MONTH_FORMATS: Intl.DateTimeFormatOptions[] = [
+  { month: 'long' },
+  { month: 'short' },
+  { month: 'long', day: 'numeric' },
+  { month: 'short', day: 'numeric' },
+];
+
+/** Luxon's `Info.months` relies on `formatToParts`, which mislabels months in Hermes on iOS. */
+function listMonthNames(language: string, options: Intl.DateTimeFormatOptions): string[] {
+  const dateFormat = new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' });
+  return range(12).map((monthIndex) => {
+    const { words } = splitDate(dateFormat.format(Date.UTC(2000, monthIndex)));
+    return words.at(-1) ?? '';
+  });
+}
+
+const listMonthSpellings = memoize((language: string): string[][] =>
+  MONTH_FORMATS.map((options) => listMonthNames(language, options))
 );
 
 function findMonth(word: string, language: string): number | undefined {
