@@ -17,6 +17,7 @@ import { i18n } from '@/locales/i18n';
 import { queryClient } from '@/store/queryClient';
 import { SignedOutNavigator } from './auth/SignedOutNavigator';
 import { ErrorBoundary } from './ErrorBoundary';
+import { LaunchScreen } from './LaunchScreen';
 
 // On the web this is a separate file, which is not downloaded before sign-in.
 const SignedInApp = lazy(() => import('./SignedInApp'));
@@ -32,7 +33,7 @@ function AppContent(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const identity = useIdentityListener();
 
-  if (identity === undefined || !(areFontsLoaded || fontError)) return <Spinner />;
+  if (identity === undefined || !(areFontsLoaded || fontError)) return <LaunchScreen />;
   if (identity === null) return <SignedOutNavigator />;
   return (
     <Suspense fallback={<Spinner />}>

@@ -2,10 +2,11 @@ import 'intl-pluralrules';
 import '@/global.css';
 import { registerRootComponent } from 'expo';
 import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
 import { setServices, type Services } from '@/api/core/services';
 import { toLocale } from '@/domain/core/locale';
 import { i18n } from '@/locales/i18n';
-import { startConnectivityMonitor } from '@/utility/connectivity';
+import { startConnectivityMonitor, startForegroundMonitor } from '@/utility/connectivity';
 import { startCrashReports } from '@/utility/crashReports';
 import { App } from './App';
 import { StartupErrorScreen } from './StartupErrorScreen';
@@ -21,5 +22,7 @@ export function registerApp(createServices: () => Services): void {
     return;
   }
   startConnectivityMonitor();
+  startForegroundMonitor();
+  void SplashScreen.preventAutoHideAsync();
   registerRootComponent(App);
 }

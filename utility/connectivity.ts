@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
 /** Feeds NetInfo into TanStack Query's online state, which the whole app reads. */
 export function startConnectivityMonitor(): void {
@@ -8,6 +9,16 @@ export function startConnectivityMonitor(): void {
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false))
   );
+}
+
+/** Makes TanStack Query refetch stale data when the app returns to the foreground. */
+export function startForegroundMonitor(): void {
+  AppState.addEventListener('change', (state) => {
+    const isActive = state === 'active';
+    // iOS does not report a change of network that happens while the app is suspended.
+    if (isActive) void NetInfo.refresh();
+    focusManager.setFocused(isActive);
+  });
 }
 
 export function isOnline(): boolean {
