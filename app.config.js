@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { withAccentColor, withStorageLimit } = require('./config/androidPlugins');
 const colors = require('./config/colors.json');
 const { applicationId } = require('./config/identifiers.json');
 const { permissions } = require('./locales/en/settings.json');
@@ -33,6 +34,16 @@ const PERMISSION_PLUGINS = [
   ],
 ];
 
+// This plugin uploads source maps, and fails the native build when it has no Sentry project.
+const SENTRY_PLUGINS = process.env.SENTRY_ORG
+  ? [
+      [
+        '@sentry/react-native/expo',
+        { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
+      ],
+    ]
+  : [];
+
 /** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
 module.exports = function createAppConfig({ projectRoot }) {
   // Expo resolves paths from `projectRoot`, which is dev/ for the development entry.
@@ -59,6 +70,8 @@ module.exports = function createAppConfig({ projectRoot }) {
     },
     android: {
       package: applicationId,
+      // A backup would copy the sign-in tokens and the queue of pending changes to another phone.
+      allowBackup: false,
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon.png'),
         monochromeImage: getImagePath('adaptive-icon.png'),
@@ -80,6 +93,9 @@ module.exports = function createAppConfig({ projectRoot }) {
     },
     plugins: [
       ...PERMISSION_PLUGINS,
+      ...SENTRY_PLUGINS,
+      withAccentColor,
+      withStorageLimit,
       'expo-web-browser',
       ['expo-localization', { supportedLocales: ['en', 'es'] }],
       ['expo-notifications', { icon: getImagePath('notification-icon.png'), color: colors.brand }],
@@ -90,10 +106,6 @@ module.exports = function createAppConfig({ projectRoot }) {
       [
         'react-native-maps',
         { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY },
-      ],
-      [
-        '@sentry/react-native/expo',
-        { organization: process.env.SENTRY_ORG ?? '', project: process.env.SENTRY_PROJECT ?? '' },
       ],
     ],
   };

@@ -24,14 +24,17 @@ function enqueueOperation(operation: () => Promise<unknown>): void {
     .catch((error: unknown) => reportError(error, 'update local notifications'));
 }
 
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('notices.channelName'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 async function requestPermission(): Promise<void> {
   // Android shows its permission prompt only once a channel exists.
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: i18n.t('notices.channelName'),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
+  await createChannel();
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
@@ -43,6 +46,8 @@ function submitNotification(
   enqueueOperation(async () => {
     const { granted } = await Notifications.getPermissionsAsync();
     if (!granted) return;
+    // Android 12 and earlier grant the permission without `requestPermission`.
+    await createChannel();
     const content = { title, body, sound: true, data: path ? { path } : {} };
     await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger });
   });

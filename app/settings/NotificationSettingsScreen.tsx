@@ -10,6 +10,8 @@ import { usePreferences } from '@/hooks/auth/useAccount';
 import { usePreferenceUpdate } from '@/hooks/settings/useSettings';
 import { localNotifications } from '@/utility/localNotifications';
 
+const ANDROID_14_API_LEVEL = 34;
+
 function DeliveryHint(): ReactNode {
   const { t } = useTranslation();
   if (Platform.OS === 'web') return <Banner message={t('settings.notifications.browserHint')} />;
@@ -19,6 +21,21 @@ function DeliveryHint(): ReactNode {
       action={{
         label: t('settings.notifications.openSystemSettings'),
         onPress: () => void Linking.openSettings(),
+      }}
+    />
+  );
+}
+
+/** From Android 14, only the user can allow the exact alarms that end a rest on time. */
+function ExactAlarmHint(): ReactNode {
+  const { t } = useTranslation();
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_14_API_LEVEL) return null;
+  return (
+    <Banner
+      message={t('settings.notifications.exactAlarmHint')}
+      action={{
+        label: t('settings.notifications.allowExactAlarms'),
+        onPress: () => void Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
       }}
     />
   );
@@ -49,6 +66,7 @@ export function NotificationSettingsScreen(): ReactNode {
       </DividedList>
       <ErrorBanner error={preferenceUpdate.error} />
       <DeliveryHint />
+      {preferences.restTimerAlerts && <ExactAlarmHint />}
     </Page>
   );
 }
