@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccountLinks } from '@/components/explore/AccountLinks';
-import { IS_MAP_AVAILABLE } from '@/components/explore/BusinessMap';
+import { isMapAvailable } from '@/components/explore/BusinessMap';
 import { OriginPicker } from '@/components/explore/OriginPicker';
 import { SearchResults } from '@/components/explore/SearchResults';
 import { InboxButton } from '@/components/notices/InboxButton';
@@ -41,7 +41,7 @@ export function ExploreScreen(): ReactNode {
       layout="fill"
       actions={
         <>
-          {IS_MAP_AVAILABLE && (
+          {isMapAvailable() && (
             <Button
               variant="tinted"
               size="small"

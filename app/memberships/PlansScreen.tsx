@@ -89,7 +89,7 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactNode {
       }>
       <List
         source={plans}
-        renderItem={(plan) => <EditablePlanRow plan={plan} />}
+        renderItem={(plan) => <EditablePlanRow key={plan.id} plan={plan} />}
         empty={{ icon: showsArchived ? Archive : Ticket, ...emptyState }}
       />
     </Page>

@@ -7,7 +7,9 @@ import { fitRegion } from '@/domain/explore/mapRegion';
 import type { BusinessMapProps } from './BusinessMap.types';
 
 /** iOS uses Apple Maps, which needs no key. Google Maps crashes on Android without one. */
-export const IS_MAP_AVAILABLE = Platform.OS !== 'android' || GOOGLE_MAPS_ANDROID_KEY !== null;
+export function isMapAvailable(): boolean {
+  return Platform.OS !== 'android' || GOOGLE_MAPS_ANDROID_KEY !== null;
+}
 
 export function BusinessMap({ origin, businesses, onSelect }: BusinessMapProps): ReactNode {
   const { lat, lng, latSpan, lngSpan } = fitRegion(origin, businesses);

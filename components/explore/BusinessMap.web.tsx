@@ -8,11 +8,13 @@ import { createProjection } from '@/domain/explore/projection';
 import type { BusinessMapProps } from './BusinessMap.types';
 import { DistanceRings } from './DistanceRings';
 
-export const IS_MAP_AVAILABLE = true;
-
 const MARKER_SIZE = 44;
 /** With more markers their names would overlap, so only the selected one is named. */
 const MAX_NAMED_MARKERS = 8;
+
+export function isMapAvailable(): boolean {
+  return true;
+}
 
 /** A browser has no map tiles, so the markers are plotted over distance rings around the origin. */
 export function BusinessMap({

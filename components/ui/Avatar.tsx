@@ -32,7 +32,13 @@ export function Avatar({ name, imageUri, size = 'medium' }: AvatarProps): ReactN
         {getInitials(name)}
       </Text>
       {imageUri ? (
-        <Image source={{ uri: imageUri }} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: imageUri }}
+          alt=""
+          recyclingKey={name}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

@@ -5,6 +5,8 @@ import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { INTL_LOCALES } from '@/domain/core/formatter';
+import { toLocale } from '@/domain/core/locale';
 import { DEVICE_TIME_ZONE, toLocalDate, toLocalTime } from '@/domain/core/time';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { Button } from './Button';
@@ -71,7 +73,7 @@ export function DateTimeField({
               {...pickerOptions}
               value={sheetDate}
               display={mode === 'date' ? 'inline' : 'spinner'}
-              locale={i18n.language}
+              locale={INTL_LOCALES[toLocale(i18n.language)]}
               accentColor={colors.brand}
               themeVariant="light"
               onValueChange={(_, date) => setSheetDate(date)}

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
 
 interface HeaderProps {
   title: string;
@@ -17,6 +18,8 @@ interface HeaderProps {
 export function Header({ title, actions, onBack }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  useHardwareBack(isFocused ? onBack : undefined);
   return (
     <View className="min-h-14 flex-row items-center gap-2 pl-2 pr-4">
       <View className="pr-2">

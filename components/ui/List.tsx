@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Loadable, PagedLoadable } from '@/hooks/core/loadable';
 import { ErrorBanner } from './Banner';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { SCROLL_KEYBOARD_PROPS } from './keyboardProps';
 import { LoadableView } from './LoadableView';
 import { Spinner } from './Spinner';
 
@@ -40,7 +41,7 @@ export function List<T extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <View className="px-4 pb-3">{renderItem(item, index)}</View>}
       onEndReached={items.loadMore}
-      keyboardShouldPersistTaps="handled"
+      {...SCROLL_KEYBOARD_PROPS}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header ? <View className="gap-4 px-4 pb-4">{header}</View> : null}
       ListEmptyComponent={

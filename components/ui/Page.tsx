@@ -8,6 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, TabHeader } from './Header';
+import { SCROLL_KEYBOARD_PROPS } from './keyboardProps';
 
 const GUTTER = 16;
 
@@ -82,7 +83,7 @@ export function Page({
             <>
               <KeyboardAwareScrollView
                 bottomOffset={footerHeight + 2 * GUTTER}
-                keyboardShouldPersistTaps="handled"
+                {...SCROLL_KEYBOARD_PROPS}
                 contentContainerStyle={{ flexGrow: 1 }}>
                 <View className="grow gap-4 px-4 pb-6 pt-1">{children}</View>
               </KeyboardAwareScrollView>

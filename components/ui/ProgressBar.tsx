@@ -13,6 +13,7 @@ export function ProgressBar({ ratio, label }: ProgressBarProps): ReactNode {
   const percent = Math.round(clamp(ratio || 0, 0, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -8,12 +8,14 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { InputComponentContext } from './Input';
 import { SheetTextInput } from './SheetTextInput';
 import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
+import { useRouteChange } from './useRouteChange';
 
 const MAX_SHEET_WIDTH = 560;
 const TOP_MARGIN = 24;
@@ -59,14 +61,9 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): Re
     modal.current?.present();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modal.current?.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(onClose);
+  // A link or a notification can open another screen below the sheet.
+  useRouteChange(onClose);
 
   // The modal also reports the end of the closing animation that follows an unmount.
   function handleDismiss(): void {

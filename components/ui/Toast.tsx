@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { Refusal } from '@/domain/core/refusal';
@@ -9,6 +10,8 @@ import { Touchable } from './Touchable';
 
 /** Clears the tab bar and a page's bottom action. */
 const BOTTOM_OFFSET = 152;
+/** Clears a page's bottom action, which stays above the keyboard. */
+const KEYBOARD_OFFSET = 88;
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
@@ -68,13 +71,16 @@ function renderToast({
 /** Mounted once, above every screen and sheet. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` does nothing on Android.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     // The hidden toast rests below the window, which would otherwise make the page scrollable.
     <View style={styles.overlay}>
       <Toast
         config={{ message: renderToast }}
         position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        avoidKeyboard={false}
+        bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
       />
     </View>
   );

@@ -9,7 +9,7 @@ import {
   type UnitSystem,
 } from './units';
 
-const INTL_LOCALES: Record<Locale, string> = { en: 'en-GB', es: 'es-ES' };
+export const INTL_LOCALES: Record<Locale, string> = { en: 'en-GB', es: 'es-ES' };
 
 const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },

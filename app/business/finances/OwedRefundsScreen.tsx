@@ -63,7 +63,7 @@ export function OwedRefundsScreen(): ReactNode {
     <Page title={t('payments.owed.title')} layout="fill">
       <List
         source={refunds}
-        renderItem={(refund) => <OwedRefundCard refund={refund} />}
+        renderItem={(refund) => <OwedRefundCard key={refund.id} refund={refund} />}
         empty={{
           icon: HandCoins,
           title: t('payments.owed.empty'),

@@ -45,7 +45,7 @@ export function RoutineCard({ overview, today }: RoutineCardProps): ReactNode {
             {routine.exercises.map(getName).join(', ')}
           </Text>
         </Touchable>
-        <RoutineMenu routine={routine} />
+        <RoutineMenu key={routine.id} routine={routine} />
       </View>
       <View className="flex-row items-center gap-3 px-4 pb-4 pt-3">
         <View className="flex-1 gap-1.5">
