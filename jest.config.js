@@ -8,14 +8,47 @@ const nodeProject = {
   modulePathIgnorePatterns,
 };
 
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@?firebase',
+  'standard-navigation',
+];
+
+function createSwcTransform(parser) {
+  const react = { runtime: 'automatic', importSource: 'nativewind' };
+  const jsc = {
+    target: 'es2022',
+    parser,
+    transform: { react, useDefineForClassFields: false },
+  };
+  return ['@swc/jest', { jsc }];
+}
+
 function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
+    globalSetup: '<rootDir>/test/phone/support/compileStyles.js',
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/setUp.ts'],
+    // SWC is many times faster than the preset's Babel. The first pattern that matches applies.
+    transform: {
+      '/node_modules/@?react-native(-community)?/.+\\.js$': createSwcTransform({
+        syntax: 'flow',
+        jsx: true,
+        components: true,
+        enums: true,
+      }),
+      '\\.(m?js|tsx)$': createSwcTransform({ syntax: 'typescript', tsx: true }),
+      '\\.ts$': createSwcTransform({ syntax: 'typescript' }),
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
     moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/phone/support/registerStyles.ts',
       ...moduleNameMapper,
-      // The react-native export condition selects .mjs files, which the preset does not transform.
+      // The react-native export condition selects ES modules, which would need transforming.
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },

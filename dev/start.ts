@@ -26,6 +26,15 @@ function printInstructions({ ports }: StackConfig): void {
   console.log('Ctrl-C saves the data to .dev-data and stops everything.\n');
 }
 
+function serveApp({ ports, publicHost }: StackConfig, isLanEnabled: boolean): Promise<void> {
+  const args = ['start', 'dev', '--port', String(ports.web)];
+  if (!isLanEnabled) return runExpo([...args, '--localhost']);
+
+  // Expo Go on an iPhone requires the CLI's Expo account, which offline mode does not send.
+  const env = { EXPO_OFFLINE: '0', ...process.env, REACT_NATIVE_PACKAGER_HOSTNAME: publicHost };
+  return runExpo([...args, '--lan'], { env });
+}
+
 runScript(async () => {
   const { values } = parseArgs({ options: { lan: { type: 'boolean', default: false } } });
   const config = getDevConfig(values.lan);
@@ -42,11 +51,5 @@ runScript(async () => {
   startJobs(ports);
 
   printInstructions(config);
-  await runExpo([
-    'start',
-    'dev',
-    '--port',
-    String(config.ports.web),
-    values.lan ? '--lan' : '--localhost',
-  ]);
+  await serveApp(config, values.lan);
 });

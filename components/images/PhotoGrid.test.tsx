@@ -5,7 +5,6 @@ import { I18nextProvider } from 'react-i18next';
 import { i18n } from '@/locales/i18n';
 import { PhotoGrid } from './PhotoGrid';
 
-jest.mock('@/api/images', () => ({ fetchImageDataUrl: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
@@ -17,7 +16,7 @@ const UNDETERMINED = { status: 'undetermined', granted: false };
 
 function renderPhotoGrid(permission, requestPermission = jest.fn()) {
   useMediaLibraryPermissions.mockReturnValue([permission, requestPermission, jest.fn()]);
-  const queryClient = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
+  const queryClient = new QueryClient();
   render(
     <I18nextProvider i18n={i18n}>
       <QueryClientProvider client={queryClient}>

@@ -51,6 +51,9 @@ export function createStackConfig(name: string, defaultPortBase: number): StackC
 }
 
 function findLanAddress(): string {
+  // Expo's own variable, for a computer whose first interface is a VPN or a container bridge.
+  if (process.env.REACT_NATIVE_PACKAGER_HOSTNAME) return process.env.REACT_NATIVE_PACKAGER_HOSTNAME;
+
   const addresses = Object.values(networkInterfaces()).flat();
   const lanAddress = addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal);
   if (!lanAddress) throw new Error('--lan needs a network connection, and none was found.');

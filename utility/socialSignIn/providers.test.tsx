@@ -9,16 +9,6 @@ jest.mock('expo-web-browser', () => ({
   maybeCompleteAuthSession: jest.fn(),
   openAuthSessionAsync: jest.fn(),
 }));
-jest.mock('expo-crypto', () => {
-  const crypto = jest.requireActual('node:crypto');
-  return {
-    ...jest.requireActual('expo-crypto'),
-    randomUUID: crypto.randomUUID,
-    getRandomValues: crypto.randomFillSync,
-    digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
-      crypto.createHash(algorithm).update(text).digest(encoding),
-  };
-});
 
 let authorizationParams;
 

@@ -1,19 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { AppState } from 'react-native';
 import { createWorkout } from '@/domain/train/workout';
 import { useRestAlert } from '@/hooks/train/useRestAlert';
 import { i18n } from '@/locales/i18n';
 import { useIdentityStore, useProfileStore } from '@/store/account';
 import { setActiveWorkout, useWorkoutStore } from '@/store/workout';
+import { setAppState } from '@/test/phone/support/device';
 import { playSuccessHaptic } from '@/utility/haptics';
 import { RestTimerBar } from './RestTimerBar';
 
 const mockDueTimes = new Map();
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
 jest.mock('@/hooks/sync/useRecords', () => ({ useRecords: () => [] }));
 jest.mock('@/utility/haptics');
 jest.mock('@/utility/localNotifications', () => ({
@@ -46,11 +43,6 @@ function startRest({ restTimerAlerts = true } = {}) {
   );
 }
 
-function setAppState(state) {
-  AppState.currentState = state;
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
-}
-
 /** While the phone is locked, the clock advances but no timer or animation frame runs. */
 function lockPhone({ lockSeconds, unlockSeconds }) {
   act(() => jest.advanceTimersByTime(lockSeconds * 1000));
@@ -65,8 +57,7 @@ function listDueTimes() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: START_TIME });
-  jest.clearAllMocks();
+  jest.setSystemTime(START_TIME);
   mockDueTimes.clear();
 });
 
