@@ -25,7 +25,7 @@ export function getRefundKind(booking: Booking): RefundKind {
 /** Returns whether the member gets money or a credit back by cancelling at `now`. */
 export function isRefundable(booking: Booking, now: number): boolean {
   if (getRefundKind(booking) === 'none') return false;
-  return booking.wasMoved || isBeforeRefundDeadline(booking.startsAt, now);
+  return booking.wasMoved ? now < booking.startsAt : isBeforeRefundDeadline(booking.startsAt, now);
 }
 
 /** Returns whether the member loses money or a credit by cancelling at `now`. */

@@ -1,5 +1,7 @@
 import { createFacility } from '@/dev/fixtures/catalogue';
 import { createClient } from '@/dev/fixtures/clients';
+import { insertDocument } from '@/dev/fixtures/insertDocuments';
+import { bookingCollection } from '@/domain/bookings/schemas';
 import { HOUR_MS, MINUTE_MS } from '@/domain/core/time';
 import { bookWalkInContract, cancelClientBookingContract } from '@/domain/desk/contracts';
 import { paymentCollection } from '@/domain/payments/schemas';
@@ -36,6 +38,13 @@ describe('cancelling a booking at the desk', () => {
 
   test('an instructor cannot waive the loss', async () => {
     await expectRefusal(cancelBooking(club.instructor, true), 'forbidden');
+  });
+
+  test('an instructor cannot refund a moved class once it has started', async () => {
+    await insertDocument(backend, bookingCollection, { ...club.booking, wasMoved: true });
+    backend.clock.setTime(club.session.startsAt);
+
+    expect(await cancelBooking(club.instructor, false)).toMatchObject({ isRefunded: false });
   });
 });
 
