@@ -1,8 +1,7 @@
-import { mkdirSync, watch, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { context } from 'esbuild';
 import functionsManifest from '@/functions/package.json';
-import { buildRules } from '@/scripts/buildRules';
 import { functionsBuildOptions } from '@/scripts/functionsBuildOptions';
 import { resolveFromRoot } from '@/scripts/paths';
 import { addCleanupTask } from '@/scripts/runScript';
@@ -11,7 +10,8 @@ import { LOOPBACK, type StackConfig } from './config';
 function buildFirebaseConfig({ publicHost, ports }: StackConfig): object {
   const host = publicHost === LOOPBACK ? LOOPBACK : '0.0.0.0';
   return {
-    firestore: { rules: 'firestore.rules' },
+    // The emulator watches this file, and reloads it on every change.
+    firestore: { rules: resolveFromRoot('firestore.rules') },
     functions: { source: 'functions' },
     emulators: {
       auth: { host, port: ports.auth },
@@ -34,12 +34,6 @@ export async function createEmulatorProject(config: StackConfig): Promise<string
   mkdirSync(path.join(directory, 'functions'), { recursive: true });
   writeFileSync(path.join(directory, 'firebase.json'), JSON.stringify(buildFirebaseConfig(config)));
   writeFileSync(path.join(directory, 'functions/package.json'), JSON.stringify(functionsManifest));
-
-  function copyRules(): void {
-    writeFileSync(path.join(directory, 'firestore.rules'), buildRules());
-  }
-  copyRules();
-  watch(resolveFromRoot('rules'), () => setTimeout(copyRules, 1000));
 
   const bundler = await context({
     ...functionsBuildOptions,

@@ -1,7 +1,12 @@
+import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
-import { buildRules } from '@/scripts/buildRules';
+import { resolveFromRoot } from '@/scripts/paths';
 import { getWorkerProjectId } from './setUpBackend';
+
+export function readRules() {
+  return readFileSync(resolveFromRoot('firestore.rules'), 'utf8');
+}
 
 /** Returns a function that opens the database of `setUpBackend` as a device of `account`. */
 export function setUpRules() {
@@ -11,7 +16,7 @@ export function setUpRules() {
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
       projectId: getWorkerProjectId(),
-      firestore: { rules: buildRules() },
+      firestore: { rules: readRules() },
     });
   });
 

@@ -1,10 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { mapValues, pick } from 'es-toolkit/object';
-import { buildRules } from '@/scripts/buildRules';
 import { resolveFromRoot } from '@/scripts/paths';
 import { CALLER_KINDS, createCallers } from '@/test/support/createCallers';
 import { setUpBackend } from '@/test/support/setUpBackend';
-import { setUpRules } from '@/test/support/setUpRules';
+import { readRules, setUpRules } from '@/test/support/setUpRules';
 import { createDevice } from './createDevice';
 import { createDocuments } from './createDocuments';
 import { COLLECTION_POLICY } from './policy';
@@ -67,7 +66,7 @@ test('the policy has a row for every collection in the code and in the rules', (
   const collectionNames = [
     ...listDefinedCollections('domain'),
     ...listDefinedCollections('functions'),
-    ...listCaptures(buildRules(), /match \/(?!databases\/)([^/\s]+)/g),
+    ...listCaptures(readRules(), /match \/(?!databases\/)([^/\s]+)/g),
   ];
 
   expect(new Set(COLLECTION_POLICY.map((row) => row.collection))).toEqual(new Set(collectionNames));
