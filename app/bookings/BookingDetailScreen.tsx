@@ -1,4 +1,3 @@
-import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
@@ -6,11 +5,10 @@ import { AttendanceButton } from '@/components/bookings/AttendanceOffer';
 import { BookingTerms } from '@/components/bookings/BookingTerms';
 import { BookingTicket } from '@/components/bookings/BookingTicket';
 import { CancelBookingButton } from '@/components/bookings/CancelBookingButton';
+import { ClubLinkRow } from '@/components/bookings/ClubLinkRow';
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
-import { Row } from '@/components/ui/Row';
 import { canMemberCancel } from '@/domain/bookings/refunds';
 import type { Booking } from '@/domain/bookings/schemas';
 import { useBooking } from '@/hooks/bookings/useMyBookings';
@@ -43,13 +41,7 @@ export function BookingDetailScreen({
         {(booking) => (
           <>
             <BookingTicket booking={booking} now={now} />
-            <Row
-              title={booking.businessName}
-              leading={<IconTile icon={Store} />}
-              onPress={() =>
-                navigation.navigate('BusinessPage', { businessId: booking.businessId })
-              }
-            />
+            <ClubLinkRow businessId={booking.businessId} name={booking.businessName} />
             <BookingTerms booking={booking} now={now} />
           </>
         )}

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import Ticket from 'lucide-react-native/icons/ticket';
+import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
@@ -68,7 +68,7 @@ export function MyMembershipsScreen({ navigation }: ScreenProps<'MyMemberships'>
           </>
         }
         empty={{
-          icon: Ticket,
+          icon: IdCard,
           title: t('memberships.mine.empty'),
           message: t('memberships.mine.emptyHint'),
           action: isMemberWorkspace ? exploreAction : undefined,

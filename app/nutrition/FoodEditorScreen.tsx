@@ -36,6 +36,7 @@ function FoodEditor({ food }: { food: Food }): ReactNode {
   return (
     <Page
       title={t('nutrition.food.edit')}
+      actions={null}
       footer={<SubmitButton action={saveFood} label={t('common.save')} onPress={submitForm} />}>
       <FormProvider {...form}>
         <FoodFields />

@@ -68,6 +68,7 @@ function GoalEditor(): ReactNode {
   return (
     <Page
       title={t('nutrition.goals.edit')}
+      actions={null}
       footer={<SubmitButton action={saveGoal} label={t('common.save')} onPress={submitForm} />}>
       <DailyGoalFields control={control} />
       <Section title={t('nutrition.goals.bodyAndTraining')}>

@@ -47,6 +47,7 @@ export function NewFoodScreen({ navigation, route }: ScreenProps<'NewFood'>): Re
   return (
     <Page
       title={t('nutrition.food.new')}
+      actions={null}
       footer={
         <>
           <ErrorBanner error={saveFood.error ?? addMeal.error} />

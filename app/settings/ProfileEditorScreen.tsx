@@ -34,6 +34,7 @@ export function ProfileEditorScreen({ navigation }: ScreenProps<'ProfileEditor'>
   return (
     <Page
       title={t('settings.profile.edit')}
+      actions={null}
       footer={
         <SubmitButton action={profileUpdate} label={t('common.save')} onPress={submitForm} />
       }>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Ticket from 'lucide-react-native/icons/ticket';
+import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DividedList } from '@/components/ui/DividedList';
@@ -17,7 +17,7 @@ export function AccountLinks(): ReactNode {
         onPress={() => navigation.navigate('MyBookings')}
       />
       <MenuRow
-        icon={Ticket}
+        icon={IdCard}
         label={t('memberships.mine.title')}
         onPress={() => navigation.navigate('MyMemberships')}
       />

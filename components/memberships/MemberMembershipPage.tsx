@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { listMemberChanges } from '@/domain/memberships/availableChanges';
@@ -24,6 +25,19 @@ export function MemberMembershipPage({ membership }: { membership: Membership })
     MEMBER_FORMS
   );
 
+  function openClubPage(): void {
+    navigation.navigate('BusinessPage', { businessId }, { pop: true });
+  }
+
+  function renderFooter(): ReactNode {
+    if (status === 'past_due') return <OverduePayment membership={membership} />;
+    return (
+      status === 'active' && (
+        <Button label={t('memberships.subscribe.book')} onPress={openClubPage} />
+      )
+    );
+  }
+
   return (
     <MembershipPage
       membership={membership}
@@ -33,11 +47,11 @@ export function MemberMembershipPage({ membership }: { membership: Membership })
           icon={Store}
           variant="tinted"
           label={t('memberships.detail.openClub')}
-          onPress={() => navigation.navigate('BusinessPage', { businessId }, { pop: true })}
+          onPress={openClubPage}
         />
       }
       actions={isOwn ? listMemberChanges(membership).map(getAction) : []}
-      footer={isOwn && status === 'past_due' && <OverduePayment membership={membership} />}>
+      footer={isOwn && renderFooter()}>
       <Sheet {...sheet} />
     </MembershipPage>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ClubLinkRow } from '@/components/bookings/ClubLinkRow';
 import { RefundDeadlineRow } from '@/components/bookings/RefundDeadlineRow';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { DividedList } from '@/components/ui/DividedList';
@@ -34,20 +35,22 @@ export function SessionOverview({ session, business, checkout }: SessionOverview
   return (
     <>
       <HeroCard
-        label={business.name}
+        label={t(`common.sports.${session.sport}`)}
         figure={session.name}
         caption={formatSpan(session, timeZone)}
         badge={getSeatBadge()}
       />
       <SeatStatus checkout={checkout} />
+      <ClubLinkRow
+        businessId={business.id}
+        name={business.name}
+        address={`${business.address}, ${business.city}`}
+      />
       <DividedList>
         {session.instructorId !== null && session.instructorName !== null && (
           <DetailRow label={t('common.roles.instructor')} value={session.instructorName} />
         )}
-        <DetailRow
-          label={t('bookings.checkout.address')}
-          value={`${business.address}, ${business.city}`}
-        />
+
         <DetailRow
           label={t('bookings.checkout.price')}
           value={priceCents === 0 ? t('bookings.payments.free') : formatMoney(priceCents)}
