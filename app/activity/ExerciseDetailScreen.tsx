@@ -6,11 +6,13 @@ import type { ScreenProps } from '@/app/navigation/params';
 import { ExerciseChart } from '@/components/activity/ExerciseChart';
 import { ExerciseRecords } from '@/components/activity/ExerciseRecords';
 import { PerformanceCard } from '@/components/activity/PerformanceCard';
+import { MuscleMap } from '@/components/train/muscles/MuscleMap';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
 import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { listMuscleShares } from '@/domain/activity/totals';
 import { useHistoryIndex } from '@/hooks/activity/useHistoryIndex';
 import { useExercises } from '@/hooks/train/useExercises';
 
@@ -23,21 +25,24 @@ function ExerciseHeading({ exerciseId }: { exerciseId: string }): ReactNode {
   if (!name) return null;
 
   return (
-    <View className="gap-2">
-      <Text role="heading" aria-level={2} variant="greeting">
-        {name}
-      </Text>
-      {exercise && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {exercise.muscles.map((muscle, index) => (
-            <Pill
-              key={muscle}
-              tone={index === 0 ? 'brand' : 'neutral'}
-              label={t(`train.muscles.${muscle}`)}
-            />
-          ))}
-        </View>
-      )}
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1 gap-2">
+        <Text role="heading" aria-level={2} variant="greeting">
+          {name}
+        </Text>
+        {exercise && (
+          <View className="flex-row flex-wrap gap-1.5">
+            {exercise.muscles.map((muscle, index) => (
+              <Pill
+                key={muscle}
+                tone={index === 0 ? 'brand' : 'neutral'}
+                label={t(`train.muscles.${muscle}`)}
+              />
+            ))}
+          </View>
+        )}{' '}
+      </View>
+      {exercise && <MuscleMap muscleCounts={listMuscleShares(exercise.muscles)} height={120} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import type { ScreenProps } from '@/app/navigation/params';
 import { describeExercise } from '@/components/train/exercises/describeExercise';
 import { ExerciseListPage } from '@/components/train/exercises/ExerciseListPage';
 import { SelectableExerciseRow } from '@/components/train/exercises/SelectableExerciseRow';
+import { MuscleThumbnail } from '@/components/train/muscles/MuscleThumbnail';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import type { Exercise } from '@/domain/train/schemas';
@@ -55,6 +56,7 @@ function ReplacementPicker({ onSubmit }: PickerProps): ReactNode {
         <Row
           title={exercise.name}
           subtitle={describeExercise(exercise)}
+          leading={<MuscleThumbnail muscle={exercise.muscles[0]} />}
           onPress={() => onSubmit([exercise])}
         />
       )}

@@ -5,6 +5,7 @@ import { CustomExerciseForm } from '@/components/train/exercises/CustomExerciseF
 import { CustomExerciseMenu } from '@/components/train/exercises/CustomExerciseMenu';
 import { describeExercise } from '@/components/train/exercises/describeExercise';
 import { ExerciseListPage } from '@/components/train/exercises/ExerciseListPage';
+import { MuscleThumbnail } from '@/components/train/muscles/MuscleThumbnail';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { customExerciseCollection, type Exercise } from '@/domain/train/schemas';
@@ -25,6 +26,7 @@ export function ExercisesScreen({ navigation }: ScreenProps<'Exercises'>): React
       <Row
         title={exercise.name}
         subtitle={describeExercise(exercise)}
+        leading={<MuscleThumbnail muscle={exercise.muscles[0]} />}
         onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
         actions={
           customExercise && (

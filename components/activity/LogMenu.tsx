@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +9,14 @@ import { useDeleteWithUndo } from '@/components/sync/useDeleteWithUndo';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { workoutLogCollection, type WorkoutLog } from '@/domain/train/schemas';
 import { useLogSummary } from '@/hooks/activity/useLogSummary';
+import { useShareLog } from './useShareLog';
 
 export function LogMenu({ log }: { log: WorkoutLog }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { title } = useLogSummary(log);
   const deleteWithUndo = useDeleteWithUndo(workoutLogCollection, t('activity.log.deleted'));
+  const shareLog = useShareLog(log);
   const hasSets = log.sets.length > 0;
 
   function deleteLog(): void {
@@ -30,6 +33,7 @@ export function LogMenu({ log }: { log: WorkoutLog }): ReactNode {
       title={title}
       actions={[
         { icon: Pencil, label: t('common.edit'), onPress: openEditor },
+        { icon: Share2, label: t('activity.log.share'), onPress: shareLog },
         hasSets && {
           icon: ListPlus,
           label: t('activity.log.saveAsRoutine'),

@@ -9,12 +9,9 @@ import { SPORT_ICONS } from '@/components/ui/sportIcons';
 import { Text } from '@/components/ui/Text';
 import type { WorkoutLog } from '@/domain/train/schemas';
 import { useHistoryIndex } from '@/hooks/activity/useHistoryIndex';
-import { useLogSummary, type LogFigure } from '@/hooks/activity/useLogSummary';
+import { isSelfExplanatory, useLogSummary } from '@/hooks/activity/useLogSummary';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useExercises } from '@/hooks/train/useExercises';
-
-/** The figures that can be understood without a label. */
-const ROW_FIGURES: LogFigure['name'][] = ['duration', 'volume', 'distance', 'pace', 'speed'];
 
 export function LogRow({ log }: { log: WorkoutLog }): ReactNode {
   const { t } = useTranslation();
@@ -30,9 +27,9 @@ export function LogRow({ log }: { log: WorkoutLog }): ReactNode {
       subtitle={`${formatDate(log.date, 'weekdayDayMonth')} · ${startTime}`}
       leading={<IconTile icon={SPORT_ICONS[log.sportType]} />}
       onPress={() => navigation.navigate('LogDetail', { logId: log.id })}>
-      {figures.map(
-        ({ name, text }) => ROW_FIGURES.includes(name) && <Pill key={name} label={text} />
-      )}
+      {figures.filter(isSelfExplanatory).map(({ name, text }) => (
+        <Pill key={name} label={text} />
+      ))}
       {recordCount > 0 && (
         <Pill
           tone="warning"

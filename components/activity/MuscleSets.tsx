@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MuscleMap } from '@/components/train/muscles/MuscleMap';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
@@ -20,6 +21,7 @@ export function MuscleSets({ timeline, date }: WeekProps): ReactNode {
   return (
     <Section title={t('activity.progress.muscles')}>
       <Card>
+        <MuscleMap muscleCounts={muscleCounts} height={220} />
         {muscleCounts.map(({ muscle, setCount }) => (
           <View key={muscle} className="flex-row items-center gap-3">
             <Text variant="label" className="w-2/5">

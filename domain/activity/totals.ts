@@ -42,6 +42,14 @@ export function sumLogs(logs: WorkoutLog[]): Totals {
   };
 }
 
+/** What one set counts for each of `muscles`, of which the first is the primary one. */
+export function listMuscleShares(muscles: Muscle[]): MuscleSetCount[] {
+  return muscles.map((muscle, index) => ({
+    muscle,
+    setCount: index === 0 ? 1 : SECONDARY_MUSCLE_SHARE,
+  }));
+}
+
 /** Counts working sets, most trained muscle first. A deleted exercise counts as `other`. */
 export function countSetsByMuscle(
   logs: WorkoutLog[],
@@ -53,10 +61,9 @@ export function countSetsByMuscle(
   const setCounts = new Map<Muscle, number>();
   for (const exerciseId of exerciseIds) {
     const muscles = findExercise(exerciseId)?.muscles ?? ['other'];
-    muscles.forEach((muscle, index) => {
-      const share = index === 0 ? 1 : SECONDARY_MUSCLE_SHARE;
-      setCounts.set(muscle, (setCounts.get(muscle) ?? 0) + share);
-    });
+    for (const { muscle, setCount } of listMuscleShares(muscles)) {
+      setCounts.set(muscle, (setCounts.get(muscle) ?? 0) + setCount);
+    }
   }
   const muscleCounts = [...setCounts].map(([muscle, setCount]) => ({ muscle, setCount }));
   return orderBy(muscleCounts, ['setCount'], ['desc']);

@@ -10,6 +10,7 @@ import {
   type DraftExercise,
   type DraftSet,
   type SetLocation,
+  type SetValues,
 } from './draft';
 import {
   MAX_EXERCISE_SET_COUNT,
@@ -133,10 +134,11 @@ export function addSet(exerciseKey: number): DraftEdit {
 }
 
 /** Inserts a warm-up set before the first working set. */
-export function addWarmupSet(exerciseKey: number): DraftEdit {
+export function addWarmupSet(exerciseKey: number, values: Partial<SetValues> = {}): DraftEdit {
   return editSets(exerciseKey, (sets) => {
     const index = takeWhile(sets, (set) => set.type === 'warmup').length;
-    return insertItem(sets, createDraftSet(getNextKey(sets), { type: 'warmup' }), index);
+    const warmupSet = createDraftSet(getNextKey(sets), { ...values, type: 'warmup' });
+    return insertItem(sets, warmupSet, index);
   });
 }
 

@@ -14,6 +14,19 @@ export interface LogFigure {
   text: string;
 }
 
+const SELF_EXPLANATORY_FIGURES: LogFigure['name'][] = [
+  'duration',
+  'volume',
+  'distance',
+  'pace',
+  'speed',
+];
+
+/** Tells whether `figure` can be understood without a label. */
+export function isSelfExplanatory(figure: LogFigure): boolean {
+  return SELF_EXPLANATORY_FIGURES.includes(figure.name);
+}
+
 interface LogSummary {
   title: string;
   /** The wall-clock time where it happened. */

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MuscleThumbnail } from '@/components/train/muscles/MuscleThumbnail';
 import { ExerciseTool } from '@/components/train/workout/ExerciseTool';
 import { WeightHintBanner } from '@/components/train/workout/WeightHintBanner';
 import { Button } from '@/components/ui/Button';
@@ -30,7 +31,8 @@ export const ExerciseCard = memo(function ExerciseCard({
   const { exerciseId } = exercise;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = useExercises().getName(exercise);
+  const { getName, findExercise } = useExercises();
+  const name = getName(exercise);
   const { units } = useExerciseUnits(exerciseId);
 
   const isLive = controller.mode === 'workout';
@@ -47,11 +49,14 @@ export const ExerciseCard = memo(function ExerciseCard({
           {t('train.editor.superset', { letter: supersetLetter })}
         </Text>
       )}
-      <View className="flex-row items-center pl-3 pr-1.5 pt-1">
+      <View className="flex-row items-center pl-3 pr-1.5 pt-3">
         <Touchable
           onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}
-          className="min-h-11 flex-1 justify-center">
-          <Text variant="strong">{name}</Text>
+          className="flex-1 flex-row items-center gap-3">
+          <MuscleThumbnail muscle={findExercise(exerciseId)?.muscles[0]} />
+          <Text variant="strong" className="flex-1">
+            {name}
+          </Text>
         </Touchable>
         {isLive && <ExerciseTool {...setProps} controller={controller} />}
         <ExerciseMenu {...menuProps} />

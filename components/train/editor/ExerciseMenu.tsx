@@ -1,6 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Flame from 'lucide-react-native/icons/flame';
 import Link from 'lucide-react-native/icons/link';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,18 +10,13 @@ import { ActionMenu } from '@/components/ui/ActionMenu';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/core/units';
 import { hasEnteredValues, type DraftExercise } from '@/domain/train/draft';
-import {
-  addWarmupSet,
-  removeExercise,
-  replaceExercise,
-  replaceRemainingSets,
-} from '@/domain/train/editing';
-import { MAX_EXERCISE_SET_COUNT } from '@/domain/train/schemas';
+import { removeExercise, replaceExercise, replaceRemainingSets } from '@/domain/train/editing';
 import { leaveSuperset, linkWithNextExercise } from '@/domain/train/supersets';
 import { useExercises } from '@/hooks/train/useExercises';
 import { useExerciseUnits } from '@/hooks/train/useExerciseUnits';
 import type { DraftController } from './types';
 import { useExercisePicker } from './useExercisePicker';
+import { useWarmupAction } from './useWarmupAction';
 
 export interface ExerciseMenuProps {
   exercise: DraftExercise;
@@ -34,11 +28,13 @@ export interface ExerciseMenuProps {
 
 export function ExerciseMenu({
   exercise,
-  controller: { mode, applyEdit },
+  controller,
   canLinkWithNext,
   onReorder,
 }: ExerciseMenuProps): ReactNode {
+  const { mode, applyEdit } = controller;
   const { t } = useTranslation();
+  const warmupAction = useWarmupAction(exercise, controller);
   const openPicker = useExercisePicker();
   const name = useExercises().getName(exercise);
   const { otherUnits, switchUnits } = useExerciseUnits(exercise.exerciseId);
@@ -69,11 +65,7 @@ export function ExerciseMenu({
     <ActionMenu
       title={name}
       actions={[
-        exercise.sets.length < MAX_EXERCISE_SET_COUNT && {
-          icon: Flame,
-          label: t('train.editor.addWarmup'),
-          onPress: () => applyEdit(addWarmupSet(exercise.key)),
-        },
+        warmupAction,
         { icon: ArrowLeftRight, label: t('train.editor.replace'), onPress: pickReplacement },
         onReorder !== null && {
           icon: ArrowUpDown,

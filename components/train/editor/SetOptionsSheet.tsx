@@ -7,12 +7,12 @@ import { ChoiceField } from '@/components/ui/Chips';
 import { DividedList } from '@/components/ui/DividedList';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/Toast';
 import type { DraftEdit, DraftExercise } from '@/domain/train/draft';
-import { moveSet, removeSet, restoreSet, updateSet } from '@/domain/train/editing';
+import { moveSet, updateSet } from '@/domain/train/editing';
 import { SET_TYPES } from '@/domain/train/schemas';
 import type { ResolvedSet } from '@/domain/train/setDefaults';
 import { useFormatter } from '@/hooks/core/useFormatter';
+import { removeSetWithUndo } from './removeSetWithUndo';
 import { getSetName } from './setTexts';
 import type { DraftController } from './types';
 
@@ -42,12 +42,9 @@ export function SetOptionsSheet({
     controller.applyEdit(edit);
   }
 
-  function removeWithUndo(): void {
-    submitEdit(removeSet(location));
-    showToast(t('train.sets.removed'), {
-      label: t('common.undo'),
-      onPress: () => controller.applyEdit(restoreSet(exercise.key, set, setIndex)),
-    });
+  function handleRemove(): void {
+    onClose();
+    removeSetWithUndo(controller, exercise.key, set, setIndex);
   }
 
   return (
@@ -90,7 +87,7 @@ export function SetOptionsSheet({
             icon={Trash}
             label={t('train.sets.remove')}
             isDestructive
-            onPress={removeWithUndo}
+            onPress={handleRemove}
           />
         </DividedList>
       )}

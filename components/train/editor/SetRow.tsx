@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
 import { Text } from '@/components/ui/Text';
 import type { UnitSystem } from '@/domain/core/units';
 import type { DraftSet, SetField } from '@/domain/train/draft';
@@ -11,6 +12,7 @@ import type { ResolvedSet } from '@/domain/train/setDefaults';
 import { findResultIssue, findValueIssue } from '@/domain/train/validation';
 import { useUnitFormatter } from '@/hooks/train/useUnitFormatter';
 import { playTapHaptic } from '@/utility/haptics';
+import { removeSetWithUndo } from './removeSetWithUndo';
 import { PreviousSetCell, SetCheckbox, SetNumberButton } from './SetCells';
 import { SetInput } from './SetInput';
 import { describeSetIssue, getSetName } from './setTexts';
@@ -18,7 +20,9 @@ import type { DraftController } from './types';
 
 interface SetRowProps {
   resolvedSet: ResolvedSet;
+  setIndex: number;
   isRecord: boolean;
+  isRemovable: boolean;
   exerciseKey: number;
   fields: SetField[];
   units: UnitSystem;
@@ -28,7 +32,9 @@ interface SetRowProps {
 
 function SetRowContent({
   resolvedSet,
+  setIndex,
   isRecord,
+  isRemovable,
   exerciseKey,
   fields,
   units,
@@ -62,41 +68,47 @@ function SetRowContent({
   }
 
   return (
-    <View className={`px-1.5 py-0.5 ${isHighlighted ? 'bg-successTint' : 'bg-white'}`}>
-      <View className="flex-row items-center gap-1">
-        <SetNumberButton resolvedSet={resolvedSet} onPress={() => onOpenOptions(set.key)} />
-        {isLive && (
-          <PreviousSetCell
-            previousSet={resolvedSet.previousSet}
-            formatter={formatter}
-            onCopy={set.isCompleted ? null : (previousSet) => changeSet(pick(previousSet, fields))}
-          />
-        )}
-        {fields.map((field) => (
-          <SetInput
-            key={field}
-            field={field}
-            label={`${getSetName(resolvedSet)}: ${t(`train.setFields.${field}`)}`}
-            units={units}
-            value={set[field]}
-            defaultValue={values[field]}
-            hasError={visibleIssue?.field === field}
-            isHighlighted={isHighlighted}
-            onChange={(value) => changeSet({ [field]: value })}
-          />
-        ))}
-        {isLive ? (
-          <SetCheckbox resolvedSet={resolvedSet} isRecord={isRecord} onPress={toggleCompletion} />
-        ) : (
-          <View className="w-0.5" />
-        )}
+    <SwipeToRemove
+      isEnabled={isRemovable}
+      onRemove={() => removeSetWithUndo(controller, exerciseKey, set, setIndex)}>
+      <View className={`px-1.5 py-0.5 ${isHighlighted ? 'bg-successTint' : 'bg-white'}`}>
+        <View className="flex-row items-center gap-1">
+          <SetNumberButton resolvedSet={resolvedSet} onPress={() => onOpenOptions(set.key)} />
+          {isLive && (
+            <PreviousSetCell
+              previousSet={resolvedSet.previousSet}
+              formatter={formatter}
+              onCopy={
+                set.isCompleted ? null : (previousSet) => changeSet(pick(previousSet, fields))
+              }
+            />
+          )}
+          {fields.map((field) => (
+            <SetInput
+              key={field}
+              field={field}
+              label={`${getSetName(resolvedSet)}: ${t(`train.setFields.${field}`)}`}
+              units={units}
+              value={set[field]}
+              defaultValue={values[field]}
+              hasError={visibleIssue?.field === field}
+              isHighlighted={isHighlighted}
+              onChange={(value) => changeSet({ [field]: value })}
+            />
+          ))}
+          {isLive ? (
+            <SetCheckbox resolvedSet={resolvedSet} isRecord={isRecord} onPress={toggleCompletion} />
+          ) : (
+            <View className="w-0.5" />
+          )}
+        </View>
+        {visibleIssue && (
+          <Text role="alert" variant="caption" color="brand" className="px-1.5 py-1 text-right">
+            {describeSetIssue(visibleIssue, formatter)}
+          </Text>
+        )}{' '}
       </View>
-      {visibleIssue && (
-        <Text role="alert" variant="caption" color="brand" className="px-1.5 py-1 text-right">
-          {describeSetIssue(visibleIssue, formatter)}
-        </Text>
-      )}
-    </View>
+    </SwipeToRemove>
   );
 }
 

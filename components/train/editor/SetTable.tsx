@@ -54,11 +54,13 @@ export function SetTable({ exercise, resolvedSets, units, controller }: SetTable
         ))}
         <View className={isLive ? 'w-11' : 'w-0.5'} />
       </View>
-      {resolvedSets.map((resolvedSet) => (
+      {resolvedSets.map((resolvedSet, setIndex) => (
         <SetRow
           key={resolvedSet.set.key}
           resolvedSet={resolvedSet}
+          setIndex={setIndex}
           isRecord={recordSets.includes(resolvedSet.set)}
+          isRemovable={resolvedSets.length > 1}
           exerciseKey={exercise.key}
           fields={exercise.fields}
           units={units}

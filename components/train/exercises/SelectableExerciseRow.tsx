@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { MuscleThumbnail } from '@/components/train/muscles/MuscleThumbnail';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Exercise } from '@/domain/train/schemas';
@@ -36,7 +37,12 @@ export function SelectableExerciseRow({
       aria-label={exercise.name}
       onPress={() => onPress()}
       className="active:opacity-70">
-      <Row title={exercise.name} subtitle={describeExercise(exercise)} trailing={indicator} />
+      <Row
+        title={exercise.name}
+        subtitle={describeExercise(exercise)}
+        leading={<MuscleThumbnail muscle={exercise.muscles[0]} />}
+        trailing={indicator}
+      />
     </Pressable>
   );
 }
