@@ -12,6 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Spinner } from '@/components/ui/Spinner';
 import { ToastHost } from '@/components/ui/Toast';
+import { useDeletedAccountCleanup } from '@/hooks/auth/useDeletedAccountCleanup';
 import { useIdentityListener } from '@/hooks/auth/useIdentityListener';
 import { i18n } from '@/locales/i18n';
 import { queryClient } from '@/store/queryClient';
@@ -32,6 +33,7 @@ const FONTS = {
 function AppContent(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const identity = useIdentityListener();
+  useDeletedAccountCleanup();
 
   if (identity === undefined || !(areFontsLoaded || fontError)) return <LaunchScreen />;
   if (identity === null) return <SignedOutNavigator />;

@@ -18,12 +18,19 @@ function isPreferences(data, userId) {
     && data.get('noticeEmails', true) is bool;
 }
 
+// A deleted account's token stays valid for up to an hour. Every other write needs the profile.
+function isDeletedAccount() {
+  let tombstoneId = hashing.sha256(request.auth.uid).toHexString().lower();
+  return exists(/databases/$(database)/documents/deletedAccounts/$(tombstoneId));
+}
+
 match /users/{userId} {
   allow read: if isSignedIn();
   // Only the server sets avatarUrl, together with the image.
   allow create: if isUser(userId)
     && isProfile(request.resource.data, userId)
-    && request.resource.data.avatarUrl == null;
+    && request.resource.data.avatarUrl == null
+    && !isDeletedAccount();
   allow update: if isUser(userId)
     && isProfile(request.resource.data, userId)
     && changesOnly(['displayName', 'searchName', 'units', 'locale']);
@@ -31,5 +38,7 @@ match /users/{userId} {
 
 match /preferences/{userId} {
   allow get: if isUser(userId);
-  allow create, update: if isUser(userId) && isPreferences(request.resource.data, userId);
+  allow create, update: if isUser(userId)
+    && isPreferences(request.resource.data, userId)
+    && !isDeletedAccount();
 }

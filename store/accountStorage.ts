@@ -3,6 +3,8 @@ import { create } from 'zustand';
 import type { RecordStorage } from '@/domain/sync/ports';
 import { reportError } from '@/utility/crashReports';
 
+const ACCOUNT_KEY_PATTERN = /^rallyset\/([^/]+)\//;
+
 /** The storage keys whose most recent write failed. The app shows a warning while there are any. */
 export const useStorageFailureStore = create<{ failedKeys: string[] }>(() => ({ failedKeys: [] }));
 
@@ -57,4 +59,10 @@ export function createRecordStorage(prefix: string): RecordStorage {
 
 export async function deleteAccountStorage(userId: string): Promise<void> {
   await AsyncStorage.multiRemove(await listKeysWithPrefix(getAccountKeyPrefix(userId)));
+}
+
+/** Lists the accounts that have data on this device. */
+export async function listStoredUserIds(): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return [...new Set(keys.flatMap((key) => ACCOUNT_KEY_PATTERN.exec(key)?.[1] ?? []))];
 }

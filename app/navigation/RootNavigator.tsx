@@ -1,3 +1,4 @@
+import { DeletedAccountWatcher } from '@/components/settings/DeletedAccountWatcher';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -49,6 +50,7 @@ export function RootNavigator(): ReactNode {
           <NotificationScheduler />
           <PurchaseRecovery />
           <BookingSync />
+          <DeletedAccountWatcher />
         </BottomSheetModalProvider>
       </NavigationContainer>
     </GestureHandlerRootView>

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -76,7 +77,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       </Section>
       <PayoutsSection />
       <Section title={t('settings.account')}>
-        <SignOutRow />
+        <DividedList>
+          <SignOutRow />
+          <MenuRow
+            icon={Trash}
+            label={t('settings.deleteAccount.title')}
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </DividedList>
       </Section>
     </Page>
   );

@@ -2,4 +2,5 @@ export type SettingsParams = {
   Settings: undefined;
   ProfileEditor: undefined;
   NotificationSettings: undefined;
+  DeleteAccount: undefined;
 };

@@ -76,7 +76,7 @@ function AffectedBookings({
       {visibleBookings.map((booking) => (
         <Row
           key={booking.id}
-          title={booking.clientName}
+          title={booking.clientName || t('common.deletedUser')}
           subtitle={sessionIds.length > 1 ? formatDateTime(booking.startsAt, timeZone) : null}
           trailing={renderRefund(booking)}>
           {!booking.hasAccount && <Pill tone="warning" label={t('bookings.impact.noAccount')} />}

@@ -144,7 +144,7 @@ export function EditSessionForm({
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          message={t('catalogue.editor.instructorLeft', { name: session.instructorName })}
+          message={t('catalogue.editor.instructorLeft')}
         />
       )}
       {session.seriesId !== null && <ScopeControl scope={scope} onChange={setScope} />}

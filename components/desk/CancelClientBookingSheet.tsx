@@ -44,7 +44,10 @@ export function CancelClientBookingSheet({
   }
 
   return (
-    <Sheet isOpen title={t('desk.cancel.title', { name: booking.clientName })} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={t('desk.cancel.title', { name: booking.clientName || t('common.deletedUser') })}
+      onClose={onClose}>
       <Banner
         tone={isForfeited ? 'warning' : 'neutral'}
         message={t(`desk.cancel.refunds.${isForfeited ? 'forfeited' : refundKind}`, textParams)}

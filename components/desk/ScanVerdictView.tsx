@@ -31,6 +31,7 @@ export function ScanVerdictView({ verdict, booking }: ScanResult): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const { icon: VerdictIcon, surface } = VERDICT_STYLES[verdict];
+  const clientName = booking?.clientName || t('common.deletedUser');
   const times = booking && {
     ...getCheckInWindow(booking.startsAt),
     checkedInAt: booking.checkedInAt,
@@ -50,8 +51,8 @@ export function ScanVerdictView({ verdict, booking }: ScanResult): ReactNode {
       </View>
       {booking && (
         <Row
-          leading={<Avatar name={booking.clientName} />}
-          title={booking.clientName}
+          leading={<Avatar name={clientName} />}
+          title={clientName}
           subtitle={`${booking.sessionName} · ${formatDateTime(booking.startsAt, booking.timeZone)}`}
         />
       )}

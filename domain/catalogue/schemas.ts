@@ -54,7 +54,7 @@ export const sessionSchema = z.object({
   /** The zero-based week of the series. It does not change when the session is moved. */
   seriesIndex: z.int().min(0).nullable(),
   instructorId: idSchema.nullable(),
-  /** Kept without `instructorId` when the instructor has left the staff. */
+  /** Empty, with a null `instructorId`, when the instructor has left the staff. */
   instructorName: z.string().nullable(),
   name: nameSchema,
   sport: sportSchema,

@@ -39,3 +39,21 @@ export function buildLinkOffer({ id, businessId, userId, name, email }: Client):
   if (userId !== null || email === null) return null;
   return { id, businessId, clientId: id, clientName: name, email };
 }
+
+/** Keeps only the figures of a client whose account is deleted. */
+export function buildAnonymousClient(client: Client): Client {
+  return buildClient({
+    ...client,
+    userId: null,
+    name: '',
+    email: null,
+    phone: null,
+    tags: [],
+    invitedAt: null,
+    archived: true,
+  });
+}
+
+export function isAnonymized({ name }: Pick<Client, 'name'>): boolean {
+  return name === '';
+}

@@ -1,5 +1,5 @@
 export const settingsCodes = {
-  refusals: [],
+  refusals: ['owns_open_business'],
   noticeTypes: [],
   auditActions: [],
 } as const;

@@ -1,3 +1,4 @@
+import { requireProfile } from '@/functions/auth/requireProfile';
 import { answerLinkOfferContract } from '@/domain/clients/contracts';
 import { clientCollection, linkOfferCollection, type LinkOffer } from '@/domain/clients/schemas';
 import { Refusal } from '@/domain/core/refusal';
@@ -9,6 +10,7 @@ import { scheduleRecordSync } from './syncRecords';
 
 async function linkClient(work: UnitOfWork, offer: LinkOffer, userId: string): Promise<void> {
   const { businessId, clientId, email } = offer;
+  await requireProfile(work, userId);
   if (await findLinkedClient(work, businessId, userId)) throw new Refusal('account_already_linked');
 
   work.update(clientCollection, clientId, { userId });

@@ -62,7 +62,11 @@ export const exportClients = defineCallable(exportClientsContract, async (input,
   const header = EXPORT_COLUMNS.map((column) => t(`clients.columns.${column}`));
   const membershipsByClient = groupBy(memberships, (membership) => membership.clientId);
   const rows = clients.map((client) =>
-    buildExportRow(client, membershipsByClient[client.id] ?? [], timeZone)
+    buildExportRow(
+      { ...client, name: client.name || t('common.deletedUser') },
+      membershipsByClient[client.id] ?? [],
+      timeZone
+    )
   );
   return {
     fileName: t('clients.exportFileName', { date: toLocalDate(clock.now(), timeZone) }),

@@ -1,3 +1,4 @@
+import { isAnonymized } from '@/domain/clients/buildClient';
 import {
   clientCollection,
   linkOfferCollection,
@@ -7,14 +8,14 @@ import {
 import { Refusal } from '@/domain/core/refusal';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 
-/** Refuses with `not_found` a client of another business, or one that a merge is removing. */
+/** Refuses with `not_found` a client that is another business's, being merged away or anonymized. */
 export async function getClient(
   work: UnitOfWork,
   businessId: string,
   clientId: string
 ): Promise<Client> {
   const client = await work.getInBusiness(clientCollection, clientId, businessId);
-  if (client.mergedIntoId !== null) throw new Refusal('not_found');
+  if (client.mergedIntoId !== null || isAnonymized(client)) throw new Refusal('not_found');
   return client;
 }
 

@@ -1,3 +1,4 @@
+import { requireProfile } from '@/functions/auth/requireProfile';
 import { userCollection } from '@/domain/auth/schemas';
 import { buildClient } from '@/domain/clients/buildClient';
 import { clientCollection, type Client } from '@/domain/clients/schemas';
@@ -26,9 +27,9 @@ async function createMemberClient(
       [clientCollection, id],
     ]),
   ]);
+  const { displayName: name } = await requireProfile(work, userId);
   if (offers.length > 0) throw new Refusal('client_link_pending');
 
-  const { displayName: name } = await work.get(userCollection, userId);
   const existingClient = await work.find(clientCollection, id);
   if (existingClient) return existingClient;
   const client = buildClient({ id, businessId, userId, name, email, createdAt: work.now });

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit/object';
 import { clientCollection, linkOfferCollection } from '@/domain/clients/schemas';
 import { processDocuments, updateDocuments } from '@/functions/core/batches';
-import { getCollection, getDocument } from '@/functions/core/documents';
+import { findDocument, getCollection } from '@/functions/core/documents';
 import type { Job } from '@/functions/core/job';
 import type { Ports } from '@/functions/core/ports';
 import { runUnitOfWork } from '@/functions/core/transaction';
@@ -13,8 +13,12 @@ const SYNCED_RECORDS = [
   { collection: linkOfferCollection, copiedFields: ['clientName'] } as const,
 ];
 
-async function syncRecords(ports: Ports, clientId: string): Promise<void> {
-  const { userId, name } = await getDocument(ports.db, clientCollection, clientId);
+/** Copies the client's name and user ID to its records. A merge may have deleted the client. */
+export async function syncRecords(ports: Ports, clientId: string): Promise<void> {
+  const source = await findDocument(ports.db, clientCollection, clientId);
+  if (!source) return;
+
+  const { userId, name } = source;
   for (const { collection, copiedFields } of SYNCED_RECORDS) {
     const records = ports.db.collection(collection.name).where('clientId', '==', clientId);
     await updateDocuments(records, pick({ userId, clientName: name }, copiedFields));

@@ -1,3 +1,4 @@
+import { requireProfile } from '@/functions/auth/requireProfile';
 import * as logger from 'firebase-functions/logger';
 import { askCoachContract } from '@/domain/coach/contracts';
 import { isMedicalQuestion } from '@/domain/coach/medicalQuestions';
@@ -23,6 +24,7 @@ async function claimQuestion(
   userId: string,
   { messageId, text, timeZone }: ParsedInput<typeof askCoachContract>
 ): Promise<CoachMessage | null> {
+  await requireProfile(work, userId);
   const storedQuestion = await work.find(coachMessageCollection, messageId);
   if (storedQuestion) {
     if (storedQuestion.userId !== userId) throw new Refusal('not_found');

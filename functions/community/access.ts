@@ -1,4 +1,4 @@
-import { userCollection } from '@/domain/auth/schemas';
+import { requireProfile } from '@/functions/auth/requireProfile';
 import {
   getGroupMemberId,
   groupMemberCollection,
@@ -17,11 +17,6 @@ const CONTRIBUTION_LIMIT: RateLimit = {
   maxCount: 300,
   windowMs: DAY_MS,
 };
-
-/** An ID token stays valid for up to an hour after its account is deleted. */
-export async function requireProfile(work: UnitOfWork, userId: string): Promise<void> {
-  if (!(await work.find(userCollection, userId))) throw new Refusal('unauthenticated');
-}
 
 export async function authorizeContribution(work: UnitOfWork, userId: string): Promise<void> {
   await requireProfile(work, userId);

@@ -12,15 +12,14 @@ import { deleteDocuments, processDocuments } from '@/functions/core/batches';
 import { getCollection } from '@/functions/core/documents';
 import type { Ports } from '@/functions/core/ports';
 import { runUnitOfWork } from '@/functions/core/transaction';
-import { deleteAvatar } from '@/functions/images/setAvatar';
 import { deletePostsWhere } from './cascade';
 import { removeGroupMember } from './groupMembers';
 import { removeComment, removeLike } from './reactions';
 import { removeStory } from './stories';
 
 /**
- * Deletes the community data and the avatar of `userId`, whose profile must still exist. Each
- * step queries what is left, so an interrupted run is resumed by calling it again.
+ * Deletes the community data of `userId`. Each step queries what is left, so an interrupted run is
+ * resumed by calling it again.
  */
 export async function deleteCommunityData(ports: Ports, userId: string): Promise<void> {
   function queryByUser<T extends StoredDocument>(
@@ -46,5 +45,4 @@ export async function deleteCommunityData(ports: Ports, userId: string): Promise
   await deleteDocuments(queryByUser(followCollection, 'followerId'));
   await deleteDocuments(queryByUser(followCollection, 'followeeId'));
   await deleteDocuments(queryByUser(reportCollection, 'reporterId'));
-  await runUnitOfWork(ports, (work) => deleteAvatar(work, userId));
 }

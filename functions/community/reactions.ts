@@ -1,3 +1,4 @@
+import { requireProfile } from '@/functions/auth/requireProfile';
 import {
   addCommentContract,
   deleteCommentContract,
@@ -10,7 +11,7 @@ import { createId, deriveId } from '@/functions/core/documents';
 import { runOnce } from '@/functions/core/idempotency';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
-import { authorizeContribution, getVisiblePost, requireProfile } from './access';
+import { authorizeContribution, getVisiblePost } from './access';
 
 // A like or comment and its counter change in one transaction, so the counter cannot drift.
 

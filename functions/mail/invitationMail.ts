@@ -40,6 +40,7 @@ export async function queueInvitationMail(
   const t = i18n.getFixedT(locale);
   const replace = { ...params, email: to, businessName: business.name };
   queueMail(work, {
+    senderId: sender.userId,
     to,
     subject: t(`${textKey}.subject`, { replace }),
     text: t(`${textKey}.text`, { replace }),

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collection';
 import { idSchema, timestampSchema } from '@/domain/core/fields';
@@ -14,7 +15,8 @@ import { renderNoticeMail } from '@/functions/notices/noticeMail';
 const MAX_ATTEMPTS = 12;
 
 const contentSchema = z.union([
-  z.object({ to: z.string(), subject: z.string(), text: z.string() }),
+  // The text may name its sender, whose account deletion finds it by `senderId`.
+  z.object({ senderId: idSchema, to: z.string(), subject: z.string(), text: z.string() }),
   z.object({ noticeId: idSchema }),
 ]);
 type MailContent = z.infer<typeof contentSchema>;
@@ -49,7 +51,10 @@ function claimMail(ports: Ports, id: string): Promise<MailContent | null> {
 async function deliverMail(ports: Ports, id: string): Promise<void> {
   const content = await claimMail(ports, id);
   if (!content) return;
-  const mail = 'noticeId' in content ? await renderNoticeMail(ports, content.noticeId) : content;
+  const mail =
+    'noticeId' in content
+      ? await renderNoticeMail(ports, content.noticeId)
+      : omit(content, ['senderId']);
   if (mail) await ports.mailer.sendMail(mail);
   await getCollection(ports.db, outboxCollection).doc(id).delete();
 }

@@ -1,3 +1,5 @@
+import type { StaffMember } from '@/domain/staff/schemas';
+import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { businessCollection } from '@/domain/business/schemas';
 import { leaveBusinessContract, removeStaffContract } from '@/domain/staff/contracts';
 import { defineCallable } from '@/functions/core/callable';
@@ -27,20 +29,23 @@ export const removeStaff = defineCallable(removeStaffContract, (input, context) 
   })
 );
 
+/** Removes `member` at their own request, and tells the owner. */
+export async function leaveStaff(work: UnitOfWork, member: StaffMember): Promise<void> {
+  const business = await work.get(businessCollection, member.businessId);
+  const unassignedCount = await removeStaffMember(work, member, null);
+  recordRoleChange(work, member, 'staff_left', member);
+  sendNotice(work, {
+    userId: business.ownerId,
+    type: 'staff_left',
+    params: { businessName: business.name, unassignedCount },
+    target: null,
+    isUrgent: unassignedCount > 0,
+  });
+}
+
 export const leaveBusiness = defineCallable(leaveBusinessContract, ({ businessId }, context) =>
   runUnitOfWork(context, async (work) => {
-    const business = await work.get(businessCollection, businessId);
-    const member = await getStaffMember(work, businessId, context.caller.userId);
-
-    const unassignedCount = await removeStaffMember(work, member, null);
-    recordRoleChange(work, member, 'staff_left', member);
-    sendNotice(work, {
-      userId: business.ownerId,
-      type: 'staff_left',
-      params: { businessName: business.name, unassignedCount },
-      target: null,
-      isUrgent: unassignedCount > 0,
-    });
+    await leaveStaff(work, await getStaffMember(work, businessId, context.caller.userId));
     return null;
   })
 );

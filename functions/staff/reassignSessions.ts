@@ -4,11 +4,14 @@ import { hasOverlap } from '@/domain/core/timeSpan';
 import type { StaffMember } from '@/domain/staff/schemas';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 
-type Assignment = Partial<Pick<Session, 'instructorId' | 'instructorName'>>;
+type Assignment = Pick<Session, 'instructorId' | 'instructorName'>;
 
-/** Without a substitute `instructorName` stays, which flags the session in the timetable. */
+/**
+ * An empty `instructorName` flags the session in the timetable. The name cannot stay, since account
+ * deletion finds it by `instructorId`.
+ */
 function buildAssignment(substitute: StaffMember | null): Assignment {
-  if (!substitute) return { instructorId: null };
+  if (!substitute) return { instructorId: null, instructorName: '' };
   return { instructorId: substitute.userId, instructorName: substitute.displayName };
 }
 

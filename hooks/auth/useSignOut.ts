@@ -30,3 +30,12 @@ export function useSignOut(): SignOutAction {
   });
   return { ...action, pendingChangeCount, hasActiveWorkout, hasUnconfirmedPayment };
 }
+
+/** Signs out and deletes all of the account's data from the device, unsynchronized changes too. */
+export function useSignOutAndErase(): Action<void, void> {
+  const { userId } = useIdentity();
+  return useAction(async () => {
+    await signOutUser();
+    await deleteDeviceData(userId);
+  });
+}

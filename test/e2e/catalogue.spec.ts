@@ -98,10 +98,10 @@ test('choosing a substitute who teaches at the same time shows a warning', async
   });
   const session = await createSession(backend, business.id, {
     startsAt: STARTS_AT,
-    instructorName: 'Eva Ruiz',
+    instructorName: '',
   });
   await openApp(page, owner, getEditorPath(session), business.id);
-  await expect(getText(page, /Eva Ruiz is no longer on your staff/)).toBeVisible();
+  await expect(getText(page, /instructor is no longer on your staff/)).toBeVisible();
 
   await getButton(page, 'Instructor: No instructor').click();
   await page.getByRole('radio', { name: owner.displayName }).click();

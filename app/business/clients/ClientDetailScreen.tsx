@@ -1,3 +1,5 @@
+import { isAnonymized } from '@/domain/clients/buildClient';
+import { Banner } from '@/components/ui/Banner';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
@@ -30,6 +32,16 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
         label={t('clients.detail.book')}
         onPress={() => navigation.navigate('WalkIn', { clientId })}
       />
+    );
+  }
+
+  if (source.data && isAnonymized(source.data)) {
+    return (
+      <Page title={t('clients.detail.title')}>
+        <ClientSummary client={source.data} />
+        <Banner message={t('clients.detail.anonymized')} />
+        <ClientBookings client={source.data} />
+      </Page>
     );
   }
 

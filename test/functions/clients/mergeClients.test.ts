@@ -14,7 +14,7 @@ import {
 import { ledgerCollection, membershipCollection } from '@/domain/memberships/schemas';
 import { paymentCollection } from '@/domain/payments/schemas';
 import { MERGE_BATCH_SIZE, resumeClientMerges } from '@/functions/clients/mergeClients';
-import { interruptAfterFirstCommit } from '@/test/support/interruptAfterFirstCommit';
+import { interruptAfterCommits } from '@/test/support/interruptAfterCommits';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 import { setUpClub } from '@/test/support/setUpClub';
 
@@ -136,7 +136,7 @@ describe('an interrupted merge', () => {
       clientNoteCollection,
       range(noteCount).map((index) => ({ ...note, id: `note-${index}` }))
     );
-    await interruptAfterFirstCommit(backend, () => mergeClients(client, duplicate));
+    await interruptAfterCommits(backend, 1, () => mergeClients(client, duplicate));
   });
 
   test('is completed by the job', async () => {

@@ -11,7 +11,7 @@ import { paymentCollection } from '@/domain/payments/schemas';
 import { closeBusinessContract, inviteStaffContract } from '@/domain/staff/contracts';
 import { staffCollection } from '@/domain/staff/schemas';
 import { resumeClosures } from '@/functions/staff/closures';
-import { interruptAfterFirstCommit } from '@/test/support/interruptAfterFirstCommit';
+import { interruptAfterCommits } from '@/test/support/interruptAfterCommits';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 import { setUpClub } from '@/test/support/setUpClub';
 
@@ -80,7 +80,7 @@ test('only the owner keeps access', async () => {
 });
 
 test('the job completes an interrupted closure', async () => {
-  await interruptAfterFirstCommit(backend, () => closeBusiness());
+  await interruptAfterCommits(backend, 1, () => closeBusiness());
   expect(await listRefunds()).toEqual([]);
 
   await resumeClosures.run(backend);
