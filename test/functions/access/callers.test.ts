@@ -13,6 +13,7 @@ const DEDICATED_CLUBS = {
   answerOwnershipOffer: {},
   closeBusiness: {},
   connectPayouts: { payoutsEnabled: false },
+  deleteAccount: {},
   leaveBusiness: {},
 };
 
@@ -23,6 +24,7 @@ const REUSABLE_REQUESTS = [
   'createGroup',
   'createPost',
   'createStory',
+  'deleteAccount',
   'joinGroup',
   'joinWaitlist',
   'refreshStaffName',

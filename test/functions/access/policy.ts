@@ -18,6 +18,12 @@ export const CALLABLE_POLICY = {
   setAvatar: SIGNED_IN,
   refreshStaffName: SIGNED_IN,
   askCoach: SIGNED_IN,
+  deleteAccount: {
+    owner: 'owns_open_business',
+    otherOwner: 'owns_open_business',
+    others: 'allowed',
+  },
+  listDeletedAccounts: ANYONE,
 
   // Community
   createPost: SIGNED_IN,

@@ -198,9 +198,11 @@ const community = [
 export const SERVER_ONLY_COLLECTIONS = [
   'coachQuotas',
   'completedRequests',
+  'deletedAccounts',
   'facilityLocks',
   'importReceipts',
   'mailOutbox',
+  'pendingAccountDeletions',
   'pendingCascades',
   'pendingClosures',
   'pendingSessionCancellations',
