@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DeletionConsequences } from '@/components/settings/DeletionConsequences';
 import { OwnedBusinessList } from '@/components/settings/OwnedBusinessList';
 import { useLeaveDeletedAccount } from '@/components/settings/useLeaveDeletedAccount';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
@@ -39,15 +38,12 @@ export function DeleteAccountScreen(): ReactNode {
     <Page
       title={t('settings.deleteAccount.title')}
       footer={
-        <>
-          <ErrorBanner error={deleteAccount.error} />
-          <Button
-            label={t('settings.deleteAccount.submit')}
-            isDisabled={isOwner}
-            isLoading={deleteAccount.isPending}
-            onPress={confirmDeletion}
-          />
-        </>
+        <SubmitButton
+          action={deleteAccount}
+          label={t('settings.deleteAccount.submit')}
+          isDisabled={isOwner}
+          onPress={confirmDeletion}
+        />
       }>
       {isOwner ? (
         <OwnedBusinessList businesses={ownedBusinesses} />

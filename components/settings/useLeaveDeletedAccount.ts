@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { useIdentity } from '@/hooks/auth/useAccount';
 import { useSignOutAndErase } from '@/hooks/auth/useSignOut';
 import { useIdentityStore } from '@/store/account';
@@ -18,8 +18,6 @@ export function useLeaveDeletedAccount(): () => Promise<void> {
 
     // A browser keeps its address, which would open the same screen for the next account.
     navigation.reset({ routes: [{ name: 'Tabs' }] });
-    const outcome = await signOutAndErase.run();
-    if (outcome.ok) showToast(t('settings.deleteAccount.done'));
-    else showErrorToast(outcome.error);
+    showOutcomeToast(await signOutAndErase.run(), t('settings.deleteAccount.done'));
   };
 }
