@@ -24,6 +24,12 @@ service cloud.firestore {
       return isSignedIn() && request.auth.token.get('moderator', false) == true;
     }
 
+    // A deleted account's token stays valid for up to an hour. Every other write needs the profile.
+    function isDeletedAccount() {
+      let tombstoneId = hashing.sha256(request.auth.uid).toHexString().lower();
+      return exists(/databases/$(database)/documents/deletedAccounts/$(tombstoneId));
+    }
+
     function getStaffPath(businessId) {
       return /databases/$(database)/documents/staff/$(businessId + '_' + request.auth.uid);
     }
@@ -117,7 +123,8 @@ service cloud.firestore {
       // Only the server sets avatarUrl, together with the image.
       allow create: if isUser(userId)
         && isProfile(request.resource.data, userId)
-        && request.resource.data.avatarUrl == null;
+        && request.resource.data.avatarUrl == null
+        && !isDeletedAccount();
       allow update: if isUser(userId)
         && isProfile(request.resource.data, userId)
         && changesOnly(['displayName', 'searchName', 'units', 'locale']);
@@ -125,7 +132,9 @@ service cloud.firestore {
 
     match /preferences/{userId} {
       allow get: if isUser(userId);
-      allow create, update: if isUser(userId) && isPreferences(request.resource.data, userId);
+      allow create, update: if isUser(userId)
+        && isPreferences(request.resource.data, userId)
+        && !isDeletedAccount();
     }
 
     match /notices/{noticeId} {
