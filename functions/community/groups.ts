@@ -9,7 +9,7 @@ import { groupCollection, groupMemberCollection, type Group } from '@/domain/com
 import type { NoticeType } from '@/domain/core/codes';
 import { Refusal } from '@/domain/core/refusal';
 import { defineCallable } from '@/functions/core/callable';
-import { createId } from '@/functions/core/documents';
+import { createId, deriveId } from '@/functions/core/documents';
 import { runOnce } from '@/functions/core/idempotency';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
@@ -19,6 +19,7 @@ import { addGroupMember, removeGroupMember } from './groupMembers';
 
 function sendGroupNotice(work: UnitOfWork, userId: string, type: NoticeType, group: Group): void {
   sendNotice(work, {
+    id: deriveId(type, group.id, userId),
     userId,
     type,
     params: { groupName: group.name },

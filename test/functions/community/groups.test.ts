@@ -58,6 +58,14 @@ describe('a request to join a private group', () => {
     expect(await listNoticeTypes(backend, owner)).toEqual(['group_join_requested']);
   });
 
+  test("shares one notice with another person's request", async () => {
+    const [otherRequester] = await createAccounts(backend, 1);
+
+    await backend.call(otherRequester, joinGroupContract, { groupId });
+
+    expect(await listNoticeTypes(backend, owner)).toEqual(['group_join_requested']);
+  });
+
   test('does not allow posting', async () => {
     await expectRefusal(createPost(backend, outsider, { groupId }), 'not_group_member');
   });
