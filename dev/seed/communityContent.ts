@@ -22,7 +22,7 @@ export interface SeedGroup extends Pick<Group, 'name' | 'description' | 'visibil
 export const FOLLOWEES = [1, 2, 3, 4, 5, 6];
 
 export const STORIES = [
-  { author: 1, ageHours: 3, pictureVariant: 4, caption: 'Worth the 6 am alarm' },
+  { author: 1, ageHours: 3, pictureVariant: 6, caption: 'Worth the 6 am alarm' },
   { author: 1, ageHours: 1, pictureVariant: 1, caption: 'And intervals after work' },
   { author: 2, ageHours: 5, pictureVariant: 2, caption: 'We need a fourth for tonight' },
   { author: 4, ageHours: 9, pictureVariant: 3, caption: 'A lane to myself' },
@@ -51,7 +51,7 @@ export const POSTS: SeedPost[] = [
     author: 4,
     ageHours: 30,
     text: 'Triathlon block, week three: hills, track and far too many lengths.',
-    pictureVariants: [8, 1, 3],
+    pictureVariants: [12, 1, 3],
     likers: [1, 3],
   },
   {

@@ -22,7 +22,7 @@ export const MAIN_CLUB: SampleClub = {
     ],
   },
   owner: TEST_LOGINS.owner,
-  photoVariants: [2, 0, 1],
+  photoVariants: [2, 5, 1],
   facilities: [
     {
       id: 'seed-court-1',

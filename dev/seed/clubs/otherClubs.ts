@@ -17,7 +17,7 @@ export const OTHER_CLUBS: SampleClub[] = [
       ],
     },
     owner: buildAccount('ruben', 'Rubén Ortega'),
-    photoVariants: [],
+    photoVariants: [4],
     facilities: [],
     classes: [
       {
@@ -58,7 +58,7 @@ export const OTHER_CLUBS: SampleClub[] = [
       payoutsEnabled: false,
     },
     owner: buildAccount('noa', 'Noa Ferrer'),
-    photoVariants: [0],
+    photoVariants: [5],
     facilities: [],
     classes: [
       {
@@ -100,7 +100,7 @@ export const OTHER_CLUBS: SampleClub[] = [
       ],
     },
     owner: buildAccount('alvaro', 'Álvaro Prieto'),
-    photoVariants: [1, 2],
+    photoVariants: [2],
     facilities: [
       {
         id: 'seed-clay-court',
@@ -137,7 +137,7 @@ export const OTHER_CLUBS: SampleClub[] = [
       lng: -6.0001,
     },
     owner: buildAccount('rocio', 'Rocío Vargas'),
-    photoVariants: [3, 4],
+    photoVariants: [3, 6],
     facilities: [],
     classes: [
       {
