@@ -34,6 +34,14 @@ test('no rest starts when the rest time is zero', () => {
   expect(completePlannedSet(workout, 0, 0).rest).toBeNull();
 });
 
+test('the rest after a warm-up set is at most a minute', () => {
+  const workout = buildActiveWorkout([
+    buildStraightSets('pull-up', 2, { type: 'warmup', reps: 3 }, { restSeconds: 180 }),
+  ]);
+
+  expect(completePlannedSet(workout, 0, 0).rest.durationSeconds).toBe(60);
+});
+
 test('no rest starts before a drop set', () => {
   const workout = buildActiveWorkout([buildExercise('pull-up', [{ reps: 8 }, { type: 'drop' }])]);
 

@@ -3,6 +3,8 @@ import { SECOND_MS } from '@/domain/core/time';
 import type { DraftExercise, SetLocation } from './draft';
 import { listSupersetMembers } from './supersets';
 
+const MAX_WARMUP_REST_SECONDS = 60;
+
 /** Stores its end time rather than a countdown, so that it runs on while the app is suspended. */
 export interface RestTimer {
   endsAt: number;
@@ -26,7 +28,12 @@ function getRestSeconds(exercises: DraftExercise[], { exerciseKey, setKey }: Set
   const exercise = exercises.find(({ key }) => key === exerciseKey);
   if (!exercise) return 0;
 
-  const nextSet = exercise.sets[exercise.sets.findIndex(({ key }) => key === setKey) + 1];
+  const setIndex = exercise.sets.findIndex(({ key }) => key === setKey);
+  if (exercise.sets[setIndex]?.type === 'warmup') {
+    return Math.min(exercise.restSeconds, MAX_WARMUP_REST_SECONDS);
+  }
+
+  const nextSet = exercise.sets[setIndex + 1];
   if (nextSet?.type === 'drop' && !nextSet.isCompleted) return 0;
 
   const members = listSupersetMembers(exercises, exercise);
