@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BodyWeightRow } from '@/components/activity/BodyWeightRow';
 import { FigureGrid } from '@/components/activity/FigureGrid';
 import { MuscleSets } from '@/components/activity/MuscleSets';
 import { RecentExercises } from '@/components/activity/RecentExercises';
@@ -46,6 +47,7 @@ export function ProgressScreen(): ReactNode {
             <WeekTotals timeline={timeline} date={date} />
             <WeeklyTrend timeline={timeline} date={date} />
             <MuscleSets timeline={timeline} date={date} />
+            <BodyWeightRow />
             <RecentExercises timeline={timeline} />
           </>
         )}

@@ -104,6 +104,10 @@ export function FeedScreen(): ReactNode {
           icon: Newspaper,
           title: t('community.feed.emptyTitle'),
           message: t('community.feed.emptyMessage'),
+          action: {
+            label: t('community.feed.browseGroups'),
+            onPress: () => navigation.navigate('Groups'),
+          },
         }}
       />
     </Page>

@@ -10,6 +10,7 @@ import { PortionForm } from '@/components/nutrition/PortionForm';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
@@ -29,6 +30,7 @@ function FoodRow({ food, onPress }: { food: FoodSuggestion; onPress(): void }): 
     <Row
       title={food.name}
       subtitle={t('nutrition.food.kcalPer100g', { kcal: food.kcalPer100g })}
+      leading={<IconTile icon={Plus} />}
       onPress={onPress}
       actions={
         <IconButton

@@ -3,20 +3,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { GoalSummary } from '@/components/nutrition/GoalSummary';
+import { WeightRow } from '@/components/nutrition/WeightRow';
 import { WeightSheet } from '@/components/nutrition/WeightSheet';
 import { WeightTrend } from '@/components/nutrition/WeightTrend';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
-import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import type { WeightEntry } from '@/domain/nutrition/schemas';
-import { useFormatter } from '@/hooks/core/useFormatter';
 import { useWeightEntries } from '@/hooks/nutrition/useWeightEntries';
 
 export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatWeight } = useFormatter();
   const weights = useWeightEntries();
   const [sheet, setSheet] = useState<{ entry: WeightEntry | null } | null>(null);
   const entries = weights.data ?? [];
@@ -43,10 +41,10 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactNode {
             )}
           </>
         }
-        renderItem={(entry) => (
-          <Row
-            title={formatWeight(entry.kg)}
-            subtitle={formatDate(entry.date)}
+        renderItem={(entry, index) => (
+          <WeightRow
+            entry={entry}
+            previousEntry={entries[index + 1]}
             onPress={() => setSheet({ entry })}
           />
         )}

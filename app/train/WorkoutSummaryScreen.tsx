@@ -72,7 +72,7 @@ function WorkoutSummary({ log }: { log: WorkoutLog }): ReactNode {
           <Card>
             <MuscleMap muscleCounts={muscleCounts} height={180} />
             <Text variant="label" color="muted" className="text-center">
-              {muscleCounts.map(({ muscle }) => t(`train.muscles.${muscle}`)).join(' · ')}
+              {muscleCounts.map(({ muscle }) => t(`train.muscles.${muscle}`)).join(', ')}
             </Text>
           </Card>
         </Section>

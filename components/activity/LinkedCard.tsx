@@ -8,15 +8,23 @@ import { colors } from '@/components/ui/theme';
 interface LinkedCardProps {
   title: string;
   subtitle: string | null;
+  leading?: ReactNode;
   onPress(): void;
   children: ReactNode;
 }
 
 /** A titled card that opens another screen. */
-export function LinkedCard({ title, subtitle, onPress, children }: LinkedCardProps): ReactNode {
+export function LinkedCard({
+  title,
+  subtitle,
+  leading,
+  onPress,
+  children,
+}: LinkedCardProps): ReactNode {
   return (
     <Card onPress={onPress}>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center gap-3">
+        {leading}
         <View className="flex-1">
           <Text variant="strong">{title}</Text>
           {subtitle ? (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MuscleThumbnail } from '@/components/train/muscles/MuscleThumbnail';
 import { IconTile } from '@/components/ui/IconTile';
 import { SPORT_ICONS } from '@/components/ui/sportIcons';
 import { Text } from '@/components/ui/Text';
@@ -19,7 +20,7 @@ import { SetList } from './SetList';
 function LoggedExercises({ log }: { log: WorkoutLog }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getName } = useExercises();
+  const { getName, findExercise } = useExercises();
   const logRecords = useHistoryIndex().listLogRecords(log.id);
 
   return log.exercises.map((exercise, exerciseIndex) => {
@@ -33,6 +34,7 @@ function LoggedExercises({ log }: { log: WorkoutLog }): ReactNode {
         key={exerciseIndex}
         title={getName(exercise)}
         subtitle={exercise.supersetId === null ? null : t('activity.log.superset')}
+        leading={<MuscleThumbnail muscle={findExercise(exercise.exerciseId)?.muscles[0]} />}
         onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.exerciseId })}>
         <SetList exercise={exercise} sets={sets} records={records} />
       </LinkedCard>

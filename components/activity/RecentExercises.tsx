@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit/array';
-import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MuscleThumbnail } from '@/components/train/muscles/MuscleThumbnail';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -21,7 +20,7 @@ const MAX_ROW_COUNT = 12;
 export function RecentExercises({ timeline }: { timeline: Timeline }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getName } = useExercises();
+  const { getName, findExercise } = useExercises();
   const { formatRecord } = useMetricFormatter();
   const { listExerciseRecords } = useHistoryIndex();
   const entries = timeline.logs.slice(0, RECENT_LOG_COUNT).flatMap((log) => log.exercises);
@@ -35,7 +34,7 @@ export function RecentExercises({ timeline }: { timeline: Timeline }): ReactNode
         key={exerciseId}
         title={getName(exercise)}
         subtitle={record && formatRecord(record)}
-        leading={<IconTile icon={ChartLine} />}
+        leading={<MuscleThumbnail muscle={findExercise(exerciseId)?.muscles[0]} />}
         onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}
       />
     );

@@ -54,7 +54,11 @@ export function WeeklyTrend({ timeline, date }: WeekProps): ReactNode {
         options={TREND_TOTALS.map((value) => ({ value, label: labels[value] }))}
       />
       <Card>
-        <BarChart title={`${t('activity.progress.trend')}, ${labels[totalName]}`} bars={bars} />
+        <BarChart
+          title={`${t('activity.progress.trend')}, ${labels[totalName]}`}
+          bars={bars}
+          emptyMessage={t('activity.exercise.noChartData')}
+        />
       </Card>
     </Section>
   );

@@ -42,7 +42,11 @@ export function WeeklyVolumeChart({ timeline, date }: WeekProps): ReactNode {
           {t('activity.week.minutesPerDay')}
         </Text>
       </View>
-      <BarChart title={t('activity.week.minutesPerDay')} bars={bars} />
+      <BarChart
+        title={t('activity.week.minutesPerDay')}
+        bars={bars}
+        emptyMessage={t('activity.week.noMinutes')}
+      />
     </Card>
   );
 }

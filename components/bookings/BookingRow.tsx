@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { colors } from '@/components/ui/theme';
 import type { Booking, WaitlistEntry } from '@/domain/bookings/schemas';
 import { useSpanFormatter } from '@/hooks/bookings/useSpanFormatter';
 import { BookingStatusPill } from './BookingStatusPill';
+import { useOpenReservation } from './useOpenReservation';
 
 function WaitlistPill({ entry }: { entry: WaitlistEntry }): ReactNode {
   const { t } = useTranslation();
@@ -22,17 +22,9 @@ function WaitlistPill({ entry }: { entry: WaitlistEntry }): ReactNode {
 
 /** One of the member's own bookings or waitlist entries. */
 export function BookingRow({ item }: { item: Booking | WaitlistEntry }): ReactNode {
-  const navigation = useNavigation();
+  const openReservation = useOpenReservation();
   const formatSpan = useSpanFormatter();
   const isWaitlistEntry = 'position' in item;
-
-  function openItem(): void {
-    if (isWaitlistEntry || item.status === 'pending_payment') {
-      navigation.navigate('BookSession', { sessionId: item.sessionId });
-    } else {
-      navigation.navigate('BookingDetail', { bookingId: item.id });
-    }
-  }
 
   return (
     <Row
@@ -40,7 +32,7 @@ export function BookingRow({ item }: { item: Booking | WaitlistEntry }): ReactNo
       subtitle={`${formatSpan(item, item.timeZone)}\n${item.businessName}`}
       leading={<IconTile icon={SPORT_ICONS[item.sport]} />}
       trailing={item.status === 'confirmed' && <QrCode size={22} color={colors.muted} />}
-      onPress={openItem}>
+      onPress={() => openReservation(item)}>
       {isWaitlistEntry ? (
         <WaitlistPill entry={item} />
       ) : (

@@ -17,8 +17,15 @@ export interface Bar {
   valueLabel: string;
 }
 
+interface BarChartProps {
+  title: string;
+  bars: Bar[];
+  /** Fills the plot when every value is zero. */
+  emptyMessage?: string;
+}
+
 /** A chart of up to about eight bars. `title` and every value are read by screen readers. */
-export function BarChart({ title, bars }: { title: string; bars: Bar[] }): ReactNode {
+export function BarChart({ title, bars, emptyMessage }: BarChartProps): ReactNode {
   const [width, setWidth] = useState(0);
   const maxValue = Math.max(...bars.map((bar) => bar.value));
   const columnWidth = width / bars.length;
@@ -49,6 +56,13 @@ export function BarChart({ title, bars }: { title: string; bars: Bar[] }): React
           />
         ))}
       </Svg>
+      {emptyMessage && maxValue === 0 ? (
+        <View className="absolute inset-0 justify-center px-6 pb-8">
+          <Text variant="label" color="muted" className="text-center">
+            {emptyMessage}
+          </Text>
+        </View>
+      ) : null}
       <View className="flex-row">
         {bars.map((bar, index) => (
           <View key={index} className="flex-1 items-center pt-2">

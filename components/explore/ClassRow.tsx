@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingStatusPill } from '@/components/bookings/BookingStatusPill';
+import { useOpenReservation } from '@/components/bookings/useOpenReservation';
 import { SessionTime } from '@/components/catalogue/SessionTime';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
@@ -32,16 +33,16 @@ function SeatsPill({ count }: { count: number }): ReactNode {
 export function ClassRow({ session, timeZone, isPayable, reservation }: ClassRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openReservation = useOpenReservation();
   const rowProps = {
     title: session.name,
     subtitle: needsSubstitute(session) ? null : session.instructorName,
     leading: <SessionTime span={session} timeZone={timeZone} />,
-    onPress: () => navigation.navigate('BookSession', { sessionId: session.id }),
   };
 
   if (reservation) {
     return (
-      <Row {...rowProps}>
+      <Row {...rowProps} onPress={() => openReservation(reservation)}>
         {'paidWith' in reservation ? (
           <BookingStatusPill booking={reservation} />
         ) : (
@@ -57,7 +58,8 @@ export function ClassRow({ session, timeZone, isPayable, reservation }: ClassRow
     <BookableRow
       {...rowProps}
       priceCents={session.priceCents}
-      action={isPayable ? availableAction : 'unpayable'}>
+      action={isPayable ? availableAction : 'unpayable'}
+      onPress={() => navigation.navigate('BookSession', { sessionId: session.id })}>
       <SeatsPill count={seatCount} />
     </BookableRow>
   );

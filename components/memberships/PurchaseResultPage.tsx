@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -26,16 +26,23 @@ export function PurchaseResultPage({ plan, status }: PurchaseResultPageProps): R
   const navigation = useNavigation();
   const isIncomplete = status === 'refunded' || status === 'unconfirmed';
 
+  // The club's page below this one is scrolled to its plans, so a new one takes its place.
+  function openSchedule(): void {
+    navigation.dispatch((state) =>
+      CommonActions.reset({
+        ...state,
+        index: 1,
+        routes: [
+          ...state.routes.slice(0, 1),
+          { name: 'BusinessPage', params: { businessId: plan.businessId } },
+        ],
+      })
+    );
+  }
+
   const footer = (
     <>
-      {!isIncomplete && (
-        <Button
-          label={t('memberships.subscribe.book')}
-          onPress={() =>
-            navigation.dispatch(StackActions.popTo('BusinessPage', { businessId: plan.businessId }))
-          }
-        />
-      )}
+      {!isIncomplete && <Button label={t('memberships.subscribe.book')} onPress={openSchedule} />}
       <Button
         variant={isIncomplete ? 'primary' : 'secondary'}
         label={t('memberships.mine.title')}

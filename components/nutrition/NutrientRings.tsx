@@ -65,7 +65,7 @@ export function NutrientRings({ meals }: { meals: MealEntry[] }): ReactNode {
   const kcalLeft = goal.kcal - totals.kcal;
 
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-4 rounded-sheet border border-line p-4">
+    <View className="flex-row flex-wrap items-center justify-center gap-2 rounded-sheet border border-line py-4 pl-4 pr-2">
       <KcalRing amount={totals.kcal} target={goal.kcal} />
       <View className="grow gap-2">
         <Text

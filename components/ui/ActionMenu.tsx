@@ -35,7 +35,14 @@ export function ActionMenu({ title, actions }: ActionMenuProps): ReactNode {
         <DividedList>
           {actions.map(
             (action) =>
-              action && <MenuRow key={action.label} {...action} onPress={() => runAction(action)} />
+              action && (
+                <MenuRow
+                  key={action.label}
+                  {...action}
+                  hasChevron={false}
+                  onPress={() => runAction(action)}
+                />
+              )
           )}
         </DividedList>
       </Sheet>

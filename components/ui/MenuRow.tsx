@@ -11,6 +11,8 @@ export interface MenuRowProps {
   label: string;
   description?: string;
   isDestructive?: boolean;
+  /** False for a row that acts at once instead of opening something. */
+  hasChevron?: boolean;
   onPress(): void;
 }
 
@@ -19,6 +21,7 @@ export function MenuRow({
   label,
   description,
   isDestructive = false,
+  hasChevron = !isDestructive,
   onPress,
 }: MenuRowProps): ReactNode {
   return (
@@ -34,7 +37,7 @@ export function MenuRow({
           </Text>
         ) : null}
       </View>
-      <ChevronRight size={20} color={colors.outline} />
+      {hasChevron && <ChevronRight size={20} color={colors.outline} />}
     </Touchable>
   );
 }

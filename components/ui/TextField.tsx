@@ -33,7 +33,7 @@ export function TextField({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`flex-1 self-stretch ${inputProps.multiline ? 'min-h-28 py-4' : ''}`}
+          className={`flex-1 self-stretch ${inputProps.multiline ? 'min-h-28 py-4 web:[field-sizing:content]' : ''}`}
           {...inputProps}
         />
         {suffix ? (

@@ -73,6 +73,7 @@ export function SetOptionsSheet({
             <MenuRow
               icon={ArrowUp}
               label={t('train.sets.moveUp')}
+              hasChevron={false}
               onPress={() => submitEdit(moveSet(location, -1))}
             />
           )}
@@ -80,6 +81,7 @@ export function SetOptionsSheet({
             <MenuRow
               icon={ArrowDown}
               label={t('train.sets.moveDown')}
+              hasChevron={false}
               onPress={() => submitEdit(moveSet(location, 1))}
             />
           )}

@@ -38,7 +38,9 @@ export function useWarmupAction(
   return {
     icon: Flame,
     label: t('train.editor.addWarmup', { count: newSets.length }),
-    description: ramp.map(({ weightKg, reps }) => `${formatWeight(weightKg)} × ${reps}`).join(', '),
+    description: ramp
+      .map(({ weightKg, reps }) => `${formatWeight(weightKg)} × ${reps}`)
+      .join(' · '),
     onPress() {
       for (const values of newSets) controller.applyEdit(addWarmupSet(exercise.key, values));
     },

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { getWeekday, WEEKDAYS } from '@/domain/core/time';
+import { countDaysUntil, getWeekday, WEEKDAYS } from '@/domain/core/time';
 import { isRoutineDue, type RoutineOverview } from '@/domain/train/dailyPlan';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useExercises } from '@/hooks/train/useExercises';
@@ -25,7 +25,7 @@ export function RoutineCard({ overview, today }: RoutineCardProps): ReactNode {
   const { routine, lastLog } = overview;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatWeekday } = useFormatter();
+  const { formatWeekday } = useFormatter();
   const { getName } = useExercises();
   const startWorkout = useStartWorkout();
   const isRunning = useWorkoutStore((state) => state.activeWorkout?.routineId === routine.id);
@@ -62,7 +62,9 @@ export function RoutineCard({ overview, today }: RoutineCardProps): ReactNode {
           )}
           <Text variant="caption" color="muted">
             {lastLog
-              ? t('train.routines.lastDone', { date: formatDate(lastLog.date) })
+              ? t('train.routines.lastDone', {
+                  count: Math.max(0, countDaysUntil(lastLog.date, today)),
+                })
               : describePlanSize(routine.exercises)}
           </Text>
         </View>
