@@ -1,4 +1,3 @@
-import { listNoticeTypes } from 'test/support/notices';
 import { createAccounts } from '@/dev/fixtures/auth';
 import { createGroup, createPost } from '@/dev/fixtures/community';
 import { buildImageUpload } from '@/dev/fixtures/images';
@@ -11,6 +10,7 @@ import {
 } from '@/domain/community/contracts';
 import { groupCollection, groupMemberCollection, postCollection } from '@/domain/community/schemas';
 import { imageCollection } from '@/domain/images/schemas';
+import { listNoticeTypes } from '@/test/support/notices';
 import { expectRefusal, setUpBackend } from '../../support/setUpBackend';
 
 const backend = setUpBackend();
