@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
+import { getRotatedItem } from '@/dev/fixtures/getRotatedItem';
 import { freezeClock } from '@/dev/invokeCallable';
 import { getSeedClientId, listSeedClientIds } from '@/dev/seed/clients';
 import { MAIN_BUSINESS_ID, TEST_LOGINS } from '@/dev/seed/logins';
@@ -37,10 +38,6 @@ const DESK_METHOD_ROTATION = ['terminal', 'transfer', 'cash'] as const;
 /** Few distinct payment dates keep the number of transactions low. */
 const DAY_OFFSET_ROTATION = [19, 2, 6, 13, 25];
 const OVERDUE_CLIENT_IDS = ['Nuria Campos', 'Rocío Gallardo'].map(getSeedClientId);
-
-function getRotatedItem<Item>(items: readonly Item[], index: number): Item {
-  return items[index % items.length] as Item;
-}
 
 function buildSubscriber(clientId: string, index: number, method: PaymentMethod): Subscriber {
   const firstOffset = getRotatedItem([-4, -4, -3, -4, -2, -1], index);
