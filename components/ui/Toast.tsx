@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { Refusal } from '@/domain/core/refusal';
 import { describeRefusal } from '@/utility/describeRefusal';
+import { useKeyboardHeight } from './keyboardController';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -72,7 +72,7 @@ function renderToast({
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   // The library's own `avoidKeyboard` does nothing on Android.
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   return (
     // The hidden toast rests below the window, which would otherwise make the page scrollable.
     <View style={styles.overlay}>
