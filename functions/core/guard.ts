@@ -4,9 +4,8 @@ import type { Access } from '@/domain/core/contract';
 import { idSchema } from '@/domain/core/fields';
 import { Refusal } from '@/domain/core/refusal';
 import { hasRole } from '@/domain/core/roles';
-import { getStaffId, staffCollection } from '@/domain/staff/schemas';
+import { getStaffId, type StaffMember } from '@/domain/staff/schemas';
 import type { Caller, ContextFor, PublicContext } from './context';
-import { findDocument } from './documents';
 
 const businessScopeSchema = z.object({ businessId: idSchema });
 
@@ -14,7 +13,8 @@ const businessScopeSchema = z.object({ businessId: idSchema });
 export async function authorizeRequest(
   access: Access,
   request: CallableRequest<unknown>,
-  context: PublicContext
+  context: PublicContext,
+  findStaffMember: (staffId: string) => Promise<StaffMember | null>
 ): Promise<ContextFor<Access>> {
   if (access === 'public') return context;
   if (!request.auth) throw new Refusal('unauthenticated');
@@ -31,8 +31,7 @@ export async function authorizeRequest(
 
   const scope = businessScopeSchema.safeParse(request.data);
   if (!scope.success) throw new Refusal('invalid_input', { field: 'businessId' });
-  const staffId = getStaffId(scope.data.businessId, uid);
-  const staff = await findDocument(context.db, staffCollection, staffId);
+  const staff = await findStaffMember(getStaffId(scope.data.businessId, uid));
   if (staff?.status !== 'active' || !hasRole(staff.role, access)) throw new Refusal('forbidden');
   return { ...context, caller, staff };
 }
