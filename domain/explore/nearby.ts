@@ -4,6 +4,7 @@ import { getDistanceKm, type Coordinates } from '@/domain/business/coordinates';
 import { isOpenAt } from '@/domain/business/openingHours';
 import type { Business } from '@/domain/business/schemas';
 import type { Sport } from '@/domain/core/sports';
+import { getBoundingBox, type BoundingBox } from './boundingBox';
 
 export const MAX_BUSINESSES_PER_RANGE = 250;
 const MIN_RADIUS_KM = 0.5;
@@ -32,10 +33,11 @@ export interface BusinessFilters {
 export async function searchNearby(
   origin: Coordinates,
   radiusKm: number,
-  fetchRange: (range: GeohashRange) => Promise<Business[]>
+  fetchRange: (range: GeohashRange, box: BoundingBox) => Promise<Business[]>
 ): Promise<NearbyResult> {
   const ranges = geohashQueryBounds([origin.lat, origin.lng], radiusKm * 1000);
-  const pages = await Promise.all(ranges.map(fetchRange));
+  const box = getBoundingBox(origin, radiusKm);
+  const pages = await Promise.all(ranges.map((range) => fetchRange(range, box)));
   const isTruncated = pages.some((page) => page.length >= MAX_BUSINESSES_PER_RANGE);
   if (isTruncated && radiusKm > MIN_RADIUS_KM) {
     return searchNearby(origin, radiusKm / RADIUS_DIVISOR, fetchRange);
