@@ -1,12 +1,13 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
 const repositoryRoot = path.resolve(__dirname, '..');
 
 /** Builds the Metro configuration for an Expo project at or below the repository root. */
 function createMetroConfig(projectRoot) {
-  const config = getDefaultConfig(projectRoot);
+  // Expo's defaults, plus the debug ID by which Sentry matches a bundle to its source map.
+  const config = getSentryExpoConfig(projectRoot, { enableSourceContextInDevelopment: false });
   config.watchFolders = [repositoryRoot];
   config.resolver.nodeModulesPaths = [path.join(repositoryRoot, 'node_modules')];
   // The browser's QR decoder is served as an asset instead of from a CDN.
