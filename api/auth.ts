@@ -22,7 +22,7 @@ export interface Identity {
 }
 
 const PROVIDER_IDS: Record<SocialProvider, string> = { apple: 'apple.com', google: 'google.com' };
-const LAST_IDENTITY_KEY = 'rallyset/lastIdentity';
+const LAST_IDENTITY_KEY = 'lastIdentity';
 const RESTORE_TIMEOUT_MS = 2000;
 
 /** An unverified account is replaced when its address is verified, so the app never opens one. */

@@ -87,6 +87,7 @@ export const SCREEN_CASES = {
   Settings: { text: 'Riverside Club' },
   ProfileEditor: { value: 'Olivia Owner' },
   NotificationSettings: { label: 'Booking reminders' },
+  DeleteAccount: { text: 'Riverside Club' },
 
   BusinessWizard: { text: 'Tell us about your club' },
   BusinessProfile: { value: 'Riverside Club' },
