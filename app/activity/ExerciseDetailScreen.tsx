@@ -40,7 +40,7 @@ function ExerciseHeading({ exerciseId }: { exerciseId: string }): ReactNode {
               />
             ))}
           </View>
-        )}{' '}
+        )}
       </View>
       {exercise && <MuscleMap muscleCounts={listMuscleShares(exercise.muscles)} height={120} />}
     </View>

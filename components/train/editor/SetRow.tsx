@@ -106,7 +106,7 @@ function SetRowContent({
           <Text role="alert" variant="caption" color="brand" className="px-1.5 py-1 text-right">
             {describeSetIssue(visibleIssue, formatter)}
           </Text>
-        )}{' '}
+        )}
       </View>
     </SwipeToRemove>
   );
