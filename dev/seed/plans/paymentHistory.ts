@@ -19,6 +19,7 @@ import { listLiveMemberships } from '@/functions/memberships/credits';
 import { startMembership } from '@/functions/memberships/startMembership';
 import { updateMembership } from '@/functions/memberships/updateMembership';
 import { recordPayment } from '@/functions/payments/recordPayment';
+import { recordGroupPayments } from './groupPayments';
 import { SAMPLE_PLANS } from './samplePlans';
 
 interface Subscriber {
@@ -37,6 +38,8 @@ const PLAN_ROTATION = [monthly, unlimited, padel, unlimited, monthly, monthly, a
 const DESK_METHOD_ROTATION = ['terminal', 'transfer', 'cash'] as const;
 /** Few distinct payment dates keep the number of transactions low. */
 const DAY_OFFSET_ROTATION = [19, 2, 6, 13, 25];
+/** Sample bookings bring revenue for about this many days before today. */
+const BOOKING_HISTORY_DAYS = 21;
 const OVERDUE_CLIENT_IDS = ['Nuria Campos', 'Rocío Gallardo'].map(getSeedClientId);
 
 function buildSubscriber(clientId: string, index: number, method: PaymentMethod): Subscriber {
@@ -115,10 +118,13 @@ export async function seedPaymentHistory(ports: Ports, timeZone: string): Promis
     }));
   });
 
+  const firstBookingDate = addToDate(today, { days: -BOOKING_HISTORY_DAYS });
   const paymentsByDate = groupBy(sortBy(payments, ['date']), (payment) => payment.date);
   for (const [date, datePayments] of Object.entries(paymentsByDate)) {
-    await runUnitOfWork(freezeClock(ports, toTimestamp(date, '10:00', timeZone)), (work) =>
-      Promise.all(datePayments.map(({ subscriber }) => payForPlan(work, staff, subscriber)))
-    );
+    const portsAtDate = freezeClock(ports, toTimestamp(date, '10:00', timeZone));
+    await runUnitOfWork(portsAtDate, async (work) => {
+      await Promise.all(datePayments.map(({ subscriber }) => payForPlan(work, staff, subscriber)));
+      if (date < firstBookingDate) await recordGroupPayments(work, staff);
+    });
   }
 }

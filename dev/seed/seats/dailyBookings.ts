@@ -86,7 +86,7 @@ async function assignSeats(
           priceCents === 0 ||
           getPseudoRandom(client.id, startsAt) < DROP_IN_PROBABILITY
       );
-    const occupancy = 0.3 + 0.45 * getPseudoRandom(startsAt);
+    const occupancy = 0.5 + 0.25 * getPseudoRandom(startsAt);
     seats.push(...candidates.slice(0, Math.max(1, Math.floor(capacity * occupancy))));
   }
   return seats;
