@@ -109,3 +109,25 @@ test('the owner closes the business by typing its name', async ({ page, backend 
 
   await expect(getText(page, 'Sample Club is closed')).toBeVisible();
 });
+
+test("an instructor who leaves has their class flagged on the owner's dashboard", async ({
+  page,
+  backend,
+  openDevice,
+}) => {
+  const { business, owner } = await createClub(backend);
+  const instructor = await createStaffAccount(backend, business.id, 'instructor');
+  await createSession(backend, business.id, {
+    instructorId: instructor.userId,
+    instructorName: instructor.displayName,
+  });
+  const ownerPage = await openDevice();
+  await openApp(ownerPage, owner, '/business', business.id);
+  await openApp(page, instructor, '/business/menu', business.id);
+
+  await getButton(page, 'Leave this business').click();
+  await getButton(page, 'Leave').click();
+  await getButton(ownerPage, 'Assign').click();
+
+  await expect(getText(ownerPage, /^Sample instructor is no longer on your staff/)).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { OccupancyChart } from '@/components/dashboard/OccupancyChart';
 import { QuickActions } from '@/components/dashboard/QuickActions';
 import { RecentCheckIns } from '@/components/dashboard/RecentCheckIns';
@@ -6,20 +7,20 @@ import { RevenueChart, RevenueHero } from '@/components/dashboard/Revenue';
 import { SetupChecklist } from '@/components/dashboard/SetupChecklist';
 import { InstructorHero, OccupancyHero, TodayStats } from '@/components/dashboard/TodayFigures';
 import { TodaySessions } from '@/components/dashboard/TodaySessions';
+import { UnstaffedSessionsBanner } from '@/components/dashboard/UnstaffedSessionsBanner';
 import { GreetingHeader } from '@/components/navigation/GreetingHeader';
 import { OwedRefundsBanner } from '@/components/payments/OwedRefundsBanner';
 import { PendingInvitations } from '@/components/staff/PendingInvitations';
+import { Banner } from '@/components/ui/Banner';
 import { Columns } from '@/components/ui/Columns';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
 import type { Session } from '@/domain/catalogue/schemas';
 import { useClub } from '@/hooks/business/useClub';
 import { combineLoadables } from '@/hooks/core/loadable';
-import { useCurrentSessions, useRevenueTrend } from '@/hooks/dashboard/useDashboard';
-import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui/Banner';
 import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { useCountRefresh } from '@/hooks/dashboard/useCountRefresh';
+import { useCurrentSessions, useRevenueTrend } from '@/hooks/dashboard/useDashboard';
 
 interface ClubOverviewProps {
   sessions: Session[];
@@ -34,6 +35,7 @@ function ClubOverview({ sessions, hero, chart }: ClubOverviewProps): ReactNode {
   return (
     <>
       <SetupChecklist />
+      <UnstaffedSessionsBanner />
       <OwedRefundsBanner />
       <Columns>
         <>
