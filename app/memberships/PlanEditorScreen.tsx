@@ -44,6 +44,7 @@ function PlanEditor({ plan }: { plan: MembershipPlan | null }): ReactNode {
   return (
     <Page
       title={t(plan ? 'memberships.editor.editTitle' : 'memberships.editor.newTitle')}
+      actions={null}
       footer={
         <SubmitButton
           action={save}

@@ -7,8 +7,8 @@ import { hasRole, type StaffRole } from '@/domain/core/roles';
 import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { selectActiveClub, useWorkspaceStore } from '@/store/workspace';
 import type { TabParams } from './params';
-import { tabs } from './tabs';
 import { SidebarLinks } from './SidebarLinks';
+import { tabs } from './tabs';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

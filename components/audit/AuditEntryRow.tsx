@@ -29,7 +29,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactNode {
       title={entry.subjectName || t('common.deletedUser')}
       subtitle={t(`auditActions.${entry.action}`, entry.params)}
       leading={<IconTile {...CATEGORY_TILES[entry.category]} />}>
-      <Text variant="caption" className="shrink">
+      <Text variant="caption" color="muted" className="shrink">
         {t('audit.byline', {
           name: entry.actorName || t('common.deletedUser'),
           date: formatDate(toLocalDate(entry.createdAt, timeZone)),

@@ -22,12 +22,18 @@ interface BarChartProps {
   bars: Bar[];
   /** Fills the plot when every value is zero. */
   emptyMessage?: string;
+  /** The value of a full-height bar. Defaults to the largest value. */
+  maxValue?: number;
 }
 
 /** A chart of up to about eight bars. `title` and every value are read by screen readers. */
-export function BarChart({ title, bars, emptyMessage }: BarChartProps): ReactNode {
+export function BarChart({
+  title,
+  bars,
+  emptyMessage,
+  maxValue = Math.max(...bars.map((bar) => bar.value)),
+}: BarChartProps): ReactNode {
   const [width, setWidth] = useState(0);
-  const maxValue = Math.max(...bars.map((bar) => bar.value));
   const columnWidth = width / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.6);
   const summary = bars.map((bar) => `${bar.label} ${bar.valueLabel}`).join(', ');
@@ -56,7 +62,7 @@ export function BarChart({ title, bars, emptyMessage }: BarChartProps): ReactNod
           />
         ))}
       </Svg>
-      {emptyMessage && maxValue === 0 ? (
+      {emptyMessage && bars.every((bar) => bar.value === 0) ? (
         <View className="absolute inset-0 justify-center px-6 pb-8">
           <Text variant="label" color="muted" className="text-center">
             {emptyMessage}

@@ -9,6 +9,8 @@ import { mapLoadable } from '@/hooks/core/loadable';
 import { ClientRow } from './ClientRow';
 
 const PAGE_SIZE = 8;
+/** Before anything is typed, a full page would push the rest of the form off the screen. */
+const BLANK_SEARCH_PAGE_SIZE = 3;
 
 interface ClientMatchesProps {
   searchText: string;
@@ -23,7 +25,8 @@ export function ClientMatches({
   onSelect,
 }: ClientMatchesProps): ReactNode {
   const { t } = useTranslation();
-  const clients = useClients({ segment: 'all', tag: null }, searchText, PAGE_SIZE);
+  const pageSize = searchText.trim() ? PAGE_SIZE : BLANK_SEARCH_PAGE_SIZE;
+  const clients = useClients({ segment: 'all', tag: null }, searchText, pageSize);
   const choices = mapLoadable(clients, (data) => data.filter(({ id }) => id !== excludedClientId));
 
   return (

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
-import type { Client } from '@/domain/clients/schemas';
-import { useSetArchived } from './useSetArchived';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { unlinkClientContract } from '@/domain/clients/contracts';
+import type { Client } from '@/domain/clients/schemas';
 import { useCallable } from '@/hooks/core/useAction';
+import { useSetArchived } from './useSetArchived';
 
 export function ClientMenu({ client }: { client: Client }): ReactNode {
   const { t } = useTranslation();

@@ -21,6 +21,7 @@ export function ClientRow({ client, subtitle, columns, onPress }: ClientRowProps
     <Row
       title={name}
       subtitle={subtitle ?? client.email ?? client.phone}
+      subtitleLineCount={1}
       leading={<Avatar name={name} />}
       trailing={columns}
       onPress={onPress}>

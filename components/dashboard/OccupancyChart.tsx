@@ -43,7 +43,7 @@ export function OccupancyChart(): ReactNode {
     <Section title={title} link={link}>
       <Card>
         <LoadableView source={weekSessions}>
-          {(sessions) => <BarChart title={title} bars={buildBars(sessions)} />}
+          {(sessions) => <BarChart title={title} bars={buildBars(sessions)} maxValue={1} />}
         </LoadableView>
       </Card>
     </Section>

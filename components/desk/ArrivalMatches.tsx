@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
 import type { Booking } from '@/domain/bookings/schemas';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useArrivalSearch } from '@/hooks/desk/useArrivalSearch';
@@ -47,6 +48,7 @@ export function ArrivalMatches({ searchText, onSelect }: ArrivalMatchesProps): R
         {...rowProps}
         actions={
           <Button
+            variant="tinted"
             size="small"
             label={t('desk.actions.checkIn')}
             accessibilityLabel={label}
@@ -58,18 +60,20 @@ export function ArrivalMatches({ searchText, onSelect }: ArrivalMatchesProps): R
   }
 
   return (
-    <LoadableView source={matches}>
-      {(bookings) =>
-        bookings.length > 0 ? (
-          bookings.slice(0, MAX_MATCH_COUNT).map(renderMatch)
-        ) : (
-          <EmptyState
-            icon={SearchX}
-            title={t(searchText.trim() ? 'desk.scanner.noMatch' : 'desk.scanner.noArrivals')}
-            message={t('desk.scanner.noMatchHint')}
-          />
-        )
-      }
-    </LoadableView>
+    <Section title={t('desk.scanner.arrivals')}>
+      <LoadableView source={matches}>
+        {(bookings) =>
+          bookings.length > 0 ? (
+            bookings.slice(0, MAX_MATCH_COUNT).map(renderMatch)
+          ) : (
+            <EmptyState
+              icon={SearchX}
+              title={t(searchText.trim() ? 'desk.scanner.noMatch' : 'desk.scanner.noArrivals')}
+              message={t('desk.scanner.noMatchHint')}
+            />
+          )
+        }
+      </LoadableView>
+    </Section>
   );
 }

@@ -15,10 +15,12 @@ import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { i18n } from '@/locales/i18n';
 import { AttendeeMenu } from './AttendeeMenu';
 
-function describePayment(booking: Booking): string {
+function describePayment(booking: Booking): string | null {
   if (booking.holdExpiresAt !== null) return i18n.t('bookings.payments.unpaid');
   if (booking.hasUnlimitedCredits) return i18n.t('desk.roster.unlimitedPlan');
-  return i18n.t(`bookings.payments.${booking.paidWith}`, { amountCents: booking.priceCents });
+  if (booking.paidWith === 'credit') return i18n.t('bookings.payments.credit');
+  if (booking.priceCents === 0) return null;
+  return i18n.t('desk.roster.paid', { amountCents: booking.priceCents });
 }
 
 /** A booking with everything that staff can do to it. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { StatCard } from '@/components/ui/StatCard';
-import { needsSubstitute } from '@/domain/catalogue/sessions';
+import { isScheduledClass, needsSubstitute } from '@/domain/catalogue/sessions';
 import { getCheckInWindow } from '@/domain/desk/attendance';
 import { useClub } from '@/hooks/business/useClub';
 import { useFormatter } from '@/hooks/core/useFormatter';
@@ -34,13 +34,15 @@ export function RosterSummary({
         caption={instructor ?? undefined}
         badge={session.status === 'cancelled' ? t('catalogue.session.cancelled') : undefined}
       />
-      <View className="flex-row gap-3">
-        <StatCard
-          label={t('desk.roster.booked')}
-          value={`${session.bookedCount}/${session.capacity}`}
-        />
-        <StatCard label={t('desk.roster.arrived')} value={formatNumber(checkedInCount)} />
-      </View>
+      {isScheduledClass(session) && (
+        <View className="flex-row gap-3">
+          <StatCard
+            label={t('desk.roster.booked')}
+            value={`${session.bookedCount}/${session.capacity}`}
+          />
+          <StatCard label={t('desk.roster.arrived')} value={formatNumber(checkedInCount)} />
+        </View>
+      )}
       {now < opensAt && session.bookedCount > 0 && (
         <Banner message={t('desk.verdicts.too_early.detail', { opensAt, timeZone })} />
       )}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Columns } from '@/components/ui/Columns';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
@@ -59,7 +58,7 @@ export function RevenueSummary({ totals }: { totals: RevenueTotal[] }): ReactNod
   const { grossCents, refundCents, netCents } = sumRevenue(totals);
 
   return (
-    <Columns>
+    <>
       <HeroCard label={t('finances.net')} figure={formatMoney(netCents)}>
         <View className="flex-row gap-3 border-t border-white/30 pt-3">
           <Subtotal label={t('finances.gross')} cents={grossCents} />
@@ -67,6 +66,6 @@ export function RevenueSummary({ totals }: { totals: RevenueTotal[] }): ReactNod
         </View>
       </HeroCard>
       {totals.length > 0 && <MethodBreakdown totals={totals} />}
-    </Columns>
+    </>
   );
 }

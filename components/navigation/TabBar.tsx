@@ -81,14 +81,14 @@ export function Sidebar({
         <Text variant="section" numberOfLines={2} className="px-3">
           {title}
         </Text>
-        <View role="tablist" className="gap-1">
+        <View role="tablist">
           {listTabs(props).map(({ label, icon, isActive, onPress }) => (
             <Pressable
               key={label}
               role="tab"
               aria-selected={isActive}
               onPress={onPress}
-              className={`min-h-12 flex-row items-center gap-3 rounded-thumbnail px-3 active:opacity-70 ${isActive ? 'bg-brandTint' : ''}`}>
+              className={`min-h-11 flex-row items-center gap-3 rounded-thumbnail px-3 active:opacity-70 ${isActive ? 'bg-brandTint' : ''}`}>
               {icon}
               <Text variant="labelStrong" color={isActive ? 'brand' : 'muted'}>
                 {label}

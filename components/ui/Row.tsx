@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 interface RowProps {
   title: string;
   subtitle?: string | null;
+  /** Truncates the subtitle, which otherwise wraps. */
+  subtitleLineCount?: number;
   /** An avatar, icon tile or thumbnail. */
   leading?: ReactNode;
   /** A pill or amount. It replaces the chevron. */
@@ -23,6 +25,7 @@ interface RowProps {
 export function Row({
   title,
   subtitle,
+  subtitleLineCount,
   leading,
   trailing,
   actions,
@@ -39,7 +42,7 @@ export function Row({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="label" color="muted">
+            <Text variant="label" color="muted" numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           ) : null}

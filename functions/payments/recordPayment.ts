@@ -72,7 +72,7 @@ export async function recordPayment(
     action: 'desk_payment_recorded',
     subjectId: payment.clientId,
     subjectName: payment.clientName,
-    params: { amountCents: payment.amountCents },
+    params: { amountCents: payment.amountCents, description: payment.description },
   });
   return payment;
 }

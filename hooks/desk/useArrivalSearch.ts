@@ -14,7 +14,7 @@ const SEARCH_RADIUS_MS = 2 * HOUR_MS;
 /** Below `MAX_RULE_LOOKUP_COUNT`, since the rules look up the staff record and each session. */
 const MAX_INSTRUCTOR_SESSION_COUNT = 8;
 
-/** Searches by name the bookings that start within about two hours of now, nearest first. */
+/** Searches by name the bookings that start within about two hours of now. */
 export function useArrivalSearch(searchText: string): Loadable<Booking[]> {
   const { business, staff } = useClub();
   const now = useNow();
@@ -45,7 +45,9 @@ export function useArrivalSearch(searchText: string): Loadable<Booking[]> {
   );
 
   if (!isManager && !instructorQuery) return mapLoadable(ownSessions, () => []);
-  return mapLoadable(bookings, (data) =>
-    sortByProximity(data.filter(({ clientName }) => matchesSearch(clientName, searchText)))
-  );
+  return mapLoadable(bookings, (data) => {
+    const matches = data.filter(({ clientName }) => matchesSearch(clientName, searchText));
+    // Clients who are still expected come first.
+    return sortBy(sortByProximity(matches), [({ status }) => Number(status !== 'confirmed')]);
+  });
 }

@@ -1,9 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit/math';
+import { readFile } from 'node:fs/promises';
 import { createAccount } from '@/dev/fixtures/auth';
 import { createClub } from '@/dev/fixtures/business';
-import { createClient } from '@/dev/fixtures/clients';
+import { createClient, createMember } from '@/dev/fixtures/clients';
+import { insertDocument } from '@/dev/fixtures/insertDocuments';
 import { createMembership } from '@/dev/fixtures/memberships';
+import { clientCollection } from '@/domain/clients/schemas';
 import { DAY_MS } from '@/domain/core/time';
 import { openApp } from './support/app';
 import { getButton, getField, getSheet, getText } from './support/locators';
@@ -125,4 +127,32 @@ test('the export holds the current segment', async ({ page, backend }) => {
 
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv.split('\r\n').slice(1)).toEqual([expect.stringMatching(/^Lucía Lapsed,/)]);
+});
+
+test('a client is unlinked from the wrong account', async ({ page, backend }) => {
+  const { business, owner } = await createClub(backend);
+  const { client } = await createMember(backend, business.id);
+  await openApp(page, owner, `/business/clients/${client.id}`, business.id);
+
+  await getButton(page, `Options for ${client.name}`).click();
+  await getButton(page, /^Unlink app account/).click();
+  await getButton(page, 'Unlink').click();
+
+  await expect(getText(page, 'Not on the app')).toBeVisible();
+});
+
+test("saving a client keeps a colleague's simultaneous change", async ({ page, backend }) => {
+  const { business, owner } = await createClub(backend);
+  const client = await createClient(backend, business.id);
+  const colleagueChanges = { phone: '600 123 456', tags: ['League'] };
+  await openApp(page, owner, `/business/client-editor?clientId=${client.id}`, business.id);
+
+  await getField(page, 'Full name').fill('Carla Soto');
+  await insertDocument(backend, clientCollection, { ...client, ...colleagueChanges });
+  await expect(getField(page, 'Phone (optional)')).toHaveValue(colleagueChanges.phone);
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => backend.findDocument(clientCollection, client.id))
+    .toMatchObject({ name: 'Carla Soto', ...colleagueChanges });
 });

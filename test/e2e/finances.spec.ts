@@ -40,7 +40,7 @@ test(
     await openTab(page, 'Menu');
 
     await expect(getButton(page, 'Plans')).toBeVisible();
-    await expect(getText(page, 'Finances')).toHaveCount(0);
+    await expect(getText(page, /^(Finances|Staff)$/)).toHaveCount(0);
   }
 );
 

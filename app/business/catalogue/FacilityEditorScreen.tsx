@@ -11,18 +11,23 @@ import { TextField } from '@/components/ui/TextField';
 import { facilityDetailsSchema, saveFacilityContract } from '@/domain/catalogue/contracts';
 import { facilityCollection, type Facility } from '@/domain/catalogue/schemas';
 import { useClub } from '@/hooks/business/useClub';
+import { useFacilities } from '@/hooks/catalogue/useCatalogue';
 import { useCallable } from '@/hooks/core/useAction';
 import { useLiveDocument } from '@/hooks/core/useLiveData';
 import { useLiveZodForm } from '@/hooks/core/useZodForm';
 
-const NEW_FACILITY = { name: '', slotMinutes: 60, archived: false };
+const NEW_FACILITY = { slotMinutes: 60, archived: false };
 
 function FacilityForm({ facility }: { facility?: Facility }): ReactNode {
   const { t } = useTranslation();
   const { business } = useClub();
+  // A club's courts are usually alike, so a new one starts from the settings of the last.
+  const template = useFacilities(business.id)
+    .data?.filter(({ archived }) => !archived)
+    .at(-1);
   const form = useLiveZodForm(
     facilityDetailsSchema,
-    facility ?? { ...NEW_FACILITY, sport: business.sports[0] }
+    facility ?? { ...NEW_FACILITY, sport: business.sports[0], ...template, name: '' }
   );
   const saving = useCallable(saveFacilityContract);
   const { control } = form;

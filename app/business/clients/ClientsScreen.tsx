@@ -83,7 +83,7 @@ export function ClientsScreen(): ReactNode {
   const summary = (
     <View className="-mb-2 min-h-11 flex-row items-center justify-between gap-3">
       <Text variant="labelStrong" color="muted">
-        {count === undefined ? null : t('clients.list.count', { count })}
+        {count ? t('clients.list.count', { count }) : null}
       </Text>
       <TagFilter
         value={filter.tag}

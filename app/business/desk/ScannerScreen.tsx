@@ -67,12 +67,10 @@ export function ScannerScreen(): ReactNode {
             </Text>
           </>
         )}
-        {(isWideWindow || isSearching) && (
-          <ArrivalMatches
-            searchText={searchText}
-            onSelect={(booking) => checkInToken(booking.qrToken)}
-          />
-        )}
+        <ArrivalMatches
+          searchText={searchText}
+          onSelect={(booking) => checkInToken(booking.qrToken)}
+        />
       </Columns>
       <ScanResultSheet scanner={scanner} />
     </Page>

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
 import { SessionRow } from '@/components/catalogue/SessionRow';
 import { ClientPicker } from '@/components/clients/ClientPicker';
@@ -121,10 +122,14 @@ export function WalkInScreen({ navigation, route }: ScreenProps<'WalkIn'>): Reac
   );
   return (
     <Page title={t('desk.walkIn.title')} footer={footer}>
-      <SuccessView
-        title={t(booking.status === 'checked_in' ? 'desk.walkIn.checkedIn' : 'desk.walkIn.booked')}
-        message={t('desk.walkIn.summary', { clientName, sessionName, startsAt, timeZone })}
-      />
+      <View className="grow justify-center">
+        <SuccessView
+          title={t(
+            booking.status === 'checked_in' ? 'desk.walkIn.checkedIn' : 'desk.walkIn.booked'
+          )}
+          message={t('desk.walkIn.summary', { clientName, sessionName, startsAt, timeZone })}
+        />
+      </View>
     </Page>
   );
 }

@@ -6,10 +6,9 @@ import { PaymentRow } from '@/components/finances/PaymentRow';
 import { ReportPeriodPicker } from '@/components/finances/ReportPeriodPicker';
 import { RevenueSummary } from '@/components/finances/RevenueSummary';
 import { OwedRefundsBanner } from '@/components/payments/OwedRefundsBanner';
-import { List } from '@/components/ui/List';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
-import { SectionTitle } from '@/components/ui/Section';
+import { SplitList } from '@/components/ui/SplitList';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { getCalendarRange, type DateRange } from '@/domain/core/time';
 import { isReportRange } from '@/domain/finances/contracts';
@@ -25,15 +24,15 @@ function Report({ range }: { range: DateRange }): ReactNode {
     <>
       <LoadableView source={totals}>{(data) => <RevenueSummary totals={data} />}</LoadableView>
       <OwedRefundsBanner />
-      <SectionTitle title={t('finances.payments')} />
     </>
   );
 
   return (
-    <List
+    <SplitList
       source={payments}
       renderItem={(payment) => <PaymentRow payment={payment} />}
       header={payments.data && header}
+      heading={payments.data && t('finances.payments')}
       empty={{ icon: ReceiptText, title: t('finances.empty'), message: t('finances.emptyHint') }}
     />
   );

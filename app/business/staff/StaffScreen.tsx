@@ -45,6 +45,7 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactNode {
                   key={userId}
                   title={displayName}
                   subtitle={email}
+                  subtitleLineCount={1}
                   leading={<Avatar name={displayName} />}
                   onPress={() => navigation.navigate('StaffDetail', { userId })}>
                   <RolePill staffRole={role} />
