@@ -43,7 +43,14 @@ export function OccupancyChart(): ReactNode {
     <Section title={title} link={link}>
       <Card>
         <LoadableView source={weekSessions}>
-          {(sessions) => <BarChart title={title} bars={buildBars(sessions)} maxValue={1} />}
+          {(sessions) => (
+            <BarChart
+              title={title}
+              bars={buildBars(sessions)}
+              maxValue={1}
+              emptyMessage={t('dashboard.occupancy.empty')}
+            />
+          )}
         </LoadableView>
       </Card>
     </Section>

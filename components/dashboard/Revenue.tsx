@@ -55,7 +55,7 @@ export function RevenueChart({ trend }: { trend: RevenueTrend }): ReactNode {
       title={title}
       link={{ label: t('finances.title'), onPress: () => navigation.navigate('Finances') }}>
       <Card>
-        <BarChart title={title} bars={bars} />
+        <BarChart title={title} bars={bars} emptyMessage={t('dashboard.revenue.empty')} />
       </Card>
     </Section>
   );

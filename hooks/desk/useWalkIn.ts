@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { buildSessionBookingsQuery } from '@/api/desk';
 import type { Booking } from '@/domain/bookings/schemas';
+import { countAvailableSeats } from '@/domain/bookings/seats';
 import { sessionCollection, type Session } from '@/domain/catalogue/schemas';
 import { isRental } from '@/domain/catalogue/sessions';
 import { clientCollection, type Client } from '@/domain/clients/schemas';
@@ -19,6 +20,7 @@ interface WalkIn extends ActionState {
   payment: Loadable<WalkInPayment | null>;
   /** The client has a paid booking for the session, so nothing is charged again. */
   isAlreadyBooked: boolean;
+  isSessionFull: boolean;
   selectClient(client: Client | null): void;
   selectSession(session: Session | null): void;
   /** Null until everything is chosen. It resolves to null if the booking is refused. */
@@ -64,6 +66,10 @@ export function useWalkIn(initial: { clientId?: string; sessionId?: string } = {
     isAlreadyBooked:
       !bookWalkIn.isPending &&
       Boolean(paidBookings?.some((booking) => booking.clientId === clientId)),
+    isSessionFull:
+      !bookWalkIn.isPending &&
+      session.data !== undefined &&
+      countAvailableSeats(session.data) === 0,
     isPending: bookWalkIn.isPending,
     error: bookWalkIn.error,
     bookSeat: payment.data ? bookSeat : null,

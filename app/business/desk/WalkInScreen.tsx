@@ -76,6 +76,9 @@ function WalkInForm({ initial, onBooked, onSellPlan }: WalkInFormProps): ReactNo
             ) : (
               <SeatPicker onSelect={selectSession} />
             )}
+            {walkIn.isSessionFull && !walkIn.isAlreadyBooked && (
+              <Banner tone="warning" message={t('desk.walkIn.full')} />
+            )}
           </Section>
           {clientId !== undefined && session?.data && (
             <Section
