@@ -2,16 +2,22 @@ import { isEqual } from 'es-toolkit/predicate';
 import {
   bookingCollection,
   waitlistCollection,
+  type Booking,
   type SessionSummary,
 } from '@/domain/bookings/schemas';
 import { summarizeSession } from '@/domain/bookings/seats';
 import { businessCollection } from '@/domain/business/schemas';
 import type { Session } from '@/domain/catalogue/schemas';
 import { MINUTE_MS } from '@/domain/core/time';
+import { getCheckInWindow } from '@/domain/desk/attendance';
+import { isOutsideMembership } from '@/domain/memberships/endings';
+import { membershipCollection } from '@/domain/memberships/schemas';
+import { updateVisitStatistics } from '@/functions/clients/visitStatistics';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { sendNotice } from '@/functions/notices/sendNotice';
 import { getSessionParams } from './noticeParams';
 import { listLiveBookings, listWaitlist } from './queries';
+import { releaseBooking } from './releaseBooking';
 import { promoteWaitlist } from './waitlist';
 
 async function updateSummaries(work: UnitOfWork, summary: SessionSummary): Promise<void> {
@@ -22,6 +28,25 @@ async function updateSummaries(work: UnitOfWork, summary: SessionSummary): Promi
     const expiresAt =
       entry.status === 'offered' ? Math.min(entry.expiresAt, summary.startsAt) : summary.startsAt;
     work.update(waitlistCollection, entry.id, { ...summary, expiresAt });
+  }
+}
+
+/** Such a check-in would stop the member from cancelling, and from checking in at the new time. */
+async function undoPrematureCheckIn(work: UnitOfWork, booking: Booking): Promise<void> {
+  const { opensAt } = getCheckInWindow(booking.startsAt);
+  if (booking.status !== 'checked_in' || work.now >= opensAt) return;
+  const reverted = work.update(bookingCollection, booking.id, {
+    status: 'confirmed',
+    checkedInAt: null,
+  });
+  await updateVisitStatistics(work, booking, reverted);
+}
+
+async function releaseIfOutsideMembership(work: UnitOfWork, booking: Booking): Promise<void> {
+  if (booking.membershipId === null) return;
+  const membership = await work.get(membershipCollection, booking.membershipId);
+  if (isOutsideMembership(membership, booking.startsAt)) {
+    await releaseBooking(work, booking.id, { reason: 'membership', isRefunded: true });
   }
 }
 
@@ -63,6 +88,12 @@ export async function applySessionChange(
   if (!isEqual(summary, summarizeSession(before, business))) await updateSummaries(work, summary);
   if (before.startsAt !== after.startsAt || before.endsAt !== after.endsAt) {
     await applyMove(work, summary);
+  }
+  if (before.startsAt !== after.startsAt) {
+    for (const booking of await listLiveBookings(work, after.id)) {
+      await undoPrematureCheckIn(work, booking);
+      await releaseIfOutsideMembership(work, booking);
+    }
   }
   await promoteWaitlist(work, after.id);
 }

@@ -1,6 +1,7 @@
 import { confirmBookingPaymentContract } from '@/domain/bookings/contracts';
 import type { Booking } from '@/domain/bookings/schemas';
 import { isHoldExpired } from '@/domain/bookings/seats';
+import { businessCollection } from '@/domain/business/schemas';
 import { sessionCollection } from '@/domain/catalogue/schemas';
 import type { Payment } from '@/domain/payments/schemas';
 import { defineCallable } from '@/functions/core/callable';
@@ -18,7 +19,8 @@ import { getOwnBooking } from './queries';
 async function isAwaitingPayment(work: UnitOfWork, booking: Booking): Promise<boolean> {
   if (booking.status !== 'pending_payment' || isHoldExpired(booking, work.now)) return false;
   const session = await work.get(sessionCollection, booking.sessionId);
-  return session.status === 'scheduled';
+  const business = await work.get(businessCollection, booking.businessId);
+  return session.status === 'scheduled' && business.payoutsEnabled;
 }
 
 async function rejectPayment(work: UnitOfWork, booking: Booking, payment: Payment): Promise<void> {

@@ -66,6 +66,10 @@ async function holdSeat(
     'caller' in request
       ? await resolveMemberClient(work, request.businessId, request.caller)
       : request.client;
+  // After a link or a merge, the client's bookings receive the user ID only after the commit.
+  const bookings = await listLiveBookings(work, session.id);
+  if (bookings.some(({ clientId }) => clientId === client.id)) throw new Refusal('already_booked');
+
   const holder = { userId: client.userId, clientId: client.id, clientName: client.name };
   return createHold(work, session.id, holder, request.qrToken);
 }

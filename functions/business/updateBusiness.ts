@@ -3,13 +3,15 @@ import { updateBusinessContract } from '@/domain/business/contracts';
 import { businessCollection } from '@/domain/business/schemas';
 import { isActiveSession } from '@/domain/catalogue/sessions';
 import { Refusal } from '@/domain/core/refusal';
-import { membershipCollection } from '@/domain/memberships/schemas';
+import { getDayStart, toLocalDate } from '@/domain/core/time';
+import { LIVE_MEMBERSHIP_STATUSES, membershipCollection } from '@/domain/memberships/schemas';
 import { listUpcomingSessions } from '@/functions/catalogue/listUpcomingSessions';
-import { updateDocuments } from '@/functions/core/batches';
+import { processDocuments, updateDocuments } from '@/functions/core/batches';
 import { defineCallable } from '@/functions/core/callable';
 import { getCollection } from '@/functions/core/documents';
 import type { Ports } from '@/functions/core/ports';
 import { runUnitOfWork } from '@/functions/core/transaction';
+import { updateMembership } from '@/functions/memberships/updateMembership';
 import { buildEditableFields } from './businessFields';
 import { getOpenBusiness } from './getOpenBusiness';
 
@@ -24,6 +26,20 @@ async function propagateName(
   await updateDocuments(memberships, { businessName });
 }
 
+/** Keeps the dates of each membership. One that is not reached stays valid in its previous zone. */
+function propagateTimeZone(ports: Ports, businessId: string, timeZone: string): Promise<void> {
+  const memberships = getCollection(ports.db, membershipCollection)
+    .where('businessId', '==', businessId)
+    .where('status', 'in', LIVE_MEMBERSHIP_STATUSES);
+  return processDocuments(memberships, ({ id }) =>
+    runUnitOfWork(ports, async (work) => {
+      const membership = await work.get(membershipCollection, id);
+      const endDate = toLocalDate(membership.periodEnd, membership.timeZone);
+      await updateMembership(work, id, { timeZone, periodEnd: getDayStart(endDate, timeZone) });
+    })
+  );
+}
+
 export const updateBusiness = defineCallable(
   updateBusinessContract,
   ({ businessId, ...details }, context) =>
@@ -33,6 +49,7 @@ export const updateBusiness = defineCallable(
         // A new zone would change the wall-clock time of every published session.
         const sessions = await listUpcomingSessions(work, 'businessId', businessId);
         if (sessions.some(isActiveSession)) throw new Refusal('time_zone_in_use');
+        work.runAfterCommit((ports) => propagateTimeZone(ports, businessId, details.timeZone));
       }
 
       work.update(businessCollection, businessId, buildEditableFields(details));

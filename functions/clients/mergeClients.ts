@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { auditCollection } from '@/domain/audit/schemas';
 import {
   bookingCollection,
+  LIVE_BOOKING_STATUSES,
   waitlistCollection,
   type SessionSummary,
 } from '@/domain/bookings/schemas';
@@ -36,7 +37,7 @@ const CLIENT_REFERENCES = [
 
 async function listReservedSessions(work: UnitOfWork, clientId: string): Promise<SessionSummary[]> {
   const [bookings, waitlistEntries] = await Promise.all([
-    work.findWhere(bookingCollection, { clientId, status: ['pending_payment', 'confirmed'] }),
+    work.findWhere(bookingCollection, { clientId, status: LIVE_BOOKING_STATUSES }),
     work.findWhere(waitlistCollection, { clientId }),
   ]);
   return [...bookings, ...waitlistEntries].filter(({ endsAt }) => endsAt > work.now);

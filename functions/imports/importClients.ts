@@ -14,6 +14,7 @@ import { importClientsContract, type ClientRow } from '@/domain/imports/contract
 import { membershipCollection, planCollection } from '@/domain/memberships/schemas';
 import type { StaffMember } from '@/domain/staff/schemas';
 import { recordAudit } from '@/functions/audit/recordAudit';
+import { getOpenBusiness } from '@/functions/business/getOpenBusiness';
 import { insertClient } from '@/functions/clients/insertClient';
 import { defineCallable } from '@/functions/core/callable';
 import { createId, deriveId } from '@/functions/core/documents';
@@ -117,6 +118,7 @@ export const importClients = defineCallable(
   ({ businessId, rows }, context) =>
     runUnitOfWork(context, async (work) => {
       await consumeRateLimit(work, IMPORT_LIMIT, context.caller.userId);
+      await getOpenBusiness(work, businessId);
       await work.prefetch(
         rows.map((row) => [importReceiptCollection, getContactReceiptId(businessId, row)])
       );

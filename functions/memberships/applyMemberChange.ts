@@ -9,7 +9,7 @@ import { listLiveMemberships } from './credits';
 import { endMembershipWithNotice } from './endMembership';
 import { getPlanOnSale } from './plans';
 import { releaseUncoveredBookings } from './releaseBookings';
-import { updateMembership } from './updateMembership';
+import { restoreClient, updateMembership } from './updateMembership';
 
 export function requireRenewable({ status, terms }: Membership): void {
   if (status === 'cancelled') throw new Refusal('membership_has_ended');
@@ -51,6 +51,7 @@ export async function applyMemberChange(
     case 'cancel':
       return cancelRenewal(work, membership);
     case 'undoCancel':
+      await restoreClient(work, membership.clientId);
       return updateMembership(work, membership.id, { cancelAtPeriodEnd: false });
     case 'changePlan': {
       requireNoPendingCharge(membership);

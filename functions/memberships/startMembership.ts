@@ -11,7 +11,7 @@ import type { Payment } from '@/domain/payments/schemas';
 import { createId } from '@/functions/core/documents';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { setBalance } from './credits';
-import { updateMembership } from './updateMembership';
+import { restoreClient, updateMembership } from './updateMembership';
 
 interface MembershipRequest {
   client: Pick<Client, 'id' | 'userId' | 'name'>;
@@ -30,6 +30,7 @@ async function insertMembership(
   { client, plan }: MembershipRequest
 ): Promise<Membership> {
   const business = await work.get(businessCollection, plan.businessId);
+  await restoreClient(work, client.id);
   const membership = buildMembership({ id: createId(), business, client, plan, now: work.now });
   return work.save(membershipCollection, membership);
 }

@@ -13,6 +13,12 @@ export async function refreshPlanSummary(work: UnitOfWork, clientId: string): Pr
   if (client) work.update(clientCollection, clientId, summarizePlans(memberships));
 }
 
+/** An archived client must not have a renewing plan, since nobody would see who is being billed. */
+export async function restoreClient(work: UnitOfWork, clientId: string): Promise<void> {
+  const client = await work.find(clientCollection, clientId);
+  if (client?.archived) work.update(clientCollection, clientId, { archived: false });
+}
+
 /** Applies `changes`, and updates what is derived from them: the schedule and the plan summary. */
 export async function updateMembership(
   work: UnitOfWork,
