@@ -1,17 +1,12 @@
-import { sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { createPlan } from '@/dev/fixtures/memberships';
 import { cancelBookingContract } from '@/domain/bookings/contracts';
-import { bookingCollection } from '@/domain/bookings/schemas';
 import { isRefusal, Refusal } from '@/domain/core/refusal';
 import { addToDate, DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/core/time';
-import { sumRevenue } from '@/domain/finances/revenue';
-import { revenueTotalCollection } from '@/domain/finances/schemas';
-import { isOutsideMembership } from '@/domain/memberships/endings';
-import { membershipCollection } from '@/domain/memberships/schemas';
 import { renewMemberships } from '@/functions/memberships/renewMemberships';
 import { PACK_TERMS, toClubDate } from '@/test/support/buildMembership';
 import { createMembershipScenario } from '@/test/support/createMembershipScenario';
+import { expectConsistentDatabase } from '@/test/support/invariants';
 import { setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();
@@ -110,41 +105,6 @@ async function runSteps(steps) {
       if (!isExpected) throw error;
     });
   }
-  return club;
-}
-
-async function expectCreditsToAddUp(club, membership) {
-  const ledger = await club.listLedger(membership.id);
-  let balance = 0;
-  for (const entry of ledger) {
-    balance += entry.delta;
-    expect(balance).toBeGreaterThanOrEqual(0);
-    expect(entry.balance ?? 0).toBe(balance);
-  }
-  expect(membership.creditsLeft ?? 0).toBe(balance);
-
-  const bookings = await backend.listDocuments(bookingCollection, { membershipId: membership.id });
-  for (const { id, status, isRefunded, hasUnlimitedCredits, startsAt } of bookings) {
-    const kinds = ledger.filter((entry) => entry.booking?.id === id).map((entry) => entry.kind);
-    const creditKinds = isRefunded ? ['booking', 'return'] : ['booking'];
-    expect(kinds).toEqual(hasUnlimitedCredits ? [] : creditKinds);
-    const isUpcoming = status === 'confirmed' && startsAt > backend.clock.now();
-    expect(isUpcoming && isOutsideMembership(membership, startsAt)).toBe(false);
-  }
-}
-
-async function expectMoneyToAddUp({ businessId, listPayments }) {
-  const sumCents = (rows) => sumBy(rows, (row) => row.amountCents);
-  const grossCents = sumCents(await listPayments({ status: 'succeeded' }));
-  const refundCents = sumCents(await listPayments({ type: 'refund' }));
-
-  for (const unit of ['day', 'month']) {
-    const totals = await backend.listDocuments(revenueTotalCollection, { businessId, unit });
-    expect(sumRevenue(totals)).toMatchObject({ grossCents, refundCents });
-  }
-  expect(sumCents([...backend.gateway.refunds.values()])).toBe(
-    sumCents(await listPayments({ type: 'refund', method: 'card' }))
-  );
 }
 
 // Each history is a test of its own, because the renewal job reads the whole database.
@@ -156,11 +116,8 @@ const histories = fc.sample(
 test.each(histories.map((steps) => ({ steps })))(
   'balances equal their ledgers and totals equal the payments after random history %#',
   async ({ steps }) => {
-    const club = await runSteps(steps);
+    await runSteps(steps);
 
-    for (const membership of await backend.listDocuments(membershipCollection)) {
-      await expectCreditsToAddUp(club, membership);
-    }
-    await expectMoneyToAddUp(club);
+    await expectConsistentDatabase(backend);
   }
 );
