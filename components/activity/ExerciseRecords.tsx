@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatSet } from '@/components/train/formatSet';
 import { DividedList } from '@/components/ui/DividedList';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,6 @@ import type { Performance, PersonalRecord } from '@/domain/activity/historyIndex
 import type { LoggedSet } from '@/domain/train/schemas';
 import { useMetricFormatter } from '@/hooks/activity/useMetricFormatter';
 import { useFormatter } from '@/hooks/core/useFormatter';
-import { formatSet } from '@/utility/formatSet';
 
 interface RecordRowProps {
   label: string;

@@ -2,6 +2,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatSet } from '@/components/train/formatSet';
 import { SET_TYPE_COLORS } from '@/components/train/setTypeColors';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
@@ -10,7 +11,6 @@ import { estimateOneRepMax } from '@/domain/activity/metrics';
 import type { ExerciseEntry, LoggedSet } from '@/domain/train/schemas';
 import { useMetricFormatter } from '@/hooks/activity/useMetricFormatter';
 import { useFormatter } from '@/hooks/core/useFormatter';
-import { formatSet } from '@/utility/formatSet';
 import { RecordBadges } from './RecordBadges';
 
 interface SetListProps {

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { orderBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
+import { formatSet } from '@/components/train/formatSet';
 import { listWorkingSets } from '@/domain/activity/metrics';
 import { SET_FIELDS } from '@/domain/train/draft';
+import { listEntrySets } from '@/domain/train/listEntrySets';
 import type { ExerciseEntry, LoggedSet, WorkoutLog } from '@/domain/train/schemas';
 import { useHistoryIndex } from '@/hooks/activity/useHistoryIndex';
 import { isSelfExplanatory, useLogSummary } from '@/hooks/activity/useLogSummary';
 import { usePostDraft } from '@/hooks/community/useDrafts';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useExercises } from '@/hooks/train/useExercises';
-import { formatSet } from '@/utility/formatSet';
 
 function findBestSet(sets: LoggedSet[]): LoggedSet | undefined {
   const criteria = SET_FIELDS.map((field) => (set: LoggedSet) => set[field] ?? 0);
@@ -27,7 +28,7 @@ export function useShareLog(log: WorkoutLog): () => void {
   const records = useHistoryIndex().listLogRecords(log.id);
 
   function describeExercise(exercise: ExerciseEntry, exerciseIndex: number): string[] {
-    const bestSet = findBestSet(log.sets.filter((set) => set.exerciseIndex === exerciseIndex));
+    const bestSet = findBestSet(listEntrySets(log, exerciseIndex));
     if (!bestSet) return [];
     const result = `${getName(exercise)}: ${formatSet(bestSet, formatter)}`;
     const isRecord = records.some(({ set }) => set === bestSet);

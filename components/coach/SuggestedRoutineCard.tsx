@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatSet } from '@/components/train/formatSet';
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/DividedList';
@@ -13,7 +14,6 @@ import { useFormatter } from '@/hooks/core/useFormatter';
 import { useRecord } from '@/hooks/sync/useRecords';
 import { useSaveRecord } from '@/hooks/sync/useSaveRecord';
 import { useExercises } from '@/hooks/train/useExercises';
-import { formatSet } from '@/utility/formatSet';
 
 interface SuggestedRoutineCardProps {
   /** Derived from the reply, so that saving on two devices makes one routine. */

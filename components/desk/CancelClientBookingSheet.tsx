@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { getRefundDeadline, getRefundKind, isRefundable } from '@/domain/bookings/refunds';
 import type { Booking } from '@/domain/bookings/schemas';
-import { hasRole } from '@/domain/core/roles';
 import { SECOND_MS } from '@/domain/core/time';
 import { cancelClientBookingContract } from '@/domain/desk/contracts';
-import { useClub } from '@/hooks/business/useClub';
+import { useHasRole } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
 import { useNow } from '@/hooks/core/useNow';
 
@@ -21,7 +20,7 @@ export function CancelClientBookingSheet({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const isManager = hasRole(useClub().staff.role, 'manager');
+  const isManager = useHasRole('manager');
   const cancelBooking = useCallable(cancelClientBookingContract);
   const [waivesLateLoss, setWaivesLateLoss] = useState(false);
 
@@ -59,10 +58,9 @@ export function CancelClientBookingSheet({
           onChange={setWaivesLateLoss}
         />
       )}
-      <ErrorBanner error={cancelBooking.error} />
-      <Button
+      <SubmitButton
+        action={cancelBooking}
         label={t('bookings.cancel.action')}
-        isLoading={cancelBooking.isPending}
         onPress={confirmCancellation}
       />
     </Sheet>

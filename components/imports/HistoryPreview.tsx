@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatSet } from '@/components/train/formatSet';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -19,7 +20,6 @@ import { readHistory } from '@/domain/imports/history/readHistory';
 import type { Table } from '@/domain/imports/table';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useTableReader } from '@/hooks/imports/useTableReader';
-import { formatSet } from '@/utility/formatSet';
 import { LogImportPage } from './LogImportPage';
 import type { PreviewProps } from './PreviewPage';
 import { TableReview } from './TableReview';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { showOutcomeToast } from '@/components/ui/showOutcomeToast';
 import { useIdentity } from '@/hooks/auth/useAccount';
-import { useSignOutAndErase } from '@/hooks/auth/useSignOut';
+import { useSignOutAndDeleteData } from '@/hooks/auth/useSignOut';
 import { useIdentityStore } from '@/store/account';
 
 /** Returns a function that ends the session of an account that the server has deleted. */
@@ -10,7 +10,7 @@ export function useLeaveDeletedAccount(): () => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useIdentity();
-  const signOutAndErase = useSignOutAndErase();
+  const signOutAndDeleteData = useSignOutAndDeleteData();
 
   return async function leaveDeletedAccount() {
     // The profile listener usually reports the deletion before the function replies.
@@ -18,6 +18,6 @@ export function useLeaveDeletedAccount(): () => Promise<void> {
 
     // A browser keeps its address, which would open the same screen for the next account.
     navigation.reset({ routes: [{ name: 'Tabs' }] });
-    showOutcomeToast(await signOutAndErase.run(), t('settings.deleteAccount.done'));
+    showOutcomeToast(await signOutAndDeleteData.run(), t('settings.deleteAccount.done'));
   };
 }

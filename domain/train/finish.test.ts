@@ -13,7 +13,7 @@ import {
   isDurationImplausible,
   needsFinishReview,
 } from './finish';
-import { countSets } from './workout';
+import { getSetProgress } from './workout';
 
 const routine = {
   id: 'routine',
@@ -70,7 +70,7 @@ test('pending sets need a review before finishing', () => {
 test('completing the pending sets skips one that has no values', () => {
   const exercises = completePendingSets(workout.exercises, () => []);
 
-  expect(countSets(exercises)).toEqual({ completedCount: 2, totalCount: 3 });
+  expect(getSetProgress(exercises)).toEqual({ completedCount: 2, totalCount: 3 });
 });
 
 describe('the routine update', () => {

@@ -9,7 +9,7 @@ import type { PlannedSet, Routine, WorkoutLog } from './schemas';
 import { resolveSets } from './setDefaults';
 import { dissolveSingleSupersets } from './supersets';
 import { findResultIssue } from './validation';
-import { countSets, getElapsedSeconds, type ActiveWorkout } from './workout';
+import { getElapsedSeconds, getSetProgress, type ActiveWorkout } from './workout';
 
 const MAX_PLAUSIBLE_DURATION_MS = 3 * HOUR_MS;
 const MAX_PLAUSIBLE_IDLE_MS = HOUR_MS;
@@ -22,7 +22,7 @@ export function isDurationImplausible(workout: ActiveWorkout, now: number): bool
 
 /** A workout that is complete and plausible is saved without a question. */
 export function needsFinishReview(workout: ActiveWorkout, now: number): boolean {
-  const { completedCount, totalCount } = countSets(workout.exercises);
+  const { completedCount, totalCount } = getSetProgress(workout.exercises);
   return completedCount === 0 || completedCount < totalCount || isDurationImplausible(workout, now);
 }
 

@@ -76,7 +76,7 @@ export function getElapsedSeconds(startedAt: number, now: number): number {
   return Math.max(0, Math.floor((now - startedAt) / SECOND_MS));
 }
 
-export function countSets(exercises: DraftExercise[]): {
+export function getSetProgress(exercises: DraftExercise[]): {
   completedCount: number;
   totalCount: number;
 } {

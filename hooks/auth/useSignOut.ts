@@ -32,7 +32,7 @@ export function useSignOut(): SignOutAction {
 }
 
 /** Signs out and deletes all of the account's data from the device, unsynchronized changes too. */
-export function useSignOutAndErase(): Action<void, void> {
+export function useSignOutAndDeleteData(): Action<void, void> {
   const { userId } = useIdentity();
   return useAction(async () => {
     await signOutUser();

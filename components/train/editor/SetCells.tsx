@@ -3,13 +3,13 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { formatSet } from '@/components/train/formatSet';
 import { SET_TYPE_COLORS } from '@/components/train/setTypeColors';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
 import type { Formatter } from '@/domain/core/formatter';
 import type { PlannedSet } from '@/domain/train/schemas';
 import type { ResolvedSet } from '@/domain/train/setDefaults';
-import { formatSet } from '@/utility/formatSet';
 import { getSetName } from './setTexts';
 
 interface SetCellProps {

@@ -6,7 +6,7 @@ import { formatClock, maskClockText, parseClock } from '@/domain/core/duration';
 import { parseDecimal } from '@/domain/core/numbers';
 import type { UnitSystem } from '@/domain/core/units';
 import type { SetField } from '@/domain/train/draft';
-import { useUnitFormatter } from '@/hooks/train/useUnitFormatter';
+import { useFormatter } from '@/hooks/core/useFormatter';
 
 interface SetInputProps {
   field: SetField;
@@ -30,7 +30,7 @@ export function SetInput({
   isHighlighted,
   onChange,
 }: SetInputProps): ReactNode {
-  const formatter = useUnitFormatter(units);
+  const formatter = useFormatter(units);
   const codecs: Record<SetField, NumberCodec> = {
     weightKg: createWeightCodec(units, formatter),
     reps: { parse: parseDecimal, format: formatter.formatEditableNumber },

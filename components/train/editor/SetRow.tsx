@@ -10,7 +10,7 @@ import type { DraftSet, SetField } from '@/domain/train/draft';
 import { updateSet } from '@/domain/train/editing';
 import type { ResolvedSet } from '@/domain/train/setDefaults';
 import { findResultIssue, findValueIssue } from '@/domain/train/validation';
-import { useUnitFormatter } from '@/hooks/train/useUnitFormatter';
+import { useFormatter } from '@/hooks/core/useFormatter';
 import { playTapHaptic } from '@/utility/haptics';
 import { removeSetWithUndo } from './removeSetWithUndo';
 import { PreviousSetCell, SetCheckbox, SetNumberButton } from './SetCells';
@@ -42,7 +42,7 @@ function SetRowContent({
   onOpenOptions,
 }: SetRowProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useUnitFormatter(units);
+  const formatter = useFormatter(units);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { set, values } = resolvedSet;
   const location = { exerciseKey, setKey: set.key };

@@ -6,9 +6,9 @@ import { addWarmupSet } from '@/domain/train/editing';
 import { MAX_EXERCISE_SET_COUNT } from '@/domain/train/schemas';
 import { resolveSets } from '@/domain/train/setDefaults';
 import { buildWarmupRamp } from '@/domain/train/warmups';
+import { useFormatter } from '@/hooks/core/useFormatter';
 import { useExercises } from '@/hooks/train/useExercises';
 import { useExerciseUnits } from '@/hooks/train/useExerciseUnits';
-import { useUnitFormatter } from '@/hooks/train/useUnitFormatter';
 import { useTrainingSettingsStore } from '@/store/trainingSettings';
 import type { DraftController } from './types';
 
@@ -23,7 +23,7 @@ export function useWarmupAction(
   const { exerciseId } = exercise;
   const { t } = useTranslation();
   const { units } = useExerciseUnits(exerciseId);
-  const { formatWeight } = useUnitFormatter(units);
+  const { formatWeight } = useFormatter(units);
   const barWeight = useTrainingSettingsStore((state) => state.barbellSetups[units].barWeight);
   const hasBar = useExercises().findExercise(exerciseId)?.equipment === 'barbell';
 

@@ -15,7 +15,7 @@ import {
   isDurationImplausible,
 } from '@/domain/train/finish';
 import { durationFormSchema } from '@/domain/train/forms';
-import { countSets, getElapsedSeconds, type ActiveWorkout } from '@/domain/train/workout';
+import { getElapsedSeconds, getSetProgress, type ActiveWorkout } from '@/domain/train/workout';
 import { useZodForm } from '@/hooks/core/useZodForm';
 import type { FinishRequest } from '@/hooks/train/useFinishWorkout';
 import { useWorkoutController } from './useWorkoutController';
@@ -45,10 +45,10 @@ export function FinishForm({
     durationSeconds: isImplausible ? estimateDurationSeconds(workout) : elapsedSeconds,
   });
 
-  const { completedCount, totalCount } = countSets(workout.exercises);
+  const { completedCount, totalCount } = getSetProgress(workout.exercises);
   const pendingCount = totalCount - completedCount;
   const exercisesAsPlanned = completePendingSets(workout.exercises, getPreviousSets);
-  const loggableCount = countSets(exercisesAsPlanned).completedCount - completedCount;
+  const loggableCount = getSetProgress(exercisesAsPlanned).completedCount - completedCount;
 
   function createSubmitHandler(exercises: DraftExercise[]): () => void {
     return handleSubmit(({ durationSeconds }) =>

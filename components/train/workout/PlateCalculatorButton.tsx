@@ -11,7 +11,7 @@ import { toDisplayWeight, WEIGHT_UNITS, type UnitSystem } from '@/domain/core/un
 import { BLANK_VALUES } from '@/domain/train/draft';
 import { BAR_WEIGHTS, calculateBarbellLoad, PLATE_WEIGHTS } from '@/domain/train/plates';
 import { findValueIssue } from '@/domain/train/validation';
-import { useUnitFormatter } from '@/hooks/train/useUnitFormatter';
+import { useFormatter } from '@/hooks/core/useFormatter';
 import { updateBarbellSetup, useTrainingSettingsStore } from '@/store/trainingSettings';
 import { BarbellDiagram } from './BarbellDiagram';
 
@@ -23,7 +23,7 @@ interface PlateCalculatorProps {
 
 function PlateCalculator({ weightKg, units }: PlateCalculatorProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useUnitFormatter(units);
+  const formatter = useFormatter(units);
   const setup = useTrainingSettingsStore((state) => state.barbellSetups[units]);
   const [targetKg, setTargetKg] = useState(weightKg);
   const issue = findValueIssue({ ...BLANK_VALUES, weightKg: targetKg });

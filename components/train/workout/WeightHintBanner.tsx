@@ -11,7 +11,7 @@ import type { DraftEdit, DraftExercise } from '@/domain/train/draft';
 import { updateSet } from '@/domain/train/editing';
 import { getWeightHint, listHintedSetKeys } from '@/domain/train/progression';
 import type { LoggedSet } from '@/domain/train/schemas';
-import { useUnitFormatter } from '@/hooks/train/useUnitFormatter';
+import { useFormatter } from '@/hooks/core/useFormatter';
 
 interface WeightHintBannerProps {
   exercise: DraftExercise;
@@ -28,7 +28,7 @@ export function WeightHintBanner({
   onEdit,
 }: WeightHintBannerProps): ReactNode {
   const { t } = useTranslation();
-  const { formatWeight } = useUnitFormatter(units);
+  const { formatWeight } = useFormatter(units);
   const hint = getWeightHint(exercise, previousSets, units);
   if (!hint) return null;
 

@@ -1,4 +1,3 @@
-import { findStoredText } from '@/test/support/findStoredText';
 import { createAccounts } from '@/dev/fixtures/auth';
 import {
   createFollows,
@@ -17,6 +16,7 @@ import {
 import { groupCollection, postCollection } from '@/domain/community/schemas';
 import { imageCollection } from '@/domain/images/schemas';
 import { deleteCommunityData } from '@/functions/community/deleteCommunityData';
+import { listCollectionsContaining } from '@/test/support/listCollectionsContaining';
 import { expectRefusal, setUpBackend } from '../../support/setUpBackend';
 
 const backend = setUpBackend();
@@ -52,7 +52,7 @@ test('only the profile still holds the user ID, and no image remains', async () 
 
   await deleteCommunityData(backend, user.userId);
 
-  expect(await findStoredText(backend, [user.userId])).toEqual([userCollection.name]);
+  expect(await listCollectionsContaining(backend, [user.userId])).toEqual([userCollection.name]);
   expect(await backend.listDocuments(imageCollection)).toEqual([]);
 });
 
@@ -69,7 +69,7 @@ test("an interrupted deletion resumes, and corrects other posts' counters once",
 
   await deleteCommunityData(backend, user.userId);
 
-  expect(await findStoredText(backend, [user.userId])).toEqual([userCollection.name]);
+  expect(await listCollectionsContaining(backend, [user.userId])).toEqual([userCollection.name]);
   expect(await backend.listDocuments(postCollection)).toMatchObject([
     { id: friendPost.id, likeCount: 1, commentCount: 1 },
   ]);

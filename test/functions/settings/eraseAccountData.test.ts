@@ -3,11 +3,11 @@ import { imageCollection } from '@/domain/images/schemas';
 import { deleteAccountContract } from '@/domain/settings/contracts';
 import { pendingDeletionCollection } from '@/functions/settings/completeDeletion';
 import { resumeAccountDeletions } from '@/functions/settings/deleteAccount';
-import { findStoredText } from '@/test/support/findStoredText';
 import { interruptAfterCommits } from '@/test/support/interruptAfterCommits';
+import { listCollectionsContaining } from '@/test/support/listCollectionsContaining';
 import { setUpBackend } from '@/test/support/setUpBackend';
 import { setUpRules } from '@/test/support/setUpRules';
-import { exerciseEveryFeature } from './exerciseEveryFeature';
+import { createAccountData } from './createAccountData';
 
 const ACCOUNT = {
   userId: 'user-to-delete',
@@ -23,7 +23,7 @@ const connectAs = setUpRules();
 
 beforeEach(async () => {
   await createAccount(backend, ACCOUNT);
-  await exerciseEveryFeature(backend, ACCOUNT, connectAs(ACCOUNT));
+  await createAccountData(backend, ACCOUNT, connectAs(ACCOUNT));
 });
 
 function deleteAccount() {
@@ -36,12 +36,14 @@ async function expectNoPersonalData() {
     { email: ACCOUNT.email },
   ]);
   expect(users).toEqual([]);
-  expect(await findStoredText(backend, PERSONAL_TEXTS)).toEqual([]);
+  expect(await listCollectionsContaining(backend, PERSONAL_TEXTS)).toEqual([]);
   expect(await backend.listDocuments(imageCollection)).toEqual([]);
 }
 
 test('no ID, name, email or phone remains of a user who has used every feature', async () => {
-  expect((await findStoredText(backend, PERSONAL_TEXTS)).length).toBeGreaterThanOrEqual(36);
+  expect((await listCollectionsContaining(backend, PERSONAL_TEXTS)).length).toBeGreaterThanOrEqual(
+    36
+  );
 
   await deleteAccount();
 

@@ -1,7 +1,7 @@
 import { normalizeText } from '@/domain/core/text';
 
 /** Returns the collections whose IDs or fields contain any of `texts`, ignoring case and accents. */
-export async function findStoredText({ db }, texts) {
+export async function listCollectionsContaining({ db }, texts) {
   const collectionNames = [];
   for (const collection of await db.listCollections()) {
     const { docs } = await collection.get();

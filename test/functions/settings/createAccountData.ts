@@ -61,14 +61,14 @@ import { requestCode } from '@/test/support/signInCodes';
 const DATE = '2027-03-02';
 
 /** `callAsOwner` supplies the club's `businessId`. */
-async function openClub(backend, ownerAccount) {
+async function createOwnedClub(backend, ownerAccount) {
   const { business, owner } = await createClub(backend, {}, ownerAccount);
   const businessId = business.id;
   const callAsOwner = (contract, input) => backend.call(owner, contract, { businessId, ...input });
   return { businessId, callAsOwner };
 }
 
-async function recordTraining(backend, account, deviceDb) {
+async function createTrainingData(backend, account, deviceDb) {
   const { userId } = account;
   const food = buildFood();
   const exercise = { ...findCatalogueExercise('plank'), id: createId() };
@@ -93,7 +93,7 @@ async function recordTraining(backend, account, deviceDb) {
   await askQuestion(backend, account);
 }
 
-async function joinCommunity(backend, account, friend) {
+async function createCommunityData(backend, account, friend) {
   await backend.call(account, setAvatarContract, { image: buildImageUpload() });
   await createStory(backend, account);
   await createFollows(backend, account, [friend.userId]);
@@ -129,8 +129,8 @@ async function linkImportedClient(backend, account, { businessId, callAsOwner })
   return clientId;
 }
 
-async function attendClub(backend, account, friend) {
-  const club = await openClub(backend);
+async function createClientData(backend, account, friend) {
+  const club = await createOwnedClub(backend);
   const clientId = await linkImportedClient(backend, account, club);
   const createClass = (overrides) =>
     createSession(backend, club.businessId, { priceCents: 1500, ...overrides });
@@ -151,7 +151,7 @@ async function attendClub(backend, account, friend) {
 
 async function joinStaff(backend, account) {
   const { userId, email, displayName } = account;
-  const club = await openClub(backend);
+  const club = await createOwnedClub(backend);
   const { businessId, callAsOwner } = club;
   await callAsOwner(inviteStaffContract, { email, role: 'manager' });
   await backend.call(account, answerInvitationContract, { businessId, isAccepted: true });
@@ -173,7 +173,7 @@ async function joinStaff(backend, account) {
   return club;
 }
 
-async function workAtClubs(backend, account) {
+async function createStaffData(backend, account) {
   const { userId, email } = account;
   const currentClub = await joinStaff(backend, account);
   await currentClub.callAsOwner(offerOwnershipContract, { userId });
@@ -183,18 +183,18 @@ async function workAtClubs(backend, account) {
   await formerClub.callAsOwner(inviteStaffContract, { email, role: 'instructor' });
   await createClient(backend, formerClub.businessId, { email });
 
-  const ownClub = await openClub(backend, account);
+  const ownClub = await createOwnedClub(backend, account);
   await ownClub.callAsOwner(inviteStaffContract, { email: 'eva@example.com', role: 'manager' });
   await ownClub.callAsOwner(closeBusinessContract, { confirmedName: 'Sample Club' });
 }
 
 /** Stores data of `account` through every feature. Its mail stays in the outbox. */
-export async function exerciseEveryFeature(backend, account, deviceDb) {
+export async function createAccountData(backend, account, deviceDb) {
   const friend = await createAccount(backend);
   await requestCode(backend, account.email);
   backend.isMailFailing = true;
-  await recordTraining(backend, account, deviceDb);
-  await joinCommunity(backend, account, friend);
-  await attendClub(backend, account, friend);
-  await workAtClubs(backend, account);
+  await createTrainingData(backend, account, deviceDb);
+  await createCommunityData(backend, account, friend);
+  await createClientData(backend, account, friend);
+  await createStaffData(backend, account);
 }
