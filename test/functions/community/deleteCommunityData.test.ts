@@ -17,7 +17,7 @@ import { groupCollection, postCollection } from '@/domain/community/schemas';
 import { imageCollection } from '@/domain/images/schemas';
 import { deleteCommunityData } from '@/functions/community/deleteCommunityData';
 import { listCollectionsContaining } from '@/test/support/listCollectionsContaining';
-import { expectRefusal, setUpBackend } from '../../support/setUpBackend';
+import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();
 let user, friend;
