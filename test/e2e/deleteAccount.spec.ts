@@ -1,3 +1,4 @@
+import { remove } from 'es-toolkit/array';
 import { createAccount } from '@/dev/fixtures/auth';
 import { buildExercise, createRoutine } from '@/dev/fixtures/train';
 import { openApp } from './support/app';
@@ -17,6 +18,7 @@ test('deleting the account signs out and erases every device', async ({
   page,
   backend,
   openDevice,
+  consoleErrors,
 }) => {
   const account = await createAccount(backend);
   const exercises = [buildExercise('plank', [{ seconds: 60 }])];
@@ -39,4 +41,6 @@ test('deleting the account signs out and erases every device', async ({
   await expectSignedOutAndErased(runningDevice, account);
   await closedDevice.goto('/');
   await expectSignedOutAndErased(closedDevice, account);
+  // Chromium logs the HTTP 400 with which Firebase Authentication rejects the stored sign-in.
+  remove(consoleErrors, (message) => message.includes('accounts:lookup'));
 });
