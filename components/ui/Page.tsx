@@ -82,6 +82,7 @@ export function Page({
           ) : (
             <>
               <KeyboardAwareScrollView
+                tabIndex={0}
                 bottomOffset={footerHeight + 2 * GUTTER}
                 {...SCROLL_KEYBOARD_PROPS}
                 contentContainerStyle={{ flexGrow: 1 }}>

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit/string';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -50,7 +51,7 @@ export function PeriodPager({
         onPress={() => movePeriod(-1)}
       />
       <Text variant="strong" aria-live="polite" className="flex-1 text-center">
-        {titles[unit]}
+        {upperFirst(titles[unit])}
       </Text>
       <IconButton
         icon={ChevronRight}
