@@ -111,6 +111,37 @@ test('the suggested weight becomes a record and the new plan', async ({ page, ba
     .toMatchObject({ exercises: [{ sets: [{ weightKg: 102.5 }] }] });
 });
 
+test('swiping a set to the left removes it', async ({ page, backend }) => {
+  await startWorkout(page, backend, buildSquats(2));
+  await getField(page, 'Set 2: Reps').fill('3');
+  const { x, y } = await getCheckbox(page, 'Set 1').boundingBox();
+
+  await page.mouse.move(x + 20, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x - 200, y + 20, { steps: 5 });
+  await page.mouse.up();
+
+  await expect(getGroup(page, 'Sets')).toContainText('0/1');
+  await expect(getField(page, 'Set 1: Reps')).toHaveValue('3');
+});
+
+test('sharing a workout drafts a post with its best set and without its note', async ({
+  page,
+  backend,
+}) => {
+  const account = await createAccount(backend);
+  const [log] = await createLogs(backend, account.userId, [
+    buildWorkout(buildSquats(2), { name: 'Legs', note: 'Sore knee' }),
+  ]);
+  await openApp(page, account, `/history/${log.id}`);
+
+  await chooseMenuAction(page, 'Legs', 'Share in a post');
+
+  await expect(getField(page, 'Your post')).toHaveValue(
+    'Legs · 1 h · 1,000 kg\nSquat (Barbell): 100 kg × 5'
+  );
+});
+
 test('a workout left running is saved with the duration that the user enters', async ({
   page,
   backend,
