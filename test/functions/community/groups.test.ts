@@ -11,7 +11,7 @@ import {
 import { groupCollection, groupMemberCollection, postCollection } from '@/domain/community/schemas';
 import { imageCollection } from '@/domain/images/schemas';
 import { listNoticeTypes } from '@/test/support/notices';
-import { expectRefusal, setUpBackend } from '../../support/setUpBackend';
+import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();
 let owner, member, outsider;

@@ -2,7 +2,7 @@ import { createAccount, createAccounts } from '@/dev/fixtures/auth';
 import { createPost, reportPost } from '@/dev/fixtures/community';
 import { addCommentContract, reviewPostContract } from '@/domain/community/contracts';
 import { postCollection, reportCollection } from '@/domain/community/schemas';
-import { expectRefusal, setUpBackend } from '../../support/setUpBackend';
+import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();
 let author, reporters, postId;

@@ -19,7 +19,7 @@ import { HOUR_MS } from '@/domain/core/time';
 import { imageCollection } from '@/domain/images/schemas';
 import { cascadeCollection, retryPendingCascades } from '@/functions/community/cascade';
 import { removeExpiredStories } from '@/functions/community/stories';
-import { expectRefusal, setUpBackend } from '../../support/setUpBackend';
+import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();
 let author, reader;
