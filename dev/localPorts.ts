@@ -6,7 +6,7 @@ import { createSmtpMailer } from '@/functions/mail/mailer';
 import { localCoachModel } from './standIns/coachModel';
 import { LocalGateway } from './standIns/gateway';
 
-export interface LocalPorts extends Ports {
+interface LocalPorts extends Ports {
   gateway: LocalGateway;
 }
 

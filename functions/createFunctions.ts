@@ -13,7 +13,7 @@ const CALLABLE_OPTIONS = {
 } as const;
 const JOB_OPTIONS = { region: FUNCTIONS_REGION, memory: '512MiB', timeoutSeconds: 540 } as const;
 
-export interface CloudFunctions {
+interface CloudFunctions {
   callableFunctions: Record<string, HttpsFunction>;
   scheduledFunctions: Record<string, ScheduleFunction>;
 }

@@ -8,7 +8,7 @@ const MAX_POSITION_AGE_MS = 5 * MINUTE_MS;
 
 export type PositionFailure = 'denied' | 'unavailable';
 
-export type PositionResult =
+type PositionResult =
   { coordinates: Coordinates; failure: null } | { coordinates: null; failure: PositionFailure };
 
 async function readPosition(

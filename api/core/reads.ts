@@ -14,7 +14,7 @@ import { buildFirestoreQuery, getDocumentReference, type QuerySpec } from './que
 
 export type PageCursor = QueryDocumentSnapshot | null;
 
-export interface DocumentPage<T> {
+interface DocumentPage<T> {
   documents: T[];
   /** Null on the last page. */
   nextCursor: PageCursor;

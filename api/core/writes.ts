@@ -4,7 +4,7 @@ import { runRequest } from './errors';
 import { getDocumentReference } from './query';
 import { getServices } from './services';
 
-export interface WriteBatch {
+interface WriteBatch {
   save<T extends StoredDocument>(collection: Collection<T>, document: NoInfer<T>): void;
   update<T extends StoredDocument>(
     collection: Collection<T>,

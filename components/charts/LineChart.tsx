@@ -13,7 +13,7 @@ const AXIS_WIDTH = 56;
 const TICK_LABEL_HEIGHT = 14;
 const MAX_MARKER_COUNT = 30;
 
-export interface ChartPoint {
+interface ChartPoint {
   date: string;
   value: number;
 }

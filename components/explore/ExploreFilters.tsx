@@ -10,7 +10,7 @@ import { useProfile } from '@/hooks/auth/useAccount';
 
 const DISTANCES = [2, 5, 10, 25, 50];
 
-export interface SearchFilters extends BusinessFilters {
+interface SearchFilters extends BusinessFilters {
   /** In the user's unit of distance. */
   distance: number;
 }

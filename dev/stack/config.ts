@@ -28,7 +28,7 @@ export interface StackConfig {
 }
 
 /** Uses twelve consecutive ports, from `RALLYSET_PORT_BASE` if it is set. */
-export function createStackConfig(name: string, defaultPortBase: number): StackConfig {
+function createStackConfig(name: string, defaultPortBase: number): StackConfig {
   const base = Number(process.env.RALLYSET_PORT_BASE ?? defaultPortBase);
   return {
     projectId: `demo-rallyset-${name}`,

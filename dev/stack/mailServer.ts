@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import type { Mail } from '@/functions/mail/mailer';
 import { LOOPBACK } from './config';
 
-export interface MailServer {
+interface MailServer {
   url: string;
   stop(): Promise<void>;
 }

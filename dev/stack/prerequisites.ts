@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import which from 'which';
 import { LOOPBACK, type StackConfig } from './config';
 
-export function isPortFree(port: number): Promise<boolean> {
+function isPortFree(port: number): Promise<boolean> {
   return new Promise((resolve) => {
     const server = createServer();
     server.once('error', () => resolve(false));

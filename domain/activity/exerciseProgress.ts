@@ -8,7 +8,7 @@ import {
   type Metric,
 } from './metrics';
 
-export interface RepRecord {
+interface RepRecord {
   reps: number;
   weightKg: number;
   performance: Performance;

@@ -26,7 +26,7 @@ const PACE_UNITS: Partial<Record<Sport, PaceUnits>> = {
   },
 };
 
-export interface Effort {
+interface Effort {
   sportType: Sport;
   distanceKm: number | null;
   durationSeconds: number | null;

@@ -6,7 +6,7 @@ import { idSchema, textParamsSchema, timestampSchema } from '@/domain/core/field
 export const AUDIT_CATEGORIES = ['money', 'credits', 'roles', 'attendance'] as const;
 
 /** People are named only in the actor and subject fields, which account deletion anonymizes. */
-export const auditEntrySchema = z.object({
+const auditEntrySchema = z.object({
   id: idSchema,
   businessId: idSchema,
   category: z.enum(AUDIT_CATEGORIES),

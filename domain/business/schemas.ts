@@ -16,7 +16,7 @@ export const MAX_CLOSED_DATES = 200;
 export const MAX_SPANS_PER_DAY = 4;
 
 /** A span whose `closesAt` is not after `opensAt` ends on the following day. */
-export const openingSpanSchema = z.object({
+const openingSpanSchema = z.object({
   weekday: weekdaySchema,
   opensAt: localTimeSchema,
   closesAt: localTimeSchema,

@@ -45,7 +45,7 @@ export const facilityCollection = defineCollection('facilities', facilitySchema)
  * A class has an `activityId` and may also occupy a facility. A rental has only a `facilityId`,
  * and is created with capacity 1 when its slot is booked.
  */
-export const sessionSchema = z.object({
+const sessionSchema = z.object({
   id: idSchema,
   businessId: idSchema,
   activityId: idSchema.nullable(),

@@ -6,7 +6,7 @@ import { routineSchema } from '@/domain/train/schemas';
 export const suggestedRoutineSchema = routineSchema.pick({ name: true, exercises: true });
 export type SuggestedRoutine = z.infer<typeof suggestedRoutineSchema>;
 
-export const coachMessageSchema = z.object({
+const coachMessageSchema = z.object({
   id: idSchema,
   userId: idSchema,
   role: z.enum(['user', 'coach']),

@@ -10,7 +10,7 @@ export type CoachTip =
   | { kind: 'firstWorkout' | 'rest' | 'comeback' | 'weighIn' | 'weeklyGoalMet' | 'consistency' }
   | { kind: 'protein' | 'workoutsLeft'; count: number };
 
-export interface TipData {
+interface TipData {
   today: string;
   goal: Pick<Goal, 'proteinG' | 'weeklyWorkouts' | 'targetWeightKg'>;
   workouts: { date: string }[];

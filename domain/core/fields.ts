@@ -1,7 +1,7 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
-export const MAX_PRICE_CENTS = 1_000_000;
+const MAX_PRICE_CENTS = 1_000_000;
 export const MAX_EMAIL_LENGTH = 254;
 const MAX_TIMESTAMP = Date.UTC(2200, 0, 1);
 const MIN_YEAR = 1900;

@@ -20,7 +20,7 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 /** Formats values for one language and unit system. `timeZone` defaults to the device's. */
 export interface Formatter {

@@ -5,7 +5,7 @@ import type { RevenueTotal } from './schemas';
 export const REVENUE_METHODS = ['card', 'cash', 'terminal', 'transfer'] as const;
 type RevenueMethod = (typeof REVENUE_METHODS)[number];
 
-export interface Revenue {
+interface Revenue {
   grossCents: number;
   refundCents: number;
   netCents: number;

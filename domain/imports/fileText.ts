@@ -1,6 +1,6 @@
 import { Refusal } from '@/domain/core/refusal';
 
-export const MAX_FILE_MEGABYTES = 20;
+const MAX_FILE_MEGABYTES = 20;
 
 /** Call it before reading the file, so that a large one is refused at once. */
 export function requireImportableSize(byteCount: number): void {

@@ -1,4 +1,4 @@
-export type ProblemReason =
+type ProblemReason =
   | 'column_count'
   | 'cut_off'
   | 'misplaced_quote'

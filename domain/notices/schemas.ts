@@ -10,7 +10,7 @@ const noticeTargetSchema = z.object({
 });
 
 /** Holds a type and its parameters, not text, so that it is read in the user's current language. */
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   id: idSchema,
   userId: idSchema,
   type: z.enum(NOTICE_TYPES),

@@ -10,13 +10,13 @@ export type DeskMethod = z.infer<typeof deskMethodSchema>;
 export const deskPaymentSchema = z.enum(['free', 'credit', ...DESK_METHODS]);
 export type DeskPayment = z.infer<typeof deskPaymentSchema>;
 
-export const PAYMENT_METHODS = ['card', ...DESK_METHODS] as const;
+const PAYMENT_METHODS = ['card', ...DESK_METHODS] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 /** An opaque proof of payment, which only the gateway can verify. */
 export const receiptSchema = z.string().min(1).max(8000);
 
-export const paymentSchema = z.object({
+const paymentSchema = z.object({
   id: idSchema,
   businessId: idSchema,
   userId: idSchema.nullable(),

@@ -11,7 +11,7 @@ export interface ExerciseFilter {
   equipment: Equipment | null;
 }
 
-export interface ExerciseListItem {
+interface ExerciseListItem {
   /** The ID of the exercise. */
   id: string;
   exercise: Exercise;

@@ -16,7 +16,7 @@ const MAXIMAL_EFFORT_RPE = 9.5;
 /** Below this share of the target reps, the last workout trained another rep range. */
 const MIN_COMPARABLE_REP_RATIO = 0.7;
 
-export interface WeightHint {
+interface WeightHint {
   reason: 'targetReached' | 'repsMissed' | 'maximalEffort';
   weightKg: number;
   previousWeightKg: number;

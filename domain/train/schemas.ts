@@ -57,7 +57,7 @@ export const MAX_ROUTINE_NAME_LENGTH = 60;
 export const MAX_LOG_NAME_LENGTH = 200;
 export const MAX_MUSCLE_COUNT = 6;
 export const MAX_NOTE_LENGTH = 5000;
-export const MAX_DURATION_SECONDS = 60 * 24 * 3600;
+const MAX_DURATION_SECONDS = 60 * 24 * 3600;
 
 export const exerciseNameSchema = z.string().trim().min(1).max(100);
 const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH);
@@ -74,11 +74,11 @@ export const exerciseSchema = z.object({
 });
 export type Exercise = z.infer<typeof exerciseSchema>;
 
-export const customExerciseSchema = syncedRecordSchema.extend(exerciseSchema.shape);
+const customExerciseSchema = syncedRecordSchema.extend(exerciseSchema.shape);
 export type CustomExercise = z.infer<typeof customExerciseSchema>;
 export const customExerciseCollection = defineCollection('customExercises', customExerciseSchema);
 
-export const plannedSetSchema = z.object({
+const plannedSetSchema = z.object({
   type: z.enum(SET_TYPES),
   reps: z.int().min(0).max(5000).nullable(),
   weightKg: z.number().min(0).max(1500).nullable(),

@@ -11,7 +11,7 @@ interface StarterExercise {
 }
 
 export const STARTER_ROUTINE_IDS = ['fullBody', 'push', 'pull', 'legs', 'noEquipment'] as const;
-export type StarterRoutineId = (typeof STARTER_ROUTINE_IDS)[number];
+type StarterRoutineId = (typeof STARTER_ROUTINE_IDS)[number];
 
 // They prescribe no weights: a workout takes those from the last time.
 const STARTER_EXERCISES: Record<StarterRoutineId, StarterExercise[]> = {

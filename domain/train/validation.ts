@@ -22,7 +22,7 @@ export interface SetIssue {
   code: 'notNumber' | 'negative' | 'notInteger' | 'tooLarge' | 'missing';
 }
 
-export type DraftIssue =
+type DraftIssue =
   | { code: 'noExercises' | 'tooManyExercises' | 'tooManySets' }
   | { code: 'invalidSet'; exercise: DraftExercise };
 

@@ -17,7 +17,7 @@ const ROUTINE_EXAMPLE = {
   ],
 };
 
-export type ReplyStyle = Pick<User, 'locale' | 'units'>;
+type ReplyStyle = Pick<User, 'locale' | 'units'>;
 
 export interface CoachRequest extends UserSummary {
   question: string;

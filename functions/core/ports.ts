@@ -4,7 +4,7 @@ import type { CoachModel } from '@/functions/coach/model';
 import type { Mailer } from '@/functions/mail/mailer';
 import type { PaymentGateway } from '@/functions/payments/gateway';
 
-export interface Clock {
+interface Clock {
   now(): number;
 }
 

@@ -12,9 +12,9 @@ import { requireInBusiness } from './documents';
 import type { Ports } from './ports';
 
 /** Equality filters. An array matches any of its values. */
-export type Filters<T> = { [Field in keyof T]?: T[Field] | readonly T[Field][] };
+type Filters<T> = { [Field in keyof T]?: T[Field] | readonly T[Field][] };
 
-export type AfterCommitTask = (ports: Ports) => Promise<void>;
+type AfterCommitTask = (ports: Ports) => Promise<void>;
 
 type PendingWrite = { kind: 'set' | 'update'; fields: DocumentData } | { kind: 'delete' };
 

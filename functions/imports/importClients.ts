@@ -30,10 +30,7 @@ export const IMPORT_LIMIT: RateLimit = { name: 'clientImport', maxCount: 1000, w
  * Marks a contact, or a client's plan, as imported. It holds only a hash, and outlives renames and
  * merges, so that a repeated import never adds the client or the credits again.
  */
-export const importReceiptCollection = defineCollection(
-  'importReceipts',
-  z.object({ id: idSchema })
-);
+const importReceiptCollection = defineCollection('importReceipts', z.object({ id: idSchema }));
 
 function getContactReceiptId(businessId: string, row: ClientRow): string {
   return deriveId('contact', businessId, ...listDuplicateKeys(row));

@@ -9,7 +9,7 @@ import { useProfile } from '@/hooks/auth/useAccount';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useMetricFormatter } from './useMetricFormatter';
 
-export interface LogFigure {
+interface LogFigure {
   name: 'duration' | 'movingTime' | 'distance' | 'pace' | 'speed' | 'kcal' | 'volume' | 'setCount';
   text: string;
 }

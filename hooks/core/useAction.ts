@@ -47,7 +47,7 @@ export function useAction<Input = void, Output = void>(
 
 type WithoutRequestId<Input> = Input extends unknown ? Omit<Input, 'requestId'> : never;
 
-export type CallableAction<C extends Contract> = Action<
+type CallableAction<C extends Contract> = Action<
   WithoutRequestId<ContractInput<C>>,
   ContractOutput<C>
 >;

@@ -16,7 +16,7 @@ const MIN_TRAINED_OPACITY = 0.2;
 export type BodySide = 'front' | 'back';
 
 /** How much each muscle is trained, from 0 to 1. */
-export type MuscleIntensities = Partial<Record<Muscle, number>>;
+type MuscleIntensities = Partial<Record<Muscle, number>>;
 
 interface BodyFigureProps {
   side: BodySide;

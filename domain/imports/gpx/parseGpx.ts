@@ -42,7 +42,7 @@ const fileSchema = z.object({ gpx: defineElement({ trk: z.array(trackSchema).def
 
 export type GpxPoint = z.infer<typeof pointSchema>;
 
-export interface GpxRecording {
+interface GpxRecording {
   name: string;
   type: string;
   /** The segments of every track. The recorder was paused between segments. */

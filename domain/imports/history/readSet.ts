@@ -14,7 +14,7 @@ const SET_TYPE_PATTERNS: [SetType, RegExp][] = [
   ['failure', /^(f|failure( set)?)$/],
 ];
 
-export type SetValues = Omit<LoggedSet, 'exerciseIndex' | 'type'>;
+type SetValues = Omit<LoggedSet, 'exerciseIndex' | 'type'>;
 
 export interface MeasureReaders {
   weights: MeasureReader;

@@ -23,7 +23,7 @@ async function countVisibleSpinners(page) {
     );
 }
 
-export function waitUntilLoaded(page) {
+function waitUntilLoaded(page) {
   return expect.poll(() => countVisibleSpinners(page), { intervals: [50] }).toBe(0);
 }
 
@@ -38,7 +38,7 @@ export async function openLink(page, path) {
   await waitUntilLoaded(page);
 }
 
-export async function listAxeViolations(page) {
+async function listAxeViolations(page) {
   // Legacy mode runs in the page itself. The default mode opens a second page for each run.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -50,7 +50,7 @@ export async function listAxeViolations(page) {
 }
 
 /** Lists the texts and controls that cross a side of the viewport outside a horizontal scroller. */
-export function listOverflowingElements(page) {
+function listOverflowingElements(page) {
   return page.evaluate(() => {
     const isInHorizontalScroller = (element) =>
       element !== null &&
