@@ -1,3 +1,0 @@
-match /auditEntries/{entryId} {
-  allow read: if isOwner(resource.data.businessId);
-}

@@ -1,3 +1,0 @@
-match /coachMessages/{messageId} {
-  allow read: if isUser(resource.data.userId);
-}
