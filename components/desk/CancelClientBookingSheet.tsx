@@ -28,6 +28,7 @@ export function CancelClientBookingSheet({
   const isLate = !isRefundable(booking, useNow(SECOND_MS)) && refundKind !== 'none';
   const isForfeited = isLate && !waivesLateLoss;
   const textParams = {
+    context: isManager ? undefined : 'withoutAmount',
     amountCents: booking.priceCents,
     deadline: getRefundDeadline(booking.startsAt),
     timeZone: booking.timeZone,
