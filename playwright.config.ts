@@ -2,6 +2,21 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 import { getTestConfig } from './dev/stack/config';
 
+// Chromium otherwise renders two hidden address-bar pages for each test. This switch replaces
+// Playwright's own, so it repeats the features on which Playwright's behaviour depends.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 function findChromium(): string {
   const candidates = [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'];
   for (const candidate of candidates) {
@@ -31,11 +46,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // No host name resolves, so nothing leaves the machine.
       args: [
+        // No host name resolves, so nothing leaves the machine.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
         '--disable-gpu',
         '--disable-quic',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
       ],
     },
   },
