@@ -129,5 +129,5 @@ test("an instructor who leaves has their class flagged on the owner's dashboard"
   await getButton(page, 'Leave').click();
   await getButton(ownerPage, 'Assign').click();
 
-  await expect(getText(ownerPage, /^Sample instructor is no longer on your staff/)).toBeVisible();
+  await expect(getText(ownerPage, /^The instructor is no longer on your staff/)).toBeVisible();
 });

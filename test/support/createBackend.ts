@@ -1,6 +1,6 @@
 import { invokeCallable } from '@/dev/invokeCallable';
 import { createLocalPorts } from '@/dev/localPorts';
-import { findDocument, getCollection, listDocuments } from '@/functions/core/documents';
+import { findDocument } from '@/functions/core/documents';
 
 /** Returns server ports, which fixtures and jobs accept, with shortcuts for tests. */
 export function createBackend(projectId, smtpUrl) {
@@ -16,12 +16,16 @@ export function createBackend(projectId, smtpUrl) {
       return findDocument(this.db, collection, id);
     },
 
-    listDocuments(collection, equalityFilters = {}) {
-      let query = getCollection(this.db, collection);
-      for (const [field, value] of Object.entries(equalityFilters)) {
-        query = query.where(field, '==', value);
-      }
-      return listDocuments(query);
+    /** Queries by the first filter only, so that an assertion needs no composite index. */
+    async listDocuments(collection, equalityFilters = {}) {
+      const filters = Object.entries(equalityFilters);
+      let query = this.db.collection(collection.name);
+      for (const [field, value] of filters.slice(0, 1)) query = query.where(field, '==', value);
+
+      const { docs } = await query.get();
+      return docs
+        .filter((snapshot) => filters.every(([field, value]) => snapshot.get(field) === value))
+        .map((snapshot) => collection.schema.parse(snapshot.data()));
     },
   };
 }
