@@ -37,7 +37,7 @@ const firebaseSdks = [clientSdk, serverSdk];
 const viewLayers = ['app', 'components', 'hooks'];
 
 module.exports = defineConfig([
-  { ignores: ['dist/', '**/.expo/', 'functions/lib/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'functions/lib/', 'test-results/'] },
   expoConfig,
   prettierConfig,
   {
