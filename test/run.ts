@@ -28,18 +28,40 @@ function runJest(project, jestArgs) {
   return runProcess('jest', [...jestArgs, '--maxWorkers', '2', '--selectProjects', project]);
 }
 
-runScript(async () => {
-  applyStackEnvironment(config);
-  if (suite === 'stack') {
+async function prepareStack({ needsWebApp }) {
+  if (await isStackRunning()) return;
+  await Promise.all([startStack(), needsWebApp && exportAndServeWebApp(config)]);
+}
+
+async function runChecksWithoutStack() {
+  for (const script of ['lint', 'typecheck', 'test:unit']) await runProcess('npm', ['run', script]);
+}
+
+const SUITES = {
+  async all() {
+    // The checks use one core, and the server tests often wait for the emulator's locks.
+    await Promise.all([
+      runChecksWithoutStack(),
+      prepareStack({ needsWebApp: true }).then(() => runJest('server', ['--silent'])),
+    ]);
+    await runProcess('playwright', ['test']);
+    await runJest('indexes', []);
+  },
+  async server() {
+    await prepareStack({ needsWebApp: false });
+    await runJest('server', args);
+  },
+  async e2e() {
+    await prepareStack({ needsWebApp: true });
+    await runProcess('playwright', ['test', ...args]);
+  },
+  async stack() {
     await startStack();
     await runExpo(['start', 'dev', '--localhost', '--port', String(config.ports.web), ...args]);
-    return;
-  }
+  },
+};
 
-  if (!(await isStackRunning())) {
-    await Promise.all([startStack(), suite !== 'server' && exportAndServeWebApp(config)]);
-  }
-  if (suite !== 'e2e') await runJest('server', suite === 'all' ? ['--silent'] : args);
-  if (suite !== 'server') await runProcess('playwright', ['test', ...args]);
-  if (suite === 'all') await runJest('indexes', []);
+runScript(async () => {
+  applyStackEnvironment(config);
+  await SUITES[suite]();
 });
