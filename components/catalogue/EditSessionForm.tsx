@@ -1,7 +1,7 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -11,25 +11,18 @@ import { showToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import {
   EDIT_SCOPES,
-  sessionDetailsSchema,
   updateSessionContract,
   type EditScope,
   type SessionDetails,
 } from '@/domain/catalogue/contracts';
 import type { Session } from '@/domain/catalogue/schemas';
-import {
-  applyEditToSession,
-  buildSessionEdit,
-  isEditable,
-  isMove,
-  readSessionDetails,
-} from '@/domain/catalogue/sessionEdits';
+import { isEditable } from '@/domain/catalogue/sessionEdits';
 import { needsSubstitute } from '@/domain/catalogue/sessions';
 import { useClub } from '@/hooks/business/useClub';
 import type { ClassResources } from '@/hooks/catalogue/useClassResources';
+import { useSessionEditForm } from '@/hooks/catalogue/useSessionEditForm';
 import { useCallable } from '@/hooks/core/useAction';
 import { useNow } from '@/hooks/core/useNow';
-import { useLiveZodForm } from '@/hooks/core/useZodForm';
 import { CancelSessionButton } from './CancelSessionButton';
 import { ImpactSheet } from './ImpactSheet';
 import { SessionFields } from './SessionFields';
@@ -69,7 +62,18 @@ function ScopeControl({
   );
 }
 
-export function EditSessionForm({
+function ReadOnlySession({ session }: { session: Session }): ReactNode {
+  const { t } = useTranslation();
+  const { timeZone } = useClub().business;
+  return (
+    <Page title={t('catalogue.editor.edit')}>
+      <SessionRow hasDate session={session} timeZone={timeZone} />
+      <Banner message={t('refusals.session_not_editable')} />
+    </Page>
+  );
+}
+
+function EditableSession({
   resources,
   session,
   followingSessions,
@@ -77,23 +81,15 @@ export function EditSessionForm({
 }: EditSessionFormProps): ReactNode {
   const { t } = useTranslation();
   const { id: businessId, timeZone } = useClub().business;
-  const now = useNow();
-  const form = useLiveZodForm(sessionDetailsSchema, readSessionDetails(session, timeZone));
-  const { data: validDetails } = sessionDetailsSchema.safeParse(
-    useWatch({ control: form.control })
+  const { form, scope, setScope, sessionIds, plannedSessions, movesMembers } = useSessionEditForm(
+    session,
+    followingSessions,
+    timeZone
   );
-  const [scope, setScope] = useState<EditScope>('single');
   const [isReviewingMove, setIsReviewingMove] = useState(false);
-  // Read once, so that the form and its sheets stay mounted while a cancellation completes.
-  const [wasEditable] = useState(isEditable(session, now));
   const update = useCallable(updateSessionContract);
   const { isDirty } = form.formState;
   const { allowExit } = useDiscardGuard(isDirty);
-
-  const sessions = scope === 'single' ? [session] : [session, ...followingSessions];
-  const sessionIds = sessions.map(({ id }) => id);
-  const edit = validDetails && buildSessionEdit(session, validDetails, timeZone);
-  const plannedSessions = edit ? sessions.map((target) => applyEditToSession(target, edit)) : [];
 
   function closeEditor(message: string): void {
     setIsReviewingMove(false);
@@ -104,24 +100,12 @@ export function EditSessionForm({
 
   async function saveSession(details: SessionDetails): Promise<void> {
     const outcome = await update.run({ ...details, businessId, sessionId: session.id, scope });
-    if (outcome.ok) closeEditor(t('catalogue.editor.saved', { count: sessions.length }));
+    if (outcome.ok) closeEditor(t('catalogue.editor.saved', { count: sessionIds.length }));
   }
 
   function submitForm(): void {
-    const hasMembers = sessions.some(
-      ({ bookedCount, waitlistCount }) => bookedCount + waitlistCount > 0
-    );
-    if (edit && isMove(edit) && hasMembers) setIsReviewingMove(true);
+    if (movesMembers) setIsReviewingMove(true);
     else void form.handleSubmit(saveSession)();
-  }
-
-  if (!wasEditable) {
-    return (
-      <Page title={t('catalogue.editor.edit')}>
-        <SessionRow hasDate session={session} timeZone={timeZone} />
-        <Banner message={t('refusals.session_not_editable')} />
-      </Page>
-    );
   }
 
   return (
@@ -163,7 +147,7 @@ export function EditSessionForm({
           sessionIds={sessionIds}
           message={t('catalogue.impact.move.message', {
             startsAt: plannedSessions[0]?.startsAt,
-            durationMin: validDetails?.durationMin,
+            durationMin: form.getValues('durationMin'),
             timeZone,
           })}
           action={update}
@@ -173,4 +157,11 @@ export function EditSessionForm({
       )}
     </Page>
   );
+}
+
+export function EditSessionForm(props: EditSessionFormProps): ReactNode {
+  const now = useNow();
+  // Read once, so that the form and its sheets stay mounted while a cancellation completes.
+  const [wasEditable] = useState(isEditable(props.session, now));
+  return wasEditable ? <EditableSession {...props} /> : <ReadOnlySession session={props.session} />;
 }
