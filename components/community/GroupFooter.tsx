@@ -18,6 +18,11 @@ export function GroupFooter({ group, status }: { group: Group; status: GroupStat
   const withdrawRequest = useCallable(leaveGroupContract);
   const groupId = group.id;
 
+  async function requestMembership(): Promise<void> {
+    withdrawRequest.reset();
+    await joinGroup.run({ groupId });
+  }
+
   if (status === 'active') {
     return (
       <Button
@@ -44,7 +49,7 @@ export function GroupFooter({ group, status }: { group: Group; status: GroupStat
     <SubmitButton
       action={joinGroup}
       label={t(`community.groups.${group.visibility}.join`)}
-      onPress={() => joinGroup.run({ groupId })}
+      onPress={requestMembership}
     />
   );
 }

@@ -14,6 +14,7 @@ export const bookingsCodes = {
     'already_booked',
     'seats_available',
     'waitlist_full',
+    'not_on_waitlist',
     'too_many_waitlists',
   ],
   noticeTypes: [

@@ -59,7 +59,7 @@ export const joinWaitlistContract = defineContract({
 export const leaveWaitlistContract = defineContract({
   name: 'leaveWaitlist',
   access: 'signedIn',
-  input: z.object({ sessionId: idSchema }),
+  input: z.object({ requestId: idSchema, sessionId: idSchema }),
   output: z.null(),
 });
 

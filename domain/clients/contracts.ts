@@ -30,7 +30,7 @@ export const setClientArchivedContract = defineContract({
 export const answerLinkOfferContract = defineContract({
   name: 'answerLinkOffer',
   access: 'signedIn',
-  input: z.object({ clientId: idSchema, isAccepted: z.boolean() }),
+  input: z.object({ requestId: idSchema, clientId: idSchema, isAccepted: z.boolean() }),
   output: z.null(),
 });
 

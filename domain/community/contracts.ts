@@ -60,7 +60,11 @@ export const reportPostContract = defineContract({
 export const reviewPostContract = defineContract({
   name: 'reviewPost',
   access: 'moderator',
-  input: z.object({ postId: idSchema, decision: z.enum(['restore', 'remove']) }),
+  input: z.object({
+    requestId: idSchema,
+    postId: idSchema,
+    decision: z.enum(['restore', 'remove']),
+  }),
   output: z.null(),
 });
 
@@ -103,13 +107,18 @@ export const joinGroupContract = defineContract({
 export const leaveGroupContract = defineContract({
   name: 'leaveGroup',
   access: 'signedIn',
-  input: z.object({ groupId: idSchema }),
+  input: z.object({ requestId: idSchema, groupId: idSchema }),
   output: z.null(),
 });
 
 export const answerJoinRequestContract = defineContract({
   name: 'answerJoinRequest',
   access: 'signedIn',
-  input: z.object({ groupId: idSchema, userId: idSchema, isAccepted: z.boolean() }),
+  input: z.object({
+    requestId: idSchema,
+    groupId: idSchema,
+    userId: idSchema,
+    isAccepted: z.boolean(),
+  }),
   output: z.null(),
 });

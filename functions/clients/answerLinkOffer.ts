@@ -3,7 +3,7 @@ import { answerLinkOfferContract } from '@/domain/clients/contracts';
 import { clientCollection, linkOfferCollection, type LinkOffer } from '@/domain/clients/schemas';
 import { Refusal } from '@/domain/core/refusal';
 import { defineCallable } from '@/functions/core/callable';
-import { runUnitOfWork } from '@/functions/core/transaction';
+import { runOnce } from '@/functions/core/idempotency';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { findLinkedClient, listLinkOffers } from './queries';
 import { scheduleRecordSync } from './syncRecords';
@@ -13,8 +13,9 @@ async function linkClient(work: UnitOfWork, offer: LinkOffer, userId: string): P
   await requireProfile(work, userId);
   if (await findLinkedClient(work, businessId, userId)) throw new Refusal('account_already_linked');
 
-  work.update(clientCollection, clientId, { userId });
-  scheduleRecordSync(work, clientId);
+  const client = await work.get(clientCollection, clientId);
+  work.update(clientCollection, client.id, { userId });
+  scheduleRecordSync(work, client.id);
   // Other clients with this address are relatives, whose credits and history stay separate.
   for (const { id } of await listLinkOffers(work, businessId, email)) {
     work.delete(linkOfferCollection, id);
@@ -22,18 +23,11 @@ async function linkClient(work: UnitOfWork, offer: LinkOffer, userId: string): P
 }
 
 export const answerLinkOffer = defineCallable(answerLinkOfferContract, (input, context) =>
-  runUnitOfWork(context, async (work) => {
+  runOnce(context, input.requestId, async (work) => {
     const { userId, email } = context.caller;
-    const [offer, client] = await Promise.all([
-      work.find(linkOfferCollection, input.clientId),
-      work.find(clientCollection, input.clientId),
-    ]);
+    const offer = await work.find(linkOfferCollection, input.clientId);
+    if (offer?.email !== email) throw new Refusal('not_found');
 
-    if (offer?.email !== email) {
-      const isAlreadyAnswered = !input.isAccepted || client?.userId === userId;
-      if (isAlreadyAnswered) return null;
-      throw new Refusal('not_found');
-    }
     if (input.isAccepted) await linkClient(work, offer, userId);
     else work.delete(linkOfferCollection, offer.id);
     return null;

@@ -60,17 +60,21 @@ export const joinGroup = defineCallable(joinGroupContract, ({ groupId }, context
   })
 );
 
-export const leaveGroup = defineCallable(leaveGroupContract, async ({ groupId }, context) => {
-  await runUnitOfWork(context, (work) => removeGroupMember(work, groupId, context.caller.userId));
-  return null;
-});
+export const leaveGroup = defineCallable(leaveGroupContract, ({ requestId, groupId }, context) =>
+  runOnce(context, requestId, async (work) => {
+    const member = await findGroupMember(work, groupId, context.caller.userId);
+    if (!member) throw new Refusal('not_group_member');
+    await removeGroupMember(work, groupId, member.userId);
+    return null;
+  })
+);
 
 export const answerJoinRequest = defineCallable(answerJoinRequestContract, (input, context) =>
-  runUnitOfWork(context, async (work) => {
+  runOnce(context, input.requestId, async (work) => {
     const group = await work.get(groupCollection, input.groupId);
     if (group.ownerId !== context.caller.userId) throw new Refusal('forbidden');
     const member = await findGroupMember(work, group.id, input.userId);
-    if (member?.status !== 'requested') return null;
+    if (member?.status !== 'requested') throw new Refusal('not_found');
 
     if (input.isAccepted) {
       work.update(groupMemberCollection, member.id, { status: 'active' });

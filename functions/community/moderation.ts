@@ -3,6 +3,7 @@ import { postCollection, reportCollection, type Report } from '@/domain/communit
 import { Refusal } from '@/domain/core/refusal';
 import { defineCallable } from '@/functions/core/callable';
 import { deriveId } from '@/functions/core/documents';
+import { runOnce } from '@/functions/core/idempotency';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { sendNotice } from '@/functions/notices/sendNotice';
@@ -43,18 +44,16 @@ export const reportPost = defineCallable(reportPostContract, ({ postId, reason }
   })
 );
 
-export const reviewPost = defineCallable(reviewPostContract, ({ postId, decision }, context) =>
-  runUnitOfWork(context, async (work) => {
-    const post = await work.find(postCollection, postId);
-    const isAlreadyApplied = decision === 'remove' ? post === null : post?.hidden === false;
-    if (isAlreadyApplied) return null;
+export const reviewPost = defineCallable(reviewPostContract, (input, context) =>
+  runOnce(context, input.requestId, async (work) => {
+    const post = await work.find(postCollection, input.postId);
     if (!post?.hidden) throw new Refusal('not_found');
 
-    for (const report of await listOpenReports(work, postId)) {
+    for (const report of await listOpenReports(work, post.id)) {
       work.update(reportCollection, report.id, { status: 'resolved' });
     }
-    if (decision === 'remove') removePost(work, post);
-    else work.update(postCollection, postId, { hidden: false });
+    if (input.decision === 'remove') removePost(work, post);
+    else work.update(postCollection, post.id, { hidden: false });
     return null;
   })
 );

@@ -31,6 +31,7 @@ export function SeatActionButton({ sessionId, seat, onStart }: SeatActionButtonP
 
   async function joinWaitlist(): Promise<void> {
     onStart();
+    leave.reset();
     const outcome = await join.run({ sessionId });
     if (outcome.ok) localNotifications.requestPermission();
   }

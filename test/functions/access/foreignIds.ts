@@ -32,14 +32,11 @@ const SPECIFIC_OUTCOMES = {
   'deleteComment commentId': 'forbidden',
   'deletePost postId': 'forbidden',
   'deleteStory storyId': 'forbidden',
+  'leaveGroup groupId': 'not_group_member',
+  'leaveWaitlist sessionId': 'not_on_waitlist',
   'publishClass instructorId': 'instructor_not_on_staff',
   'redeemReceipt receipt': 'invalid_receipt',
   'updateSession instructorId': 'instructor_not_on_staff',
-  // These cannot be told from the retry of a call that has already been applied.
-  'answerJoinRequest userId': 'ignored',
-  'leaveGroup groupId': 'ignored',
-  'leaveWaitlist sessionId': 'ignored',
-  'reviewPost postId': 'ignored',
 };
 
 /** Input that selects the branch of a union that a scenario does not use. */

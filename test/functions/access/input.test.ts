@@ -97,7 +97,7 @@ describe.each(callables.map(({ contract }) => [contract.name, contract]))(
     for (const path of listIdPaths(contract)) {
       if (UNSCOPED_FIELDS.includes(`${name} ${path}`)) continue;
 
-      test(`changes nothing when ${path} is another club's or user's`, () =>
+      test(`refuses another club's or user's ${path}`, () =>
         expectOutcome(path, getForeignId(name, path), getExpectedOutcome(name, path)));
     }
   }

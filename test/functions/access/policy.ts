@@ -1,5 +1,5 @@
-// What each kind of caller gets for the valid request of the callable's scenario: `allowed`, a
-// refusal code, or `ignored` (success without a change, which makes a retry safe).
+// What each kind of caller gets for the valid request of the callable's scenario: `allowed` or a
+// refusal code.
 //
 // `others` stands for every signed-in caller that a row omits. A signed-out caller gets
 // `unauthenticated` unless the row says otherwise. `holder` is the account that the booking,
@@ -37,13 +37,13 @@ export const CALLABLE_POLICY = {
   deleteComment: { holder: 'allowed', others: 'forbidden' },
   deleteStory: { holder: 'allowed', others: 'forbidden' },
   answerJoinRequest: { holder: 'allowed', others: 'forbidden' },
-  leaveGroup: { holder: 'allowed', others: 'ignored' },
+  leaveGroup: { holder: 'allowed', others: 'not_group_member' },
   reviewPost: { moderator: 'allowed', others: 'forbidden' },
 
   // A member's own bookings and memberships
   bookSession: SIGNED_IN,
   joinWaitlist: SIGNED_IN,
-  leaveWaitlist: { holder: 'allowed', others: 'ignored' },
+  leaveWaitlist: { holder: 'allowed', others: 'not_on_waitlist' },
   cancelBooking: { holder: 'allowed', others: 'not_found' },
   confirmBookingPayment: { holder: 'allowed', others: 'invalid_receipt' },
   redeemReceipt: { holder: 'allowed', others: 'invalid_receipt' },

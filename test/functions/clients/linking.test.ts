@@ -58,22 +58,26 @@ test('after declining, a booking creates a separate client', async () => {
   expect(booking.clientId).not.toBe(client.id);
 });
 
-test('accepting twice gives the account the memberships and ledger of the client', async () => {
+test('a retried acceptance gives the account the memberships and ledger of the client', async () => {
   const client = await createClient(backend, club.id, { email });
   await createMembership(backend, client);
+  const input = { requestId: 'request', clientId: client.id, isAccepted: true };
 
-  await answerOffer(client, true);
-  await answerOffer(client, true);
+  await backend.call(account, answerLinkOfferContract, input);
+  await backend.call(account, answerLinkOfferContract, input);
 
   for (const collection of [clientCollection, membershipCollection, ledgerCollection]) {
     expect(await backend.listDocuments(collection)).toMatchObject([{ userId: account.userId }]);
   }
 });
 
-test('an account with another email cannot accept', async () => {
+test.each([
+  ['accept', true],
+  ['decline', false],
+])('an account with another email cannot %s', async (_, isAccepted) => {
   const client = await createClient(backend, club.id, { email });
 
-  await expectRefusal(answerOffer(client, true, await createAccount(backend)), 'not_found');
+  await expectRefusal(answerOffer(client, isAccepted, await createAccount(backend)), 'not_found');
 });
 
 test('an account whose email is not verified cannot accept', async () => {

@@ -27,11 +27,11 @@ async function getMemberCount(groupId) {
 test.each([
   ['joining', joinGroupContract, 2],
   ['leaving', leaveGroupContract, 1],
-])('%s twice counts once', async (_, contract, expectedCount) => {
+])('%s with a repeated request counts once', async (_, contract, expectedCount) => {
   const groupId = await createGroup(backend, owner, { members: [member] });
 
-  await backend.call(member, contract, { groupId });
-  await backend.call(member, contract, { groupId });
+  await backend.call(member, contract, { requestId: 'request', groupId });
+  await backend.call(member, contract, { requestId: 'request', groupId });
 
   expect(await getMemberCount(groupId)).toBe(expectedCount);
 });
@@ -46,6 +46,7 @@ describe('a request to join a private group', () => {
 
   function answerRequest(caller, isAccepted) {
     return backend.call(caller, answerJoinRequestContract, {
+      requestId: 'request',
       groupId,
       userId: outsider.userId,
       isAccepted,
@@ -74,12 +75,18 @@ describe('a request to join a private group', () => {
     await expectRefusal(answerRequest(outsider, true), 'forbidden');
   });
 
-  test('adds and notifies one member when accepted twice', async () => {
+  test('adds and notifies one member when the acceptance is retried', async () => {
     await answerRequest(owner, true);
     await answerRequest(owner, true);
 
     expect(await getMemberCount(groupId)).toBe(2);
     expect(await listNoticeTypes(backend, outsider)).toEqual(['group_join_accepted']);
+  });
+
+  test('cannot be accepted once withdrawn', async () => {
+    await backend.call(outsider, leaveGroupContract, { groupId });
+
+    await expectRefusal(answerRequest(owner, true), 'not_found');
   });
 
   test('is deleted when declined', async () => {

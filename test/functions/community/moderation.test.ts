@@ -5,10 +5,11 @@ import { postCollection, reportCollection } from '@/domain/community/schemas';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();
-let author, reporters, postId;
+let author, reporters, moderator, postId;
 
 beforeEach(async () => {
   [author, ...reporters] = await createAccounts(backend, 4);
+  moderator = await createAccount(backend, { claims: { moderator: true } });
   postId = (await createPost(backend, author)).id;
 });
 
@@ -16,9 +17,8 @@ async function isPostHidden() {
   return (await backend.findDocument(postCollection, postId)).hidden;
 }
 
-async function reviewPost(decision) {
-  const moderator = await createAccount(backend, { claims: { moderator: true } });
-  return backend.call(moderator, reviewPostContract, { postId, decision });
+function reviewPost(decision) {
+  return backend.call(moderator, reviewPostContract, { requestId: 'request', postId, decision });
 }
 
 test('reports from three different people hide a post', async () => {
@@ -37,9 +37,9 @@ test('an author cannot report their own post', async () => {
   await expectRefusal(reportPost(backend, postId, [author]), 'forbidden');
 });
 
-test('a moderator cannot remove a post that is not hidden', async () => {
-  await expectRefusal(reviewPost('remove'), 'not_found');
-});
+test.each(['restore', 'remove'])('a moderator cannot %s a post that is not hidden', (decision) =>
+  expectRefusal(reviewPost(decision), 'not_found')
+);
 
 describe('a hidden post', () => {
   beforeEach(() => reportPost(backend, postId, reporters));
@@ -60,8 +60,13 @@ describe('a hidden post', () => {
     }
   );
 
-  test('is deleted by a removal, which is safe to repeat', async () => {
-    await reviewPost('remove');
+  test.each(['restore', 'remove'])('accepts a retry of the decision to %s', async (decision) => {
+    await reviewPost(decision);
+
+    await expect(reviewPost(decision)).resolves.toBeNull();
+  });
+
+  test('is deleted by a removal', async () => {
     await reviewPost('remove');
 
     expect(await backend.findDocument(postCollection, postId)).toBeNull();

@@ -140,7 +140,8 @@ export const OPERATIONS = [
       const { id: sessionId } = await createWaitlist(backend, club, [club.owner]);
       backend.clock.advanceBy(HOLD_DURATION_MS);
       await releaseExpiredHolds.run(backend);
-      return () => backend.call(club.owner, leaveWaitlistContract, { sessionId });
+      return () =>
+        backend.call(club.owner, leaveWaitlistContract, { requestId: 'request', sessionId });
     },
   },
   {
