@@ -5,13 +5,12 @@ import { businessCollection } from '@/domain/business/schemas';
 import { sessionCollection } from '@/domain/catalogue/schemas';
 import type { Payment } from '@/domain/payments/schemas';
 import { defineCallable } from '@/functions/core/callable';
-import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { sendNotice } from '@/functions/notices/sendNotice';
+import { applyReceipt } from '@/functions/payments/applyReceipt';
 import type { VerifiedCharge } from '@/functions/payments/gateway';
 import { findChargePayment } from '@/functions/payments/recordPayment';
 import { refundPayment } from '@/functions/payments/refundPayment';
-import { verifyReceipt } from '@/functions/payments/verifyReceipt';
 import { confirmHold, recordBookingPayment } from './holds';
 import { getSessionParams } from './noticeParams';
 import { getOwnBooking } from './queries';
@@ -58,7 +57,7 @@ async function applyBookingCharge(
 export const confirmBookingPayment = defineCallable(
   confirmBookingPaymentContract,
   async ({ receipt }, context) => {
-    const charge = await verifyReceipt(context, receipt, 'booking');
-    return { result: await runUnitOfWork(context, (work) => applyBookingCharge(work, charge)) };
+    const result = await applyReceipt(context, receipt, 'booking', applyBookingCharge);
+    return { result: result ?? 'refunded' };
   }
 );

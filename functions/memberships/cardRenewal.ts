@@ -1,4 +1,6 @@
 import { businessCollection } from '@/domain/business/schemas';
+import { isAnonymized } from '@/domain/clients/buildClient';
+import { clientCollection } from '@/domain/clients/schemas';
 import { getRenewalPlan, GRACE_PERIOD_MS } from '@/domain/memberships/renewals';
 import { membershipCollection, type Membership } from '@/domain/memberships/schemas';
 import { createId } from '@/functions/core/documents';
@@ -19,11 +21,15 @@ import { updateMembership } from './updateMembership';
 export async function canChargeCard(
   ports: Ports,
   work: UnitOfWork,
-  { businessId, cardChargeId }: Membership
+  { businessId, clientId, cardChargeId }: Membership
 ): Promise<boolean> {
   if (!ports.gateway || cardChargeId === null) return false;
-  const business = await work.get(businessCollection, businessId);
-  return business.payoutsEnabled;
+  const [business, client] = await Promise.all([
+    work.get(businessCollection, businessId),
+    work.get(clientCollection, clientId),
+  ]);
+  // An interrupted account deletion has anonymized the client, but not yet ended its memberships.
+  return business.payoutsEnabled && !isAnonymized(client);
 }
 
 export function prepareCharge(work: UnitOfWork, membership: Membership): Promise<Membership> {

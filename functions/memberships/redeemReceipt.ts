@@ -1,6 +1,5 @@
 import { businessCollection, type Business } from '@/domain/business/schemas';
 import type { Client } from '@/domain/clients/schemas';
-import { Refusal } from '@/domain/core/refusal';
 import { redeemReceiptContract, type Redemption } from '@/domain/memberships/contracts';
 import { findHeldMembership, isRestoredByPurchase } from '@/domain/memberships/renewals';
 import { planCollection, type Membership, type MembershipPlan } from '@/domain/memberships/schemas';
@@ -8,13 +7,12 @@ import type { Payment } from '@/domain/payments/schemas';
 import { resolveMemberClient } from '@/functions/clients/resolveMemberClient';
 import { defineCallable } from '@/functions/core/callable';
 import type { Caller } from '@/functions/core/context';
-import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { sendNotice } from '@/functions/notices/sendNotice';
+import { applyReceipt } from '@/functions/payments/applyReceipt';
 import type { VerifiedCharge } from '@/functions/payments/gateway';
 import { findChargePayment, recordPayment } from '@/functions/payments/recordPayment';
 import { refundPayment } from '@/functions/payments/refundPayment';
-import { verifyReceipt } from '@/functions/payments/verifyReceipt';
 import { applyRenewalPayment } from './applyRenewalPayment';
 import { listLiveMemberships } from './credits';
 import { startMembership } from './startMembership';
@@ -60,9 +58,8 @@ async function redeemCharge(
   { chargeId, item, amountCents }: VerifiedCharge
 ): Promise<Redemption> {
   if (await findChargePayment(work, chargeId)) return { status: 'already_redeemed' };
-  const plan = await work.find(planCollection, item.id);
-  if (!plan) throw new Refusal('invalid_receipt');
 
+  const plan = await work.get(planCollection, item.id);
   const business = await work.get(businessCollection, plan.businessId);
   const client = await resolveMemberClient(work, business.id, caller);
   const payment = await recordPayment(work, {
@@ -81,6 +78,8 @@ async function redeemCharge(
 }
 
 export const redeemReceipt = defineCallable(redeemReceiptContract, async ({ receipt }, context) => {
-  const charge = await verifyReceipt(context, receipt, 'plan');
-  return runUnitOfWork(context, (work) => redeemCharge(work, context.caller, charge));
+  const redemption = await applyReceipt(context, receipt, 'plan', (work, charge) =>
+    redeemCharge(work, context.caller, charge)
+  );
+  return redemption ?? { status: 'refunded' as const };
 });

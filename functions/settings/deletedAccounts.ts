@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collection';
 import { idSchema } from '@/domain/core/fields';
@@ -13,12 +14,14 @@ export function getTombstoneId(userId: string): string {
   return createHash('sha256').update(userId).digest('hex');
 }
 
+export async function isAccountDeleted(db: Firestore, userId: string): Promise<boolean> {
+  return (await findDocument(db, tombstoneCollection, getTombstoneId(userId))) !== null;
+}
+
 export const listDeletedAccounts = defineCallable(
   listDeletedAccountsContract,
   async ({ userIds }, { db }) => {
-    const tombstones = await Promise.all(
-      userIds.map((userId) => findDocument(db, tombstoneCollection, getTombstoneId(userId)))
-    );
-    return { userIds: userIds.filter((_, index) => tombstones[index] !== null) };
+    const isDeleted = await Promise.all(userIds.map((userId) => isAccountDeleted(db, userId)));
+    return { userIds: userIds.filter((_, index) => isDeleted[index]) };
   }
 );

@@ -1,4 +1,3 @@
-import { resumeAccountDeletions } from '@/functions/settings/deleteAccount';
 import { assertFails } from '@firebase/rules-unit-testing';
 import { doc, setDoc } from 'firebase/firestore';
 import { createAccount } from '@/dev/fixtures/auth';
@@ -18,6 +17,7 @@ import { clientCollection } from '@/domain/clients/schemas';
 import { DAY_MS, HOUR_MS } from '@/domain/core/time';
 import { revenueTotalCollection } from '@/domain/finances/schemas';
 import { deleteAccountContract, listDeletedAccountsContract } from '@/domain/settings/contracts';
+import { resumeAccountDeletions } from '@/functions/settings/deleteAccount';
 import { expectConsistentSession, getBookedCount } from '@/test/support/bookings';
 import { listNoticeTypes } from '@/test/support/notices';
 import { createMembershipScenario } from '@/test/support/createMembershipScenario';
@@ -71,6 +71,15 @@ test('a membership is cancelled and never charged again', async () => {
   await club.runRenewalJob('2027-04-01');
 
   expect(await club.getMembership(membershipId)).toMatchObject({ status: 'cancelled' });
+  expect(backend.gateway.renewals.size).toBe(0);
+});
+
+test('no card is charged while the deletion is incomplete', async () => {
+  await club.buyPlan();
+  await interruptAfterCommits(backend, 1, deleteAccount);
+
+  await club.runRenewalJob('2027-04-01');
+
   expect(backend.gateway.renewals.size).toBe(0);
 });
 
@@ -162,7 +171,6 @@ describe('from the first commit on, an unexpired token', () => {
     const { id: clientId } = await createClient(backend, businessId, { email: account.email });
     const requests = [
       () => requestSeat(backend, account, session),
-      () => club.buyPlan(),
       () => backend.call(account, answerLinkOfferContract, { clientId, isAccepted: true }),
       () => askQuestion(backend, account),
       () => createPost(backend, account),

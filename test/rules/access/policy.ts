@@ -209,6 +209,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'rateLimits',
   'sessionSeries',
   'signInCodes',
+  'unappliedCharges',
 ];
 
 export const COLLECTION_POLICY = [
