@@ -1,10 +1,8 @@
-import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
-import { callFunction } from '@/api/core/callable';
-import type { Contract, ContractInput, ContractOutput } from '@/domain/core/contract';
-import { isRefusal, Refusal, toRefusal } from '@/domain/core/refusal';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { Contract, ContractOutput } from '@/domain/core/contract';
+import { Refusal, toRefusal } from '@/domain/core/refusal';
+import { callFunctionOnce, type RequestInput } from '@/store/requests';
 import { reportError } from '@/utility/crashReports';
-import { createId } from '@/utility/createId';
 
 export type Outcome<T> = { ok: true; data: T } | { ok: false; error: Refusal };
 
@@ -45,32 +43,9 @@ export function useAction<Input = void, Output = void>(
   };
 }
 
-type WithoutRequestId<Input> = Input extends unknown ? Omit<Input, 'requestId'> : never;
-
-type CallableAction<C extends Contract> = Action<
-  WithoutRequestId<ContractInput<C>>,
-  ContractOutput<C>
->;
-
-/**
- * An action that calls a function. It supplies `requestId`, and repeats it for the same input
- * until the server has answered, so that a double tap or a retry after a timeout applies once.
- */
-export function useCallable<C extends Contract>(contract: C): CallableAction<C> {
-  const unansweredRequestIds = useRef(new Map<string, string>());
-
-  return useAction(async (input: WithoutRequestId<ContractInput<C>>) => {
-    const inputHash = hashKey([input]);
-    const requestId = unansweredRequestIds.current.get(inputHash) ?? createId();
-    unansweredRequestIds.current.set(inputHash, requestId);
-    try {
-      const output = await callFunction(contract, { ...input, requestId } as ContractInput<C>);
-      unansweredRequestIds.current.delete(inputHash);
-      return output;
-    } catch (error) {
-      const mayHaveSucceeded = isRefusal(error, 'timeout', 'offline', 'unexpected');
-      if (!mayHaveSucceeded) unansweredRequestIds.current.delete(inputHash);
-      throw error;
-    }
-  });
+/** An action that calls a function. A double tap or a retry after a lost reply applies once. */
+export function useCallable<C extends Contract>(
+  contract: C
+): Action<RequestInput<C>, ContractOutput<C>> {
+  return useAction((input: RequestInput<C>) => callFunctionOnce(contract, input));
 }

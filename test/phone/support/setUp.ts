@@ -44,16 +44,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
-jest.mock('expo-crypto', () => {
-  const crypto = jest.requireActual('node:crypto');
-  return {
-    ...jest.requireActual('expo-crypto'),
-    randomUUID: crypto.randomUUID,
-    getRandomValues: crypto.randomFillSync,
-    digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
-      crypto.createHash(algorithm).update(text).digest(encoding),
-  };
-});
+jest.mock('expo-crypto', () => jest.requireActual('./crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'rallyset://' }));
 jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
