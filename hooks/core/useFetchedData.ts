@@ -44,6 +44,8 @@ export function useCallableQuery<C extends Contract>(
       queryKey: ['callable', contract.name, input],
       queryFn: input === null ? skipToken : () => callFunction(contract, input),
       staleTime: 0,
+      // A cached result would be shown, and could be acted on, until the new one arrives.
+      gcTime: 0,
     })
   );
 }
