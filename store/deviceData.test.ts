@@ -30,6 +30,7 @@ jest.mock('@/api/sync', () => ({ FirestoreRemote: jest.fn() }));
 jest.mock('@/utility/connectivity', () => ({}));
 jest.mock('@/utility/crashReports', () => ({ reportError: jest.fn() }));
 jest.mock('@/utility/createId', () => ({ createId: () => crypto.randomUUID() }));
+jest.mock('@/utility/shareCsv', () => ({ deleteSharedFiles: jest.fn() }));
 jest.mock('@/utility/storageEvents');
 
 const WORKOUT_KEY = 'rallyset/ana/workout';

@@ -1,3 +1,4 @@
+import { deleteSharedFiles } from '@/utility/shareCsv';
 import { deleteAccountStorage, useStorageFailureStore } from './accountStorage';
 import { selectHasPendingReceipt, useBookingsStore } from './bookings';
 import { closeAccountStores, loadAccountStores } from './createAccountStore';
@@ -25,4 +26,5 @@ export async function deleteDeviceData(userId: string): Promise<void> {
   closeAccountStores();
   await closeRecords();
   await deleteAccountStorage(userId);
+  deleteSharedFiles();
 }

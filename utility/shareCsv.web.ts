@@ -6,3 +6,6 @@ export async function shareCsv(fileName: string, csv: string): Promise<void> {
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** A browser keeps no copy of a download. */
+export function deleteSharedFiles(): void {}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { create } from 'zustand';
@@ -38,6 +38,8 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
 export function ConfirmSheet(): ReactNode {
   const { t } = useTranslation();
   const pending = useConfirmationStore((state) => state.pending);
+  // The store outlives a sign-out, so the next account would be asked the same question.
+  useEffect(() => () => resolveConfirmation(false), []);
   if (!pending) return null;
 
   return (

@@ -27,11 +27,10 @@ if (Platform.OS === 'android') {
     });
 
     test('returns to the previous step of the business wizard', async () => {
-      await launchApp('/', {
+      await launchApp('/new-business', {
         prepareDevice: () => saveDraft('businessWizard/step', 1),
       });
-      await pressButton('Account and workspaces: My training');
-      await pressButton('Create a business');
+      await screen.findByLabelText('City');
 
       await pressHardwareBack();
 

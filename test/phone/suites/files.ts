@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { deleteDeviceData } from '@/store/deviceData';
+import { USER_ID } from '../fixtures/account';
 import { pressButton } from '../support/device';
 import { launchApp } from '../support/launchApp';
 
@@ -39,5 +41,15 @@ describe('files', () => {
     const [uri, { mimeType }] = shareAsync.mock.lastCall;
     expect(mimeType).toBe('text/csv');
     expect(await new File(uri).text()).toContain('Heavy squats');
+  });
+
+  test('an export is deleted with the data of its account', async () => {
+    await launchApp('/import');
+    await pressButton('Export history');
+
+    await act(() => deleteDeviceData(USER_ID));
+
+    const [uri] = shareAsync.mock.lastCall;
+    expect(new File(uri).exists).toBe(false);
   });
 });

@@ -1,13 +1,21 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
+import { cancelAllScheduledNotificationsAsync } from 'expo-notifications';
 import * as SplashScreen from 'expo-splash-screen';
-import { onAuthStateChanged } from '../support/firebase/auth';
-import { setAppState, waitForIdle } from '../support/device';
+import { auth, onAuthStateChanged } from '../support/firebase/auth';
+import { pressButton, setAppState, waitForIdle } from '../support/device';
 import { writeDocument } from '../support/firebase/firestore';
+import { callableOutputs } from '../support/firebase/functions';
 import { enterBusinessWorkspace, launchApp, restartApp } from '../support/launchApp';
 
 function stallNextSignIn() {
   onAuthStateChanged.mockImplementationOnce(() => () => {});
+}
+
+async function changeUser(user) {
+  const [, onChange] = onAuthStateChanged.mock.lastCall;
+  act(() => onChange(user));
+  await waitForIdle();
 }
 
 describe('launch', () => {
@@ -44,6 +52,31 @@ describe('launch', () => {
     expect(await screen.findByText(/^Plan your routines/)).toHaveStyle({
       fontFamily: 'PlusJakartaSans_400Regular',
     });
+  });
+});
+
+describe('the end of a sign-in', () => {
+  beforeEach(() => {
+    callableOutputs.set('listDeletedAccounts', { userIds: [] });
+  });
+
+  test('dismisses an unanswered confirmation', async () => {
+    await launchApp('/settings');
+    await pressButton('Sign out');
+
+    await changeUser(null);
+    await changeUser(auth.currentUser);
+
+    await screen.findByText('Delete account');
+    expect(screen.queryByText('Sign out?')).toBeNull();
+  });
+
+  test('cancels the scheduled notifications', async () => {
+    await launchApp('/settings');
+
+    await changeUser(null);
+
+    expect(cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -28,6 +28,13 @@ describe('notifications', () => {
     expect(await screen.findByLabelText('QR code for check-in')).toBeVisible();
   });
 
+  test('reminders are cancelled when the sign-in has ended while the app was closed', async () => {
+    await launchApp('/', { user: null });
+    await screen.findByText('Get started');
+
+    expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  });
+
   test('a press closes the sheet of the screen that it covers', async () => {
     await launchApp('/train');
     await pressButton(/^Options for/);
