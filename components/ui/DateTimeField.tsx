@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { clamp } from 'es-toolkit/math';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { DateTime } from 'luxon';
@@ -17,6 +18,13 @@ import { colors } from './theme';
 
 function parsePickerDate(isoText: string | null | undefined): Date | undefined {
   return isoText ? DateTime.fromISO(isoText).toJSDate() : undefined;
+}
+
+/** The iOS picker shows the nearest allowed date without reporting it as a change. */
+function clampDate(date: Date, limits: { minimumDate?: Date; maximumDate?: Date }): Date {
+  const minimumTime = limits.minimumDate?.getTime() ?? -Infinity;
+  const maximumTime = limits.maximumDate?.getTime() ?? Infinity;
+  return new Date(clamp(date.getTime(), minimumTime, maximumTime));
 }
 
 export function DateTimeField({
@@ -44,7 +52,7 @@ export function DateTimeField({
   }
 
   function openPicker(): void {
-    const initialDate = parsePickerDate(value) ?? pickerOptions.minimumDate ?? new Date();
+    const initialDate = clampDate(parsePickerDate(value) ?? new Date(), pickerOptions);
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({
         ...pickerOptions,

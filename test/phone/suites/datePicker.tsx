@@ -35,10 +35,10 @@ const picker = Platform.select({
   },
 });
 
-function renderField(mode, value) {
+function renderField(mode, value, limits = {}) {
   render(
     <I18nextProvider i18n={i18n}>
-      <DateTimeField label="Start" mode={mode} value={value} onChange={onChange} />
+      <DateTimeField label="Start" mode={mode} value={value} onChange={onChange} {...limits} />
     </I18nextProvider>
   );
 }
@@ -67,4 +67,18 @@ describe('the date picker', () => {
 
     expect(onChange).not.toHaveBeenCalled();
   });
+
+  if (Platform.OS === 'ios') {
+    test.each([
+      ['minimumDate', '2027-03-09'],
+      ['maximumDate', '2027-03-01'],
+    ])('reports the %s that it shows for a value beyond it', async (limitName, limitDate) => {
+      renderField('date', '2027-03-03', { [limitName]: limitDate });
+
+      await pressButton(/^Start:/);
+      await pressButton('Done');
+
+      expect(onChange.mock.calls).toEqual([[limitDate]]);
+    });
+  }
 });
