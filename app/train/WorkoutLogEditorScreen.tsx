@@ -23,11 +23,10 @@ import {
   toLogForm,
 } from '@/domain/train/logDraft';
 import { workoutLogCollection, type WorkoutLog } from '@/domain/train/schemas';
-import { useAction } from '@/hooks/core/useAction';
 import { useNow } from '@/hooks/core/useNow';
 import { useZodForm } from '@/hooks/core/useZodForm';
 import { useLoadableRecord } from '@/hooks/sync/useRecords';
-import { saveRecords } from '@/store/records';
+import { useSaveRecord } from '@/hooks/sync/useSaveRecord';
 
 function WorkoutLogForm({ log, onSaved }: { log: WorkoutLog; onSaved(): void }): ReactNode {
   const { t } = useTranslation();
@@ -39,9 +38,7 @@ function WorkoutLogForm({ log, onSaved }: { log: WorkoutLog; onSaved(): void }):
   );
   const draft = useExerciseDraft('log', () => createDraftFromLog(log));
   const validateDraft = useDraftValidation();
-  const saveLog = useAction((editedLog: WorkoutLog) =>
-    saveRecords(workoutLogCollection, [editedLog])
-  );
+  const saveLog = useSaveRecord(workoutLogCollection);
   const { allowExit } = useDiscardGuard(formState.isDirty || draft.isDirty);
 
   async function submitLog(form: LogForm): Promise<void> {

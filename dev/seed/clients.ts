@@ -1,5 +1,6 @@
 import { createAccount, type Account } from '@/dev/fixtures/auth';
 import { createClient } from '@/dev/fixtures/clients';
+import { getRotatedItem } from '@/dev/fixtures/getRotatedItem';
 import { insertDocuments } from '@/dev/fixtures/insertDocuments';
 import { businessCollection } from '@/domain/business/schemas';
 import { buildClient } from '@/domain/clients/buildClient';
@@ -86,7 +87,7 @@ function buildMainClients(now: number): Client[] {
         name,
         email: account?.email ?? (index % 4 === 3 ? null : buildEmail(name)),
         phone: `+34 600 00${groupIndex} ${100 + index * 37}`,
-        tags: TAG_SETS[index % TAG_SETS.length] ?? [],
+        tags: getRotatedItem(TAG_SETS, index),
         createdAt: now,
         ...buildHistory(group, index, now),
       });
@@ -101,7 +102,7 @@ function buildNotes(clients: Client[], now: number): ClientNote[] {
     clientId: client.id,
     authorId: TEST_LOGINS.manager.userId,
     authorName: TEST_LOGINS.manager.displayName,
-    text: NOTE_TEXTS[index % NOTE_TEXTS.length] ?? '',
+    text: getRotatedItem(NOTE_TEXTS, index),
     createdAt: now - (index + 2) * DAY_MS,
   }));
 }

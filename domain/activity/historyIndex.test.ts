@@ -61,8 +61,11 @@ test('an exercise that occurs twice in a log is one performance', () => {
 describe('records', () => {
   const firstLog = buildSquatLog(10, [100, 5]);
 
-  test('a first performance holds the records, but breaks none', () => {
+  test('a first performance holds the records', () => {
     expect(getHistoryIndex([firstLog]).listExerciseRecords(SQUAT)).toHaveLength(4);
+  });
+
+  test('a first performance breaks no record', () => {
     expect(listBrokenMetrics([firstLog], firstLog)).toEqual([]);
   });
 

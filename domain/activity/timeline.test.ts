@@ -15,18 +15,26 @@ afterEach(() => {
   Settings.defaultZone = 'system';
 });
 
-test('a run on Monday at 00:30 in Paris counts in that week, also when viewed from New York', () => {
+describe('a run on Monday at 00:30 in Paris, viewed from New York', () => {
   const run = buildActivity({
     startedAt: Date.parse('2025-01-06T00:30+01:00'),
     timeZone: 'Europe/Paris',
   });
-  Settings.defaultZone = 'America/New_York';
 
-  const timeline = getTimeline([run]);
+  beforeEach(() => {
+    Settings.defaultZone = 'America/New_York';
+  });
 
-  expect(timeline.listWeekLogs('2025-01-12')).toEqual([run]);
-  expect(timeline.listWeekLogs('2025-01-05')).toEqual([]);
-  expect(toLocalTime(run.startedAt, getLogTimeZone(run))).toBe('00:30');
+  test('counts in the week of that Monday', () => {
+    const timeline = getTimeline([run]);
+
+    expect(timeline.listWeekLogs('2025-01-12')).toEqual([run]);
+    expect(timeline.listWeekLogs('2025-01-05')).toEqual([]);
+  });
+
+  test('keeps its local start time', () => {
+    expect(toLocalTime(run.startedAt, getLogTimeZone(run))).toBe('00:30');
+  });
 });
 
 test('a week holds exactly the logs from its Monday to its Sunday', () => {

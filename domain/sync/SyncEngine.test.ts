@@ -19,17 +19,24 @@ beforeEach(async () => {
 });
 
 describe('uploading', () => {
-  test('a log saved offline survives a restart and is uploaded on reconnect', async () => {
-    await phone.setOnline(false);
-    await phone.saveLogs([RUN]);
-    await phone.restart();
-    expect(phone.listLogs()).toMatchObject([RUN]);
-    expect(server.listRecords()).toEqual([]);
+  describe('a log that was saved offline before a restart', () => {
+    beforeEach(async () => {
+      await phone.setOnline(false);
+      await phone.saveLogs([RUN]);
+      await phone.restart();
+    });
 
-    await phone.setOnline(true);
+    test('is only on the device', () => {
+      expect(phone.listLogs()).toMatchObject([RUN]);
+      expect(server.listRecords()).toEqual([]);
+    });
 
-    expect(server.listRecords()).toMatchObject([RUN]);
-    expect(phone.engine.listPendingChanges()).toEqual([]);
+    test('is uploaded on reconnect', async () => {
+      await phone.setOnline(true);
+
+      expect(server.listRecords()).toMatchObject([RUN]);
+      expect(phone.engine.listPendingChanges()).toEqual([]);
+    });
   });
 
   test('a double tap, a lost reply and a replay store one log', async () => {
@@ -90,10 +97,13 @@ describe('a refused change', () => {
     await phone.saveLogs([{ ...RUN, name: 'Edited' }, RIDE]);
   });
 
-  test('is shown, and blocks no other change', () => {
+  test('is shown', () => {
     expect(phone.engine.listPendingChanges()).toMatchObject([
       { change: { id: RUN.id }, refusal: { code: 'forbidden' } },
     ]);
+  });
+
+  test('blocks no other change', () => {
     expect(server.listRecords()).toMatchObject([RUN, RIDE]);
   });
 
