@@ -16,6 +16,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
 import { showToast } from '@/components/ui/Toast';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { updateBusinessContract } from '@/domain/business/contracts';
 import {
@@ -30,6 +31,7 @@ import { useLiveZodForm } from '@/hooks/core/useZodForm';
 
 export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfile'>): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { business } = useClub();
   const form = useLiveZodForm(businessFormSchema, buildFormValues(business));
   const [editedPhotos, setEditedPhotos] = useState<string[] | null>(null);
@@ -46,7 +48,7 @@ export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfi
       if (!photosOutcome.ok) return;
     }
     allowExit();
-    navigation.goBack();
+    closeScreen();
     showToast(t('business.profile.saved'));
   }
 

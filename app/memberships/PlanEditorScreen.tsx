@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
@@ -8,6 +7,7 @@ import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { planInputSchema, savePlanContract } from '@/domain/memberships/contracts';
 import { planCollection, type MembershipPlan, type PlanTerms } from '@/domain/memberships/schemas';
@@ -27,7 +27,7 @@ const NEW_PLAN_TERMS: Partial<PlanTerms> = {
 
 function PlanEditor({ plan }: { plan: MembershipPlan | null }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { business } = useClub();
   const save = useCallable(savePlanContract);
   const form = useLiveZodForm(planInputSchema, plan ?? NEW_PLAN_TERMS);
@@ -38,7 +38,7 @@ function PlanEditor({ plan }: { plan: MembershipPlan | null }): ReactNode {
     if (!outcome.ok) return;
     showToast(t('memberships.editor.saved'));
     allowExit();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -12,6 +12,7 @@ import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { clientCollection, type Client } from '@/domain/clients/schemas';
 import { toLastDate } from '@/domain/core/time';
 import { sellPlanContract } from '@/domain/memberships/contracts';
@@ -29,6 +30,7 @@ import { usePlans } from '@/hooks/memberships/usePlans';
 
 function PlanChooser({ client, plans }: { client: Client; plans: MembershipPlan[] }): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const navigation = useNavigation();
   const { id: businessId, timeZone } = useClub().business;
   const today = useToday(timeZone);
@@ -45,7 +47,7 @@ function PlanChooser({ client, plans }: { client: Client; plans: MembershipPlan[
     if (!outcome.ok) return;
     closeSheet();
     showToast(t('memberships.sell.sold', { planName: plan.name, name: client.name }));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

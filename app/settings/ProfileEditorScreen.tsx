@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '@/app/navigation/params';
 import { AvatarEditor } from '@/components/images/AvatarEditor';
 import { DisplayNameField } from '@/components/settings/DisplayNameField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
@@ -8,6 +7,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Page } from '@/components/ui/Page';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { userSchema } from '@/domain/auth/schemas';
 import { useIdentity, useProfile } from '@/hooks/auth/useAccount';
@@ -16,8 +16,9 @@ import { useProfileUpdate } from '@/hooks/settings/useSettings';
 
 const formSchema = userSchema.pick({ displayName: true });
 
-export function ProfileEditorScreen({ navigation }: ScreenProps<'ProfileEditor'>): ReactNode {
+export function ProfileEditorScreen(): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { displayName } = useProfile();
   const { email } = useIdentity();
   const form = useZodForm(formSchema, { displayName });
@@ -28,7 +29,7 @@ export function ProfileEditorScreen({ navigation }: ScreenProps<'ProfileEditor'>
     const outcome = await profileUpdate.run(values);
     if (!outcome.ok) return;
     allowExit();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { Page } from '@/components/ui/Page';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { Refusal } from '@/domain/core/refusal';
 import type { Outcome } from '@/hooks/core/useAction';
@@ -37,7 +37,7 @@ export function ItemEditorPage<Details extends ItemDetails>({
   children,
 }: ItemEditorPageProps<Details>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { isDirty, isSubmitting } = form.formState;
   const { allowExit } = useDiscardGuard(isDirty);
 
@@ -45,7 +45,7 @@ export function ItemEditorPage<Details extends ItemDetails>({
     const outcome = await onSave(details);
     if (!outcome.ok) return;
     allowExit();
-    navigation.goBack();
+    closeScreen();
   }
 
   async function toggleArchived(details: Details): Promise<void> {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useCloseScreen } from './useCloseScreen';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 
 export function DiscardDraftButton({ onDiscard }: { onDiscard(): void }): ReactNode {
   const { t } = useTranslation();

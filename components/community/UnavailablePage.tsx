@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
-import { useCloseScreen } from './useCloseScreen';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 
 /** Replaces the screen of something that was deleted, is hidden or has expired. */
 export function UnavailablePage({ subject }: { subject: 'post' | 'story' | 'group' }): ReactNode {

@@ -7,6 +7,7 @@ import { NewClassForm } from '@/components/catalogue/NewClassForm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { sessionCollection } from '@/domain/catalogue/schemas';
 import { localDateSchema } from '@/domain/core/fields';
 import { useClub } from '@/hooks/business/useClub';
@@ -18,6 +19,10 @@ import { useLiveDocument } from '@/hooks/core/useLiveData';
 function NewSessionEditor({ route, navigation }: ScreenProps<'SessionEditor'>): ReactNode {
   const { t } = useTranslation();
   const source = useClassResources(useClub().business.id);
+
+  function openTimetable(date: string): void {
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Timetable', params: { date } });
+  }
 
   function renderForm(resources: ClassResources): ReactNode {
     const [firstActivity] = resources.activities;
@@ -41,7 +46,7 @@ function NewSessionEditor({ route, navigation }: ScreenProps<'SessionEditor'>): 
         resources={resources}
         initialActivity={firstActivity}
         initialDate={localDateSchema.safeParse(route.params?.date).data}
-        onPublished={(date) => navigation.popTo('Tabs', { screen: 'Timetable', params: { date } })}
+        onPublished={openTimetable}
       />
     );
   }
@@ -53,14 +58,9 @@ function NewSessionEditor({ route, navigation }: ScreenProps<'SessionEditor'>): 
   );
 }
 
-function ExistingSessionEditor({
-  sessionId,
-  onDone,
-}: {
-  sessionId: string;
-  onDone(): void;
-}): ReactNode {
+function ExistingSessionEditor({ sessionId }: { sessionId: string }): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const session = useLiveDocument(sessionCollection, sessionId);
   const source = combineLoadables({
     session,
@@ -69,7 +69,7 @@ function ExistingSessionEditor({
   });
   return (
     <LoadablePage title={t('catalogue.editor.edit')} source={source}>
-      {(data) => <EditSessionForm {...data} onDone={onDone} />}
+      {(data) => <EditSessionForm {...data} onDone={closeScreen} />}
     </LoadablePage>
   );
 }
@@ -77,5 +77,5 @@ function ExistingSessionEditor({
 export function SessionEditorScreen(props: ScreenProps<'SessionEditor'>): ReactNode {
   const sessionId = props.route.params?.sessionId;
   if (!sessionId) return <NewSessionEditor {...props} />;
-  return <ExistingSessionEditor sessionId={sessionId} onDone={props.navigation.goBack} />;
+  return <ExistingSessionEditor sessionId={sessionId} />;
 }

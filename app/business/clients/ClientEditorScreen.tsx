@@ -26,6 +26,7 @@ function ClientEditor({ title, client, navigation }: ClientEditorProps): ReactNo
 
   function handleSaved({ id }: Client): void {
     allowExit();
+    if (!navigation.isFocused()) return;
     if (client) navigation.goBack();
     else navigation.replace('ClientDetail', { clientId: id });
   }

@@ -8,13 +8,15 @@ import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { mergeClientsContract } from '@/domain/clients/contracts';
 import { clientCollection, type Client } from '@/domain/clients/schemas';
 import { useCallable } from '@/hooks/core/useAction';
 import { useLiveDocument } from '@/hooks/core/useLiveData';
 
-export function MergeClientsScreen({ navigation, route }: ScreenProps<'MergeClients'>): ReactNode {
+export function MergeClientsScreen({ route }: ScreenProps<'MergeClients'>): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { clientId } = route.params;
   const source = useLiveDocument(clientCollection, clientId);
   const merge = useCallable(mergeClientsContract);
@@ -35,7 +37,7 @@ export function MergeClientsScreen({ navigation, route }: ScreenProps<'MergeClie
     const outcome = await merge.run({ businessId, clientId, duplicateId });
     if (!outcome.ok) return;
     showToast(t('clients.merge.done'));
-    navigation.goBack();
+    closeScreen();
   }
 
   const footer = duplicate && (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '@/app/navigation/params';
 import { RoleOptions } from '@/components/staff/RoleOptions';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormField } from '@/components/ui/FormField';
@@ -8,6 +7,7 @@ import { Page } from '@/components/ui/Page';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { inviteStaffContract } from '@/domain/staff/contracts';
 import { invitationDetailsSchema } from '@/domain/staff/schemas';
@@ -15,8 +15,9 @@ import { useClub } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
 import { useZodForm } from '@/hooks/core/useZodForm';
 
-export function InviteStaffScreen({ navigation }: ScreenProps<'InviteStaff'>): ReactNode {
+export function InviteStaffScreen(): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { business } = useClub();
   const invite = useCallable(inviteStaffContract);
   const form = useZodForm(invitationDetailsSchema, { email: '', role: 'instructor' });
@@ -27,7 +28,7 @@ export function InviteStaffScreen({ navigation }: ScreenProps<'InviteStaff'>): R
     if (!outcome.ok) return;
     showToast(t('staff.invite.sent', { email }));
     allowExit();
-    navigation.goBack();
+    closeScreen();
   });
 
   const footer = (

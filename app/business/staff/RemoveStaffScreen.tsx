@@ -31,7 +31,7 @@ function RemovalForm({ member, navigation }: RemovalFormProps): ReactNode {
     showToast(
       count > 0 ? t('staff.remove.doneFlagged', { name, count }) : t('staff.remove.done', { name })
     );
-    navigation.popTo('Staff');
+    if (navigation.isFocused()) navigation.popTo('Staff');
   }
 
   const footer = (
