@@ -1,6 +1,6 @@
 import { inRange } from 'es-toolkit/math';
-import { DateTime, FixedOffsetZone } from 'luxon';
-import { DEVICE_TIME_ZONE, MINUTE_MS, toLocalDate } from '@/domain/core/time';
+import { FixedOffsetZone } from 'luxon';
+import { DEVICE_TIME_ZONE, MINUTE_MS, toDateTime, toLocalDate } from '@/domain/core/time';
 import type { WorkoutLog } from '@/domain/train/schemas';
 
 export type LogTimes = Pick<
@@ -18,7 +18,7 @@ export function buildLogTimes(
     startedAt,
     date: toLocalDate(startedAt, timeZone),
     // Adding zero turns -0, which Firestore stores as a float, into 0.
-    utcOffsetMinutes: Math.round(DateTime.fromMillis(startedAt, { zone: timeZone }).offset) + 0,
+    utcOffsetMinutes: Math.round(toDateTime(startedAt, timeZone).offset) + 0,
     durationSeconds: Math.round(durationSeconds),
     durationMin: Math.round(durationSeconds / 60),
   };

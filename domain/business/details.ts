@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timeZoneSchema } from '@/domain/core/fields';
 import { WEEKDAYS } from '@/domain/core/time';
 import { coordinatesSchema, formatCoordinates, parseCoordinates } from './coordinates';
 import { DEFAULT_OPENING_TIMES, listOverlappingSpans } from './openingHours';
@@ -12,10 +13,10 @@ export const businessDetailsSchema = businessSchema
     sports: true,
     address: true,
     city: true,
-    timeZone: true,
   })
   .extend({
     pin: coordinatesSchema,
+    timeZone: timeZoneSchema,
     openingHours: businessSchema.shape.openingHours.refine(
       (spans) => listOverlappingSpans(spans).length === 0,
       { params: { textKey: 'business.hours.overlap' } }

@@ -6,7 +6,6 @@ import {
   localTimeSchema,
   nameSchema,
   timestampSchema,
-  timeZoneSchema,
   weekdaySchema,
 } from '@/domain/core/fields';
 import { SPORTS, sportSchema } from '@/domain/core/sports';
@@ -34,7 +33,8 @@ export const businessSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
   geohash: z.string(),
-  timeZone: timeZoneSchema,
+  /** Validated only when it is entered, since a reader's time zone database may lack it. */
+  timeZone: z.string(),
   openingHours: z.array(openingSpanSchema).max(MAX_SPANS_PER_DAY * WEEKDAYS.length),
   closedDates: z.array(localDateSchema).max(MAX_CLOSED_DATES),
   photos: z.array(z.string().max(220)).max(6),

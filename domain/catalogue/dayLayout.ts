@@ -1,7 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { DateTime } from 'luxon';
-import { MINUTE_MS } from '@/domain/core/time';
+import { MINUTE_MS, toDateTime } from '@/domain/core/time';
 import type { Session } from './schemas';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -18,7 +17,7 @@ export interface SessionBlock {
 }
 
 function buildBlock(session: Session, timeZone: string): SessionBlock {
-  const { hour, minute } = DateTime.fromMillis(session.startsAt, { zone: timeZone });
+  const { hour, minute } = toDateTime(session.startsAt, timeZone);
   const startMinute = hour * 60 + minute;
   const durationMin = (session.endsAt - session.startsAt) / MINUTE_MS;
   const visibleMinutes = Math.min(durationMin, MINUTES_PER_DAY - startMinute);

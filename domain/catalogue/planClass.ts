@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit/math';
-import { DateTime } from 'luxon';
 import type { OpeningCalendar } from '@/domain/business/openingHours';
-import { addToDate, getWeekday, toLocalDate, toLocalTime } from '@/domain/core/time';
+import { addToDate, getWeekday, toDateTime, toLocalDate, toLocalTime } from '@/domain/core/time';
 import type { NewClass } from './contracts';
 import type { Activity, Series, Session } from './schemas';
 import {
@@ -67,7 +66,7 @@ export function suggestNewClass(
   timeZone: string,
   now: number
 ): NewClass {
-  const nextHour = DateTime.fromMillis(now, { zone: timeZone }).startOf('hour').plus({ hours: 1 });
+  const nextHour = toDateTime(now, timeZone).startOf('hour').plus({ hours: 1 });
   const earliestDate = toLocalDate(nextHour.toMillis(), timeZone);
   return {
     activityId: activity.id,

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import type { Locale } from './locale';
-import { DEVICE_TIME_ZONE, type DateRange } from './time';
+import { DEVICE_TIME_ZONE, toDateTime, type DateRange } from './time';
 import {
   DISTANCE_UNITS,
   toDisplayDistance,
@@ -53,11 +53,11 @@ function createFormatter(language: Locale, units: UnitSystem): Formatter {
   }
 
   function formatTime(timestamp: number, zone = DEVICE_TIME_ZONE): string {
-    return DateTime.fromMillis(timestamp, { locale, zone }).toFormat('HH:mm');
+    return toDateTime(timestamp, zone, locale).toFormat('HH:mm');
   }
 
   function formatDateTime(timestamp: number, zone = DEVICE_TIME_ZONE): string {
-    const dateTime = DateTime.fromMillis(timestamp, { locale, zone });
+    const dateTime = toDateTime(timestamp, zone, locale);
     return `${dateTime.toLocaleString(DATE_STYLES.weekdayDayMonth)}, ${formatTime(timestamp, zone)}`;
   }
 

@@ -1,4 +1,4 @@
-import { DateTime, type DurationLike } from 'luxon';
+import { DateTime, Info, type DurationLike } from 'luxon';
 import type { TimeSpan } from './timeSpan';
 
 export const SECOND_MS = 1000;
@@ -33,8 +33,17 @@ export function getDeviceTimeZone(): string {
   return DateTime.local().zoneName;
 }
 
+/** An older phone may lack a club's zone. It then uses its own, which is the same near the club. */
+function resolveTimeZone(timeZone: string): string {
+  return Info.normalizeZone(timeZone).isValid ? timeZone : DEVICE_TIME_ZONE;
+}
+
+export function toDateTime(timestamp: number, timeZone: string, locale = 'en-US'): DateTime {
+  return DateTime.fromMillis(timestamp, { zone: resolveTimeZone(timeZone), locale });
+}
+
 export function toLocalDate(timestamp: number, timeZone: string): string {
-  return formatIsoDate(DateTime.fromMillis(timestamp, { zone: timeZone }));
+  return formatIsoDate(toDateTime(timestamp, timeZone));
 }
 
 /** Converts an exclusive end to the last date that it includes. */
@@ -43,11 +52,13 @@ export function toLastDate(endTimestamp: number, timeZone: string): string {
 }
 
 export function toLocalTime(timestamp: number, timeZone: string): string {
-  return DateTime.fromMillis(timestamp, { zone: timeZone, locale: 'en-US' }).toFormat('HH:mm');
+  return toDateTime(timestamp, timeZone).toFormat('HH:mm');
 }
 
 export function toTimestamp(localDate: string, localTime: string, timeZone: string): number {
-  return DateTime.fromISO(`${localDate}T${localTime}`, { zone: timeZone }).toMillis();
+  return DateTime.fromISO(`${localDate}T${localTime}`, {
+    zone: resolveTimeZone(timeZone),
+  }).toMillis();
 }
 
 export function getDayStart(localDate: string, timeZone: string): number {

@@ -9,3 +9,5 @@ import './suites/datePicker';
 import './suites/files';
 import './suites/map';
 import './suites/notifications';
+import './suites/networkFaults';
+import './suites/timeZones';
