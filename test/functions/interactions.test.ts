@@ -3,7 +3,8 @@ import { createBookingReceipt, requestSeat } from '@/dev/fixtures/bookings';
 import { createSession } from '@/dev/fixtures/catalogue';
 import { createClient } from '@/dev/fixtures/clients';
 import { createStaffAccount } from '@/dev/fixtures/staff';
-import { confirmBookingPaymentContract } from '@/domain/bookings/contracts';
+import { confirmBookingPaymentContract, joinWaitlistContract } from '@/domain/bookings/contracts';
+import { waitlistCollection } from '@/domain/bookings/schemas';
 import { updateBusinessContract } from '@/domain/business/contracts';
 import { businessCollection } from '@/domain/business/schemas';
 import {
@@ -20,6 +21,7 @@ import {
   closeBusinessContract,
   offerOwnershipContract,
 } from '@/domain/staff/contracts';
+import { resumeBusinessSyncs } from '@/functions/business/syncBusinessRecords';
 import { createId } from '@/functions/core/documents';
 import { getCreditsLeft, updateSession } from '@/test/support/bookings';
 import { toClubTimestamp } from '@/test/support/buildMembership';
@@ -136,16 +138,45 @@ test('an archived client is restored when their plan renews again', async () => 
   });
 });
 
-test('a membership keeps its renewal date in a new time zone', async () => {
-  const membershipId = await club.buyPlan();
-  const business = await backend.findDocument(businessCollection, club.businessId);
+describe('updating a business', () => {
   const timeZone = 'America/Mexico_City';
+  const expectedSchedule = { timeZone, dueAt: toTimestamp('2027-04-01', '00:00', timeZone) };
 
-  await callAsOwner(updateBusinessContract, { ...business, pin: business, timeZone });
+  async function updateBusiness(changes) {
+    const business = await backend.findDocument(businessCollection, club.businessId);
+    await callAsOwner(updateBusinessContract, { ...business, pin: business, ...changes });
+  }
 
-  expect(await club.getMembership(membershipId)).toMatchObject({
-    timeZone,
-    dueAt: toTimestamp('2027-04-01', '00:00', timeZone),
+  test("keeps a membership's renewal date in a new time zone", async () => {
+    const membershipId = await club.buyPlan();
+
+    await updateBusiness({ timeZone });
+
+    expect(await club.getMembership(membershipId)).toMatchObject(expectedSchedule);
+  });
+
+  test.each([
+    [{ timeZone }, expectedSchedule],
+    [{ name: 'Betis Padel' }, { businessName: 'Betis Padel' }],
+  ])('with %j is completed by the job after an interruption', async (changes, expectedFields) => {
+    const membershipId = await club.buyPlan();
+    await interruptAfterCommits(backend, 1, () => updateBusiness(changes));
+
+    await resumeBusinessSyncs.run(backend);
+
+    expect(await club.getMembership(membershipId)).toMatchObject(expectedFields);
+  });
+
+  test('copies a new name to waitlist entries', async () => {
+    const session = await createSession(backend, club.businessId, { capacity: 1 });
+    await requestSeat(backend, club.owner, session);
+    await backend.call(club.account, joinWaitlistContract, { sessionId: session.id });
+
+    await updateBusiness({ name: 'Betis Padel' });
+
+    expect(await backend.listDocuments(waitlistCollection)).toMatchObject([
+      { businessName: 'Betis Padel' },
+    ]);
   });
 });
 

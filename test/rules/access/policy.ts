@@ -203,6 +203,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'importReceipts',
   'mailOutbox',
   'pendingAccountDeletions',
+  'pendingBusinessSyncs',
   'pendingCascades',
   'pendingClosures',
   'pendingSessionCancellations',
