@@ -21,5 +21,7 @@ export function createLocalPorts(projectId: string, smtpUrl: string): LocalPorts
     mailer: createSmtpMailer(smtpUrl, 'Rallyset <hello@rallyset.example>'),
     gateway: new LocalGateway(),
     coachModel: localCoachModel,
+    // On the emulator, a query in a transaction locks its whole collection, so partitions deadlock.
+    jobConcurrency: 1,
   };
 }

@@ -41,6 +41,7 @@ const getPorts = once((): Ports => {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM, process.env.APP_URL),
     gateway: null,
     coachModel: createCoachModel(),
+    jobConcurrency: 20,
   };
 });
 

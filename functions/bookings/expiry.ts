@@ -1,9 +1,15 @@
-import { bookingCollection, waitlistCollection } from '@/domain/bookings/schemas';
+import type { Query } from 'firebase-admin/firestore';
+import {
+  bookingCollection,
+  waitlistCollection,
+  type SessionSummary,
+} from '@/domain/bookings/schemas';
 import { isHoldExpired } from '@/domain/bookings/seats';
 import { sessionCollection, type Session } from '@/domain/catalogue/schemas';
-import { processDocuments } from '@/functions/core/batches';
+import { processPartitions } from '@/functions/core/batches';
 import { getCollection } from '@/functions/core/documents';
 import type { Job } from '@/functions/core/job';
+import type { Ports } from '@/functions/core/ports';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { sendNotice } from '@/functions/notices/sendNotice';
@@ -38,6 +44,16 @@ export async function reclaimExpiredSeats(work: UnitOfWork, sessionId: string): 
   return work.get(sessionCollection, sessionId);
 }
 
+function processExpiredRecords<T extends SessionSummary>(
+  ports: Ports,
+  expiredRecords: Query<T>
+): Promise<void> {
+  // Promotions in different sessions of a business may spend credits of one membership.
+  return processPartitions(ports, expiredRecords, 'businessId', ({ sessionId }) =>
+    runUnitOfWork(ports, (work) => reclaimExpiredSeats(work, sessionId))
+  );
+}
+
 export const releaseExpiredHolds: Job = {
   name: 'releaseExpiredHolds',
   intervalMinutes: 1,
@@ -45,9 +61,7 @@ export const releaseExpiredHolds: Job = {
     const expiredHolds = getCollection(ports.db, bookingCollection)
       .where('status', '==', 'pending_payment')
       .where('holdExpiresAt', '<=', ports.clock.now());
-    return processDocuments(expiredHolds, ({ sessionId }) =>
-      runUnitOfWork(ports, (work) => reclaimExpiredSeats(work, sessionId))
-    );
+    return processExpiredRecords(ports, expiredHolds);
   },
 };
 
@@ -56,8 +70,6 @@ export const expireWaitlistEntries: Job = {
   intervalMinutes: 1,
   run(ports) {
     const entries = getCollection(ports.db, waitlistCollection);
-    return processDocuments(entries.where('expiresAt', '<=', ports.clock.now()), ({ sessionId }) =>
-      runUnitOfWork(ports, (work) => reclaimExpiredSeats(work, sessionId))
-    );
+    return processExpiredRecords(ports, entries.where('expiresAt', '<=', ports.clock.now()));
   },
 };

@@ -6,7 +6,7 @@ import {
 } from '@/domain/catalogue/schemas';
 import { expandSeries, getHorizonDate } from '@/domain/catalogue/series';
 import { toLocalDate } from '@/domain/core/time';
-import { processDocuments } from '@/functions/core/batches';
+import { processPartitions } from '@/functions/core/batches';
 import { getCollection } from '@/functions/core/documents';
 import type { Job } from '@/functions/core/job';
 import { runUnitOfWork } from '@/functions/core/transaction';
@@ -43,7 +43,7 @@ export const extendSeries: Job = {
       '<=',
       horizonDate
     );
-    await processDocuments(dueSeries, ({ id }) =>
+    await processPartitions(ports, dueSeries, 'businessId', ({ id }) =>
       runUnitOfWork(ports, (work) => createPendingSessions(work, id, horizonDate))
     );
   },

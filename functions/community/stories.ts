@@ -2,7 +2,7 @@ import { createStoryContract, deleteStoryContract } from '@/domain/community/con
 import { storyCollection, type Story } from '@/domain/community/schemas';
 import { STORY_LIFETIME_MS } from '@/domain/community/stories';
 import { Refusal } from '@/domain/core/refusal';
-import { processDocuments } from '@/functions/core/batches';
+import { processPartitions } from '@/functions/core/batches';
 import { defineCallable } from '@/functions/core/callable';
 import { createId, getCollection } from '@/functions/core/documents';
 import { runOnce } from '@/functions/core/idempotency';
@@ -50,7 +50,8 @@ export const removeExpiredStories: Job = {
   intervalMinutes: 15,
   run(ports) {
     const stories = getCollection(ports.db, storyCollection);
-    return processDocuments(stories.where('expiresAt', '<=', ports.clock.now()), (story) =>
+    const expiredStories = stories.where('expiresAt', '<=', ports.clock.now());
+    return processPartitions(ports, expiredStories, 'id', (story) =>
       runUnitOfWork(ports, async (work) => removeStory(work, story))
     );
   },

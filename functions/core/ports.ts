@@ -18,4 +18,6 @@ export interface Ports {
   gateway: PaymentGateway | null;
   /** Null when no model server is configured. */
   coachModel: CoachModel | null;
+  /** The number of partitions, such as businesses, that a job may process at once against `db`. */
+  jobConcurrency: number;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collection';
 import { idSchema, timestampSchema } from '@/domain/core/fields';
 import { MINUTE_MS } from '@/domain/core/time';
-import { processDocuments } from '@/functions/core/batches';
+import { processPartitions } from '@/functions/core/batches';
 import { createId, getCollection } from '@/functions/core/documents';
 import type { Job } from '@/functions/core/job';
 import type { Ports } from '@/functions/core/ports';
@@ -72,6 +72,6 @@ export const retryQueuedMail: Job = {
   run(ports) {
     const outbox = getCollection(ports.db, outboxCollection);
     const dueEntries = outbox.where('nextAttemptAt', '<=', ports.clock.now());
-    return processDocuments(dueEntries, (entry) => deliverMail(ports, entry.id));
+    return processPartitions(ports, dueEntries, 'id', (entry) => deliverMail(ports, entry.id));
   },
 };

@@ -1,6 +1,6 @@
 import { advancePeriod } from '@/domain/memberships/periods';
 import { membershipCollection, type Membership } from '@/domain/memberships/schemas';
-import { processDocuments } from '@/functions/core/batches';
+import { processPartitions } from '@/functions/core/batches';
 import { getCollection } from '@/functions/core/documents';
 import type { Job } from '@/functions/core/job';
 import type { Ports } from '@/functions/core/ports';
@@ -46,15 +46,20 @@ async function applyDueTransitions(
     : markPastDue(work, membership, 'renewal_unpaid');
 }
 
+async function renewMembership(ports: Ports, id: string): Promise<void> {
+  const membership = await runUnitOfWork(ports, (work) => applyDueTransitions(ports, work, id));
+  await sendPendingCharge(ports, membership);
+}
+
 export const renewMemberships: Job = {
   name: 'renewMemberships',
   intervalMinutes: 15,
   run(ports) {
     const memberships = getCollection(ports.db, membershipCollection);
     const dueMemberships = memberships.where('nextCheckAt', '<=', ports.clock.now());
-    return processDocuments(dueMemberships, async ({ id }) => {
-      const membership = await runUnitOfWork(ports, (work) => applyDueTransitions(ports, work, id));
-      await sendPendingCharge(ports, membership);
-    });
+    // The renewals of one business write the same revenue totals, and may share a client or session.
+    return processPartitions(ports, dueMemberships, 'businessId', ({ id }) =>
+      renewMembership(ports, id)
+    );
   },
 };

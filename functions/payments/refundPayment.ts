@@ -1,5 +1,5 @@
 import { paymentCollection, type Payment } from '@/domain/payments/schemas';
-import { processDocuments } from '@/functions/core/batches';
+import { processPartitions } from '@/functions/core/batches';
 import { deriveId, getCollection } from '@/functions/core/documents';
 import type { Job } from '@/functions/core/job';
 import type { Ports } from '@/functions/core/ports';
@@ -53,7 +53,8 @@ export const retryCardRefunds: Job = {
   intervalMinutes: 15,
   run(ports) {
     const payments = getCollection(ports.db, paymentCollection);
-    return processDocuments(payments.where('settlement', '==', 'pending'), (refund) =>
+    const pendingRefunds = payments.where('settlement', '==', 'pending');
+    return processPartitions(ports, pendingRefunds, 'id', (refund) =>
       sendCardRefund(ports, refund)
     );
   },
