@@ -24,7 +24,10 @@ export type CreditTarget = Pick<Session, 'activityId' | 'facilityId' | 'startsAt
 export type MembershipChoice =
   { membership: Membership; reason: null } | { membership: null; reason: NoCreditReason };
 
-function coversSession(coverage: Coverage, { activityId, facilityId }: CreditTarget): boolean {
+export function coversSession(
+  coverage: Coverage,
+  { activityId, facilityId }: CreditTarget
+): boolean {
   if (activityId !== null) return coverage.activityIds?.includes(activityId) ?? true;
   return facilityId !== null && coverage.facilityIds.includes(facilityId);
 }

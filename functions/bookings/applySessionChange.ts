@@ -17,7 +17,7 @@ import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { sendNotice } from '@/functions/notices/sendNotice';
 import { getSessionParams } from './noticeParams';
 import { listLiveBookings, listWaitlist } from './queries';
-import { releaseBooking } from './releaseBooking';
+import { MEMBERSHIP_RELEASE, releaseBooking } from './releaseBooking';
 import { promoteWaitlist } from './waitlist';
 
 async function updateSummaries(work: UnitOfWork, summary: SessionSummary): Promise<void> {
@@ -46,7 +46,7 @@ async function releaseIfOutsideMembership(work: UnitOfWork, booking: Booking): P
   if (booking.membershipId === null) return;
   const membership = await work.get(membershipCollection, booking.membershipId);
   if (isOutsideMembership(membership, booking.startsAt)) {
-    await releaseBooking(work, booking.id, { reason: 'membership', isRefunded: true });
+    await releaseBooking(work, booking.id, MEMBERSHIP_RELEASE);
   }
 }
 

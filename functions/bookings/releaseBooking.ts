@@ -25,6 +25,8 @@ export const SESSION_CANCELLATION: ReleaseOptions = {
   isRefunded: true,
 };
 
+export const MEMBERSHIP_RELEASE: ReleaseOptions = { reason: 'membership', isRefunded: true };
+
 const NOTICE_TYPE_BY_REASON: Partial<Record<CancelReason, NoticeType>> = {
   staff: 'booking_cancelled',
   session_cancelled: 'session_cancelled',

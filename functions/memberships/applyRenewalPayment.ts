@@ -1,10 +1,12 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { Refusal } from '@/domain/core/refusal';
 import type { Period } from '@/domain/memberships/periods';
 import { getRenewalPeriod, getRenewalPlan } from '@/domain/memberships/renewals';
-import type { Membership } from '@/domain/memberships/schemas';
+import { membershipCollection, type Membership } from '@/domain/memberships/schemas';
 import type { Payment } from '@/domain/payments/schemas';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import type { Sale } from '@/functions/payments/recordPayment';
+import { chargeUnlimitedBookings } from './chargeUnlimitedBookings';
 import { expireCredits, setBalance } from './credits';
 import { updateMembership } from './updateMembership';
 
@@ -33,10 +35,11 @@ export async function startPeriod(
   paidPeriod: PaidPeriod,
   { periodEnd, periodDayCount, anchorDay }: Period
 ): Promise<Membership> {
+  const previous = await work.get(membershipCollection, membershipId);
   await expireCredits(work, membershipId);
   const balance = paidPeriod.terms.creditsPerPeriod;
   await setBalance(work, membershipId, { kind: 'renewal', balance });
-  return updateMembership(work, membershipId, {
+  await updateMembership(work, membershipId, {
     ...paidPeriod,
     periodEnd,
     periodDayCount,
@@ -44,6 +47,11 @@ export async function startPeriod(
     status: 'active',
     graceEndsAt: null,
   });
+
+  const replacesUnlimitedPlan =
+    previous.creditsLeft === null && !isEqual(previous.terms, paidPeriod.terms);
+  if (replacesUnlimitedPlan) await chargeUnlimitedBookings(work, membershipId);
+  return work.get(membershipCollection, membershipId);
 }
 
 /** Starts the period that `payment` buys, or queues it when the membership is not due yet. */

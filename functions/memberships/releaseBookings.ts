@@ -1,8 +1,18 @@
 import { bookingCollection, type Booking } from '@/domain/bookings/schemas';
 import { isOutsideMembership } from '@/domain/memberships/endings';
 import type { Membership } from '@/domain/memberships/schemas';
-import { releaseBooking } from '@/functions/bookings/releaseBooking';
+import { MEMBERSHIP_RELEASE, releaseBooking } from '@/functions/bookings/releaseBooking';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
+
+export function listUpcomingBookings(work: UnitOfWork, membershipId: string): Promise<Booking[]> {
+  return work.query(bookingCollection, (query) =>
+    query
+      .where('membershipId', '==', membershipId)
+      .where('status', '==', 'confirmed')
+      .where('startsAt', '>', work.now)
+      .orderBy('startsAt')
+  );
+}
 
 /** Cancels upcoming bookings of a membership, returns their credits and notifies the member. */
 export async function releaseUpcomingBookings(
@@ -10,14 +20,9 @@ export async function releaseUpcomingBookings(
   membershipId: string,
   shouldRelease: (booking: Booking) => boolean = () => true
 ): Promise<void> {
-  const bookings = await work.query(bookingCollection, (query) =>
-    query
-      .where('membershipId', '==', membershipId)
-      .where('status', '==', 'confirmed')
-      .where('startsAt', '>', work.now)
-  );
+  const bookings = await listUpcomingBookings(work, membershipId);
   for (const { id } of bookings.filter(shouldRelease)) {
-    await releaseBooking(work, id, { reason: 'membership', isRefunded: true });
+    await releaseBooking(work, id, MEMBERSHIP_RELEASE);
   }
 }
 

@@ -54,6 +54,9 @@ export function ChangePlanForm({
       {(plans) => (
         <>
           <Text color="muted">{t('memberships.changePlan.message', { date })}</Text>
+          {currentPlan.terms.creditsPerPeriod === null && (
+            <Text color="muted">{t('memberships.changePlan.unlimitedMessage')}</Text>
+          )}
           <OptionList<string | null>
             label={t('memberships.plan')}
             options={[currentOption, ...plans.map(toPlanOption)]}
