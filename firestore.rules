@@ -402,7 +402,8 @@ service cloud.firestore {
       allow read: if isModerator();
     }
 
-    // A query cannot prove a bound on the server's clock, so the device filters listed stories.
+    // A listener's filter on expiresAt is fixed, so a rule on request.time would deny it at its next
+    // reconnection. The device filters listed stories instead.
     match /stories/{storyId} {
       allow get: if canReadStoryById(storyId);
       allow list: if isSignedIn();

@@ -47,7 +47,8 @@ export const deleteStory = defineCallable(deleteStoryContract, ({ storyId }, con
 
 export const removeExpiredStories: Job = {
   name: 'removeExpiredStories',
-  intervalMinutes: 15,
+  // The rules cannot hide an expired story from a listener, so this bounds how long it is listed.
+  intervalMinutes: 1,
   run(ports) {
     const stories = getCollection(ports.db, storyCollection);
     const expiredStories = stories.where('expiresAt', '<=', ports.clock.now());
