@@ -421,8 +421,11 @@ service cloud.firestore {
     match /follows/{followId} {
       allow read: if isUser(resource.data.followerId);
       allow create, update: if isOwnFollow(request.resource.data, followId);
-      // A retried unfollow deletes a document that no longer exists.
-      allow delete: if isSignedIn() && (resource == null || isUser(resource.data.followerId));
+      // A retried unfollow deletes a document that no longer exists. Allowing that for another
+      // user's ID would reveal whom they follow.
+      allow delete: if isSignedIn()
+        && followId.matches(request.auth.uid + '_.+')
+        && (resource == null || isUser(resource.data.followerId));
     }
 
     // ---------- Images ----------
