@@ -16,7 +16,7 @@ import { createId } from '@/functions/core/documents';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { createGroupCommit } from './createGroupCommit';
 import { reclaimExpiredSeats } from './expiry';
-import { findWaitlistEntry, listLiveBookings } from './queries';
+import { findWaitlistEntry, listLiveBookings, requireClientUnbooked } from './queries';
 
 const MAX_WAITLIST_LENGTH = 50;
 const MAX_WAITLISTS_PER_USER = 10;
@@ -58,6 +58,8 @@ async function appendEntry(
   await requireWaitlistOpen(work, session, userId);
 
   const client = await resolveMemberClient(work, business.id, caller);
+  await requireClientUnbooked(work, sessionId, client.id);
+
   const position = session.waitlistCount + 1;
   work.update(sessionCollection, sessionId, { waitlistCount: position });
   return work.save(waitlistCollection, {

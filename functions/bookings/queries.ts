@@ -31,6 +31,18 @@ export function listLiveBookings(work: UnitOfWork, sessionId: string): Promise<B
   return work.findWhere(bookingCollection, { sessionId, status: LIVE_BOOKING_STATUSES });
 }
 
+/** After a link or a merge, a client's bookings receive the user ID only after the commit. */
+export async function requireClientUnbooked(
+  work: UnitOfWork,
+  sessionId: string,
+  clientId: string
+): Promise<void> {
+  const bookings = await listLiveBookings(work, sessionId);
+  if (bookings.some((booking) => booking.clientId === clientId)) {
+    throw new Refusal('already_booked');
+  }
+}
+
 export async function listWaitlist(work: UnitOfWork, sessionId: string): Promise<WaitlistEntry[]> {
   const { waitlistCount } = await work.get(sessionCollection, sessionId);
   if (waitlistCount === 0) return [];

@@ -14,7 +14,7 @@ import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { findPayingMembership } from '@/functions/memberships/credits';
 import { requireHoldAllowed } from './holdLimits';
 import { confirmHold, confirmHoldWithCredit, createHold, recordBookingPayment } from './holds';
-import { listLiveBookings, listWaitlist } from './queries';
+import { listLiveBookings, listWaitlist, requireClientUnbooked } from './queries';
 import { resolveSession } from './resolveSession';
 import { deleteWaitlistEntry } from './waitlist';
 
@@ -66,9 +66,7 @@ async function holdSeat(
     'caller' in request
       ? await resolveMemberClient(work, request.businessId, request.caller)
       : request.client;
-  // After a link or a merge, the client's bookings receive the user ID only after the commit.
-  const bookings = await listLiveBookings(work, session.id);
-  if (bookings.some(({ clientId }) => clientId === client.id)) throw new Refusal('already_booked');
+  await requireClientUnbooked(work, session.id, client.id);
 
   const holder = { userId: client.userId, clientId: client.id, clientName: client.name };
   return createHold(work, session.id, holder, request.qrToken);

@@ -102,17 +102,27 @@ test('a payment that arrives after a transfer has disconnected payouts is refund
   expect(result).toBe('refunded');
 });
 
-test('a member gets no second seat before a link has reached their bookings', async () => {
-  const account = await createAccount(backend);
-  const client = await createClient(backend, club.businessId, { email: account.email });
-  const session = await createSession(backend, club.businessId);
-  await bookWalkIn(client, session);
-  await interruptAfterCommits(backend, 1, () =>
-    backend.call(account, answerLinkOfferContract, { clientId: client.id, isAccepted: true })
-  );
+test.each([
+  ['seat', 2, (account, session) => requestSeat(backend, account, session)],
+  [
+    'waitlist entry',
+    1,
+    (account, { id }) => backend.call(account, joinWaitlistContract, { sessionId: id }),
+  ],
+])(
+  'a booked member gets no further %s before a link has reached their booking',
+  async (_, capacity, sendRequest) => {
+    const account = await createAccount(backend);
+    const client = await createClient(backend, club.businessId, { email: account.email });
+    const session = await createSession(backend, club.businessId, { capacity });
+    await bookWalkIn(client, session);
+    await interruptAfterCommits(backend, 1, () =>
+      backend.call(account, answerLinkOfferContract, { clientId: client.id, isAccepted: true })
+    );
 
-  await expectRefusal(requestSeat(backend, account, session), 'already_booked');
-});
+    await expectRefusal(sendRequest(account, session), 'already_booked');
+  }
+);
 
 test('clients who share a session cannot be merged when one is checked in', async () => {
   const duplicate = await createClient(backend, club.businessId);
