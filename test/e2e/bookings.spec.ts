@@ -27,9 +27,10 @@ async function synchronizeBookingCalls(pages) {
   }
 }
 
-async function readBookingResult(page) {
-  const result = getText(page, "You're booked").or(page.getByRole('alert'));
-  return result.textContent();
+/** Skips the status alert that the live booking shows until the call's reply arrives. */
+function readBookingResult(page) {
+  const refusal = page.getByRole('alert').filter({ hasText: 'Full' });
+  return getText(page, "You're booked").or(refusal).textContent();
 }
 
 test(
