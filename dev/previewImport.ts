@@ -82,7 +82,7 @@ function describeResult(
 }
 
 async function previewClients(text: string, answers: ImportAnswers): Promise<object> {
-  const table = parseClientTable(text);
+  const table = await parseClientTable(text);
   const columns = inferClientColumns(table.header);
   if (columns.name === undefined) {
     throw new Error(
@@ -99,7 +99,7 @@ async function previewText(text: string, answers: ImportAnswers): Promise<object
     return { km: log.distanceKm, elapsedSeconds: log.durationSeconds, records: [log] };
   }
 
-  const table = parseHistoryTable(text);
+  const table = await parseHistoryTable(text);
   const columns = inferHistoryColumns(table.header);
   if (columns.exerciseName === undefined && columns.reps === undefined) {
     return previewClients(text, answers);

@@ -22,7 +22,7 @@ import { useImportFile } from '@/hooks/imports/useImportFile';
 export function ImportHistoryScreen({ navigation }: ScreenProps<'ImportHistory'>): ReactNode {
   const { t } = useTranslation();
   const [result, setResult] = useState<HistoryImportPlan | null>(null);
-  const { file, pickFile, clearFile } = useImportFile((text) =>
+  const { file, pickFile, clearFile } = useImportFile(async (text) =>
     isXmlText(text) ? readGpx(text, DEVICE_TIME_ZONE) : parseHistoryTable(text)
   );
 

@@ -1,13 +1,10 @@
 import { memoize } from 'es-toolkit/function';
-import { delay } from 'es-toolkit/promise';
 import type { z } from 'zod';
 import { unescapeCsvCell } from '@/domain/core/csv';
 import { normalizeTitle, type ColumnMapping } from './columns';
+import { mapWithYields } from './mapWithYields';
 import { RowError, type RowProblem } from './rowProblem';
 import type { Table, TableRow } from './table';
-
-/** Reading yields to the event loop at this interval, so that the screen keeps responding. */
-const YIELD_INTERVAL_MS = 16;
 
 export interface Cell {
   /** The column's title, for messages. */
@@ -59,15 +56,8 @@ export async function readRows<Field extends string>(
   readRow: (getCell: CellGetter<Field>, rowNumber: number) => void,
   minimumCellCount = 0
 ): Promise<RowProblem[]> {
-  const unreadableRows: RowProblem[] = [];
   const columnCount = table.header.findLastIndex(Boolean) + 1;
-  let nextYieldAt = 0;
-
-  for (const row of table.rows) {
-    if (Date.now() >= nextYieldAt) {
-      await delay(0);
-      nextYieldAt = Date.now() + YIELD_INTERVAL_MS;
-    }
+  const problems = await mapWithYields(table.rows, (row) => {
     try {
       if (row.hasMisplacedQuote) throw new RowError('misplaced_quote');
       if (row.cells.length < minimumCellCount) throw new RowError('cut_off');
@@ -76,10 +66,11 @@ export async function readRows<Field extends string>(
         throw new RowError('column_count');
       }
       readRow((field) => getCell(table, row, columns[field]), row.rowNumber);
+      return null;
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
-      unreadableRows.push({ rowNumber: row.rowNumber, ...error.problem });
+      return { rowNumber: row.rowNumber, ...error.problem };
     }
-  }
-  return unreadableRows;
+  });
+  return problems.filter((problem) => problem !== null);
 }

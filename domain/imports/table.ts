@@ -2,6 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { Refusal } from '@/domain/core/refusal';
 import type { ColumnMapping } from './columns';
+import { parseCsv, type CsvRow } from './parseCsv';
 import { escapeInnerQuotes } from './unescapedQuotes';
 
 /** XML, JSON, PDF, or binary data. */
@@ -59,41 +60,40 @@ function locateHeader(lines: string[], inferColumns: InferColumns): HeaderLocati
   return maxBy(candidates, ({ score }) => score);
 }
 
-function parseCsv(text: string, delimiter: string): Papa.ParseResult<string[]> {
-  const options = { delimiter, newline: '\n' } as const;
-  const result = Papa.parse<string[]>(text, options);
-  if (result.errors.length === 0) return result;
-  return Papa.parse<string[]>(escapeInnerQuotes(text, delimiter), options);
+async function parseWithQuoteRepair(text: string, delimiter: string): Promise<CsvRow[]> {
+  const rows = await parseCsv(text, delimiter);
+  if (rows.every(({ errorCodes }) => errorCodes.length === 0)) return rows;
+  return parseCsv(await escapeInnerQuotes(text, delimiter), delimiter);
 }
 
-function parseRows(text: string, { lineIndex, delimiter }: HeaderLocation): TableRow[] {
-  const { data, errors } = parseCsv(text, delimiter);
-  const unclosedQuote = errors.find(({ code }) => code === 'MissingQuotes');
-  if (unclosedQuote) {
-    throw new Refusal('import_unclosed_quote', {
-      rowNumber: lineIndex + (unclosedQuote.row ?? 0) + 1,
-    });
-  }
+async function parseRows(
+  text: string,
+  { lineIndex, delimiter }: HeaderLocation
+): Promise<TableRow[]> {
+  const rows = await parseWithQuoteRepair(text, delimiter);
+  const columnCount = rows[0]?.cells.length;
 
-  const malformedRowIndexes = new Set(errors.map((error) => error.row));
-  return data.map((cells, index) => ({
-    rowNumber: lineIndex + index + 1,
-    cells,
-    hasMisplacedQuote:
-      malformedRowIndexes.has(index) &&
-      (cells.length !== data[0]?.length || cells.some((cell) => cell.includes('\n'))),
-  }));
+  return rows.map(({ cells, errorCodes }, index) => {
+    const rowNumber = lineIndex + index + 1;
+    if (errorCodes.includes('MissingQuotes')) {
+      throw new Refusal('import_unclosed_quote', { rowNumber });
+    }
+    const hasMisplacedQuote =
+      errorCodes.length > 0 &&
+      (cells.length !== columnCount || cells.some((cell) => cell.includes('\n')));
+    return { rowNumber, cells, hasMisplacedQuote };
+  });
 }
 
 /** Parses delimited text from its most recognizable header on. */
-export function parseTable(fileText: string, inferColumns: InferColumns): Table {
+export async function parseTable(fileText: string, inferColumns: InferColumns): Promise<Table> {
   const text = fileText.replace(/\r*\n|\r/g, '\n');
   const firstLines = text.split('\n', HEADER_SEARCH_LINE_COUNT);
   const location = locateHeader(firstLines, inferColumns);
   if (!location || OTHER_FILE_FORMAT.test(text)) throw new Refusal('import_not_csv');
 
   const headerOffset = firstLines.slice(0, location.lineIndex).join('').length + location.lineIndex;
-  const [headerRow, ...rows] = parseRows(text.slice(headerOffset), location);
+  const [headerRow, ...rows] = await parseRows(text.slice(headerOffset), location);
   const header = (headerRow?.cells ?? []).map((cell) => cell.trim());
 
   function isDataRow({ cells }: TableRow): boolean {

@@ -1,11 +1,12 @@
 import { escapeRegExp } from 'es-toolkit/string';
 import Papa from 'papaparse';
+import { mapWithYields } from './mapWithYields';
 
 /**
  * Escapes the quotes that an exporter left unescaped inside a value, as in `"20" box"`. A line is
  * changed only if it is malformed, and then has as many cells as the first line.
  */
-export function escapeInnerQuotes(text: string, delimiter: string): string {
+export async function escapeInnerQuotes(text: string, delimiter: string): Promise<string> {
   const delimiterPattern = escapeRegExp(delimiter);
   // A delimiter that is followed by a space is punctuation inside the value.
   const quotedValue = new RegExp(
@@ -32,5 +33,6 @@ export function escapeInnerQuotes(text: string, delimiter: string): string {
     return isRepaired ? escapedLine : line;
   }
 
-  return lines.map(escapeLine).join('\n');
+  const escapedLines = await mapWithYields(lines, escapeLine);
+  return escapedLines.join('\n');
 }

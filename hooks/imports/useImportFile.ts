@@ -15,12 +15,12 @@ interface ImportFileState<Content> {
 
 /** Lets the user pick a file. A refusal by `parseText` becomes the error of `pickFile`. */
 export function useImportFile<Content>(
-  parseText: (text: string) => Content
+  parseText: (text: string) => Promise<Content>
 ): ImportFileState<Content> {
   const [file, setFile] = useState<ImportFile<Content> | null>(null);
   const pickFile = useAction(async () => {
     const pickedFile = await pickImportFile();
-    if (pickedFile) setFile({ name: pickedFile.name, content: parseText(pickedFile.text) });
+    if (pickedFile) setFile({ name: pickedFile.name, content: await parseText(pickedFile.text) });
   });
   return { file, pickFile, clearFile: () => setFile(null) };
 }

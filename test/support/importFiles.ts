@@ -15,7 +15,7 @@ export function readFixture(fileName) {
 }
 
 export async function readHistoryText(text, answers = {}, timeZone = 'Europe/Madrid') {
-  const table = parseHistoryTable(text);
+  const table = await parseHistoryTable(text);
   return readHistory(table, inferHistoryColumns(table.header), {
     timeZone,
     now: Date.UTC(2027, 0, 1),
@@ -24,6 +24,6 @@ export async function readHistoryText(text, answers = {}, timeZone = 'Europe/Mad
 }
 
 export async function readClientsText(text, answers = {}) {
-  const table = parseClientTable(text);
+  const table = await parseClientTable(text);
   return readClients(table, inferClientColumns(table.header), answers);
 }

@@ -64,7 +64,7 @@ function getRowKey(client: ImportedClient): string {
   return [...listDuplicateKeys(client), normalizeText(client.planName ?? '')].join('\n');
 }
 
-export function parseClientTable(text: string): Table {
+export function parseClientTable(text: string): Promise<Table> {
   return parseTable(text, inferClientColumns);
 }
 

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 import type { ColumnMapping } from '@/domain/imports/columns';
 import { createDateReader } from '@/domain/imports/dates';
+import { mapWithYields } from '@/domain/imports/mapWithYields';
 import { getGroupKey, listDistinctTexts, readRows, type CellGetter } from '@/domain/imports/rows';
 import { parseTable, type Table } from '@/domain/imports/table';
 import { inferHistoryColumns, type HistoryField } from './columns';
@@ -19,7 +20,7 @@ interface HistoryOptions {
   answers: ImportAnswers;
 }
 
-export function parseHistoryTable(text: string): Table {
+export function parseHistoryTable(text: string): Promise<Table> {
   return parseTable(text, inferHistoryColumns);
 }
 
@@ -57,7 +58,7 @@ export async function readHistory(
 
   const minimumCellCount = Math.max(columns.weight ?? 0, columns.reps ?? 0) + 1;
   const unreadableRows = await readRows(table, columns, readRow, minimumCellCount);
-  const logs = [...builders.values()].map((builder) => builder.buildLog());
+  const logs = await mapWithYields([...builders.values()], (builder) => builder.buildLog());
   return {
     records: sortBy(logs, ['startedAt']),
     unreadableRows,
