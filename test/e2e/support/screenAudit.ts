@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { pushLocation } from '@/dev/pushLocation';
 import { expect } from './test';
 
 export const NARROW_VIEWPORT = { width: 360, height: 740 };
@@ -27,14 +28,10 @@ function waitUntilLoaded(page) {
   return expect.poll(() => countVisibleSpinners(page), { intervals: [50] }).toBe(0);
 }
 
-/** Navigates the running app to `path` through the History API, which avoids a page load. */
 export async function openLink(page, path) {
   // The tabs stay mounted below every screen, so their presence shows that the navigator is ready.
   await page.locator('[role="tab"]').first().waitFor({ state: 'attached' });
-  await page.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
+  await pushLocation(page, path);
   await waitUntilLoaded(page);
 }
 
