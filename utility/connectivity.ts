@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 /** Feeds NetInfo into TanStack Query's online state, which the whole app reads. */
 export function startConnectivityMonitor(): void {
@@ -9,6 +9,11 @@ export function startConnectivityMonitor(): void {
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false))
   );
+  if (Platform.OS === 'web') {
+    // In Chromium, NetInfo watches only `navigator.connection`, which can miss these events.
+    window.addEventListener('online', () => void NetInfo.refresh());
+    window.addEventListener('offline', () => void NetInfo.refresh());
+  }
 }
 
 /** Makes TanStack Query refetch stale data when the app returns to the foreground. */
