@@ -4,8 +4,8 @@ import { Refusal } from '@/domain/core/refusal';
 import { defineCallable } from '@/functions/core/callable';
 import { runOnce } from '@/functions/core/idempotency';
 import { queueInvitationMail } from '@/functions/mail/invitationMail';
-import { renewLinkOffer } from './insertClient';
 import { getClient } from './queries';
+import { renewLinkOffer } from './renewLinkOffer';
 
 export const inviteClient = defineCallable(inviteClientContract, (input, context) =>
   runOnce(context, input.requestId, async (work) => {

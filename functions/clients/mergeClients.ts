@@ -21,8 +21,8 @@ import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { refreshPlanSummary } from '@/functions/memberships/updateMembership';
 import { CLIENT_RECORDS } from './clientRecords';
-import { renewLinkOffer } from './insertClient';
 import { getClient } from './queries';
+import { renewLinkOffer } from './renewLinkOffer';
 import { scheduleRecordSync } from './syncRecords';
 
 /** The most records of one collection that one transaction moves. */

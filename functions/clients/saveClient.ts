@@ -8,8 +8,9 @@ import { deriveId } from '@/functions/core/documents';
 import { runUnitOfWork } from '@/functions/core/transaction';
 import type { UnitOfWork } from '@/functions/core/unitOfWork';
 import { listLiveMemberships } from '@/functions/memberships/credits';
-import { insertClient, renewLinkOffer } from './insertClient';
+import { insertClient } from './insertClient';
 import { getClient } from './queries';
+import { renewLinkOffer } from './renewLinkOffer';
 import { scheduleRecordSync } from './syncRecords';
 import { deleteUnusedTags, registerTags } from './tags';
 

@@ -10,7 +10,7 @@ import { sendNotice } from '@/functions/notices/sendNotice';
 import { authorizeContribution, getVisiblePost } from './access';
 import { removePost } from './posts';
 
-const HIDING_REPORT_COUNT = 3;
+export const HIDING_REPORT_COUNT = 3;
 
 function listOpenReports(work: UnitOfWork, postId: string): Promise<Report[]> {
   return work.findWhere(reportCollection, { targetId: postId, status: 'open' });
