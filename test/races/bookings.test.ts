@@ -18,11 +18,11 @@ import {
   cancelSession,
   createClubWithSession,
   createCreditHolder,
-  expectConsistentSession,
   getBookedCount,
   getCreditsLeft,
   listRefunds,
 } from '@/test/support/bookings';
+import { expectConsistentSession } from '@/test/support/invariants';
 import { setUpBackend, START_TIME } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();

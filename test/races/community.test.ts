@@ -2,7 +2,7 @@ import { createAccounts } from '@/dev/fixtures/auth';
 import { createPost } from '@/dev/fixtures/community';
 import { reportPostContract, setLikeContract } from '@/domain/community/contracts';
 import { postCollection } from '@/domain/community/schemas';
-import { setUpBackend } from '../support/setUpBackend';
+import { setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();
 

@@ -2,7 +2,8 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { countBy } from 'es-toolkit/array';
 import { createAccounts } from '@/dev/fixtures/auth';
-import { createClubWithSession, expectConsistentSession } from '@/test/support/bookings';
+import { createClubWithSession } from '@/test/support/bookings';
+import { expectConsistentSession } from '@/test/support/invariants';
 import { getWorkerProjectId, setUpBackend, START_TIME } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();

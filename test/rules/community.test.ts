@@ -16,8 +16,8 @@ import {
 } from '@/domain/community/contracts';
 import { buildFollow } from '@/domain/community/schemas';
 import { HOUR_MS } from '@/domain/core/time';
-import { setUpBackend } from '../support/setUpBackend';
-import { setUpRules } from '../support/setUpRules';
+import { setUpBackend } from '@/test/support/setUpBackend';
+import { setUpRules } from '@/test/support/setUpRules';
 
 const backend = setUpBackend();
 const connectAs = setUpRules();

@@ -18,8 +18,3 @@ test('the recipient marks a notice as read', async () => {
 test('the recipient cannot change another field', async () => {
   await assertFails(getNoticeAs('recipient').update({ readAt: START_TIME, userId: 'other' }));
 });
-
-test('another user can neither read nor mark a notice', async () => {
-  await assertFails(getNoticeAs('other').get());
-  await assertFails(getNoticeAs('other').update({ readAt: START_TIME }));
-});

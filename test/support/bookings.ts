@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit/math';
 import { createClub } from '@/dev/fixtures/business';
 import { createSession } from '@/dev/fixtures/catalogue';
 import { createMember } from '@/dev/fixtures/clients';
@@ -8,7 +7,6 @@ import {
   cancelBookingContract,
   cancelSessionContract,
 } from '@/domain/bookings/contracts';
-import { bookingCollection, waitlistCollection } from '@/domain/bookings/schemas';
 import { sessionCollection } from '@/domain/catalogue/schemas';
 import { membershipCollection } from '@/domain/memberships/schemas';
 import { paymentCollection } from '@/domain/payments/schemas';
@@ -62,27 +60,4 @@ export async function getBookedCount(backend, session) {
 
 export function listRefunds(backend, { businessId }) {
   return backend.listDocuments(paymentCollection, { businessId, type: 'refund' });
-}
-
-/** Asserts the invariants of seats, waitlist and money that must hold after any sequence of calls. */
-export async function expectConsistentSession(backend, { id: sessionId, businessId }) {
-  const session = await backend.findDocument(sessionCollection, sessionId);
-  const bookings = await backend.listDocuments(bookingCollection, { sessionId });
-  const liveBookings = bookings.filter((booking) => booking.status !== 'cancelled');
-  expect(session.bookedCount).toBe(liveBookings.length);
-  expect(session.bookedCount).toBeLessThanOrEqual(session.capacity);
-  expect(new Set(liveBookings.map((booking) => booking.clientId)).size).toBe(liveBookings.length);
-
-  const entries = await backend.listDocuments(waitlistCollection, { sessionId });
-  const expectedPositions = Array.from({ length: session.waitlistCount }, (_, index) => index + 1);
-  expect(entries.map((entry) => entry.position).sort()).toEqual(expectedPositions);
-
-  const refunds = await listRefunds(backend, session);
-  const payments = await backend.listDocuments(paymentCollection, { businessId, type: 'booking' });
-  for (const payment of payments) {
-    const ownRefunds = refunds.filter((refund) => refund.originalPaymentId === payment.id);
-    expect(sumBy(ownRefunds, (refund) => refund.amountCents)).toBeLessThanOrEqual(
-      payment.amountCents
-    );
-  }
 }

@@ -1,13 +1,12 @@
 import { sortBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
-import { bookingCollection } from '@/domain/bookings/schemas';
+import { range, sumBy } from 'es-toolkit/math';
+import { bookingCollection, waitlistCollection } from '@/domain/bookings/schemas';
 import { sessionCollection } from '@/domain/catalogue/schemas';
 import { sumRevenue } from '@/domain/finances/revenue';
 import { revenueTotalCollection, TOTAL_UNITS } from '@/domain/finances/schemas';
 import { isOutsideMembership } from '@/domain/memberships/endings';
 import { ledgerCollection, membershipCollection } from '@/domain/memberships/schemas';
 import { paymentCollection } from '@/domain/payments/schemas';
-import { expectConsistentSession } from './bookings';
 
 export async function sumPayments(backend, filters) {
   const payments = await backend.listDocuments(paymentCollection, filters);
@@ -59,6 +58,22 @@ function expectCardRefundsAtGateway(gateway, payments) {
     expect(gateway.refunds.get(id)).toMatchObject({ chargeId, amountCents });
     expect(settlement).toBe('settled');
   }
+}
+
+/** Asserts the invariants of seats, waitlist and money that must hold after any sequence of calls. */
+export async function expectConsistentSession(backend, { id: sessionId, businessId }) {
+  const session = await backend.findDocument(sessionCollection, sessionId);
+  const bookings = await backend.listDocuments(bookingCollection, { sessionId });
+  const liveBookings = bookings.filter((booking) => booking.status !== 'cancelled');
+  expect(session.bookedCount).toBe(liveBookings.length);
+  expect(session.bookedCount).toBeLessThanOrEqual(session.capacity);
+  expect(new Set(liveBookings.map((booking) => booking.clientId)).size).toBe(liveBookings.length);
+
+  const entries = await backend.listDocuments(waitlistCollection, { sessionId });
+  const positions = sortBy(entries, ['position']).map((entry) => entry.position);
+  expect(positions).toEqual(range(1, session.waitlistCount + 1));
+
+  expectRefundsWithinPayments(await backend.listDocuments(paymentCollection, { businessId }));
 }
 
 /** Asserts the invariants of all seats, credits and money. No work may be pending. */

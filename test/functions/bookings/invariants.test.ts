@@ -10,9 +10,9 @@ import {
   cancelBooking,
   createClubWithSession,
   createCreditHolder,
-  expectConsistentSession,
   getCreditsLeft,
 } from '@/test/support/bookings';
+import { expectConsistentSession } from '@/test/support/invariants';
 import { setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();

@@ -15,11 +15,11 @@ import { listNoticeTypes } from '@/test/support/notices';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
 
 const backend = setUpBackend();
-let session, bookedAccount, booking, first, second;
+let session, bookedAccount, booking, firstAccount, secondAccount;
 
 async function createFullClass(priceCents) {
   ({ session } = await createClubWithSession(backend, { capacity: 1, priceCents }));
-  [bookedAccount, first, second] = await createAccounts(backend, 3);
+  [bookedAccount, firstAccount, secondAccount] = await createAccounts(backend, 3);
   booking = await createBooking(backend, bookedAccount, session);
 }
 
@@ -46,12 +46,12 @@ async function findBooking({ userId }) {
 describe('a free class', () => {
   beforeEach(async () => {
     await createFullClass(0);
-    await joinWaitlist(first);
-    await joinWaitlist(second);
+    await joinWaitlist(firstAccount);
+    await joinWaitlist(secondAccount);
   });
 
   test('joining again keeps the position', async () => {
-    expect(await joinWaitlist(first)).toEqual({ position: 1 });
+    expect(await joinWaitlist(firstAccount)).toEqual({ position: 1 });
   });
 
   test('a booked member cannot join', async () => {
@@ -59,24 +59,24 @@ describe('a free class', () => {
   });
 
   test('leaving moves the next member up', async () => {
-    await leaveWaitlist(first);
+    await leaveWaitlist(firstAccount);
 
-    expect(await findEntry(second)).toMatchObject({ position: 1 });
+    expect(await findEntry(secondAccount)).toMatchObject({ position: 1 });
   });
 
   test('a freed seat is booked for the first in line', async () => {
     await freeSeat();
 
-    expect(await findBooking(first)).toMatchObject({ status: 'confirmed' });
-    expect(backend.mails).toMatchObject([{ to: first.email }]);
+    expect(await findBooking(firstAccount)).toMatchObject({ status: 'confirmed' });
+    expect(backend.mails).toMatchObject([{ to: firstAccount.email }]);
   });
 
   test('when a promoted member cancels, the seat goes to the next at once', async () => {
     await freeSeat();
 
-    await cancelBooking(backend, first, await findBooking(first));
+    await cancelBooking(backend, firstAccount, await findBooking(firstAccount));
 
-    expect(await findBooking(second)).toMatchObject({ status: 'confirmed' });
+    expect(await findBooking(secondAccount)).toMatchObject({ status: 'confirmed' });
   });
 
   test('added seats are booked for the waitlist', async () => {
@@ -98,15 +98,18 @@ describe('a free class', () => {
 describe('a member with a credit', () => {
   beforeEach(async () => {
     await createFullClass(1500);
-    first = await createCreditHolder(backend, session.businessId);
-    await joinWaitlist(first);
+    firstAccount = await createCreditHolder(backend, session.businessId);
+    await joinWaitlist(firstAccount);
   });
 
   test('is booked with it before the refund deadline', async () => {
     await freeSeat();
 
-    expect(await findBooking(first)).toMatchObject({ status: 'confirmed', paidWith: 'credit' });
-    expect(await getCreditsLeft(backend, first)).toBe(0);
+    expect(await findBooking(firstAccount)).toMatchObject({
+      status: 'confirmed',
+      paidWith: 'credit',
+    });
+    expect(await getCreditsLeft(backend, firstAccount)).toBe(0);
   });
 
   test('gets a 30-minute offer after the refund deadline', async () => {
@@ -115,34 +118,36 @@ describe('a member with a credit', () => {
     await freeSeat();
 
     const expiresAt = backend.clock.now() + 30 * MINUTE_MS;
-    expect(await findEntry(first)).toMatchObject({ status: 'offered', expiresAt });
-    expect(await getCreditsLeft(backend, first)).toBe(1);
+    expect(await findEntry(firstAccount)).toMatchObject({ status: 'offered', expiresAt });
+    expect(await getCreditsLeft(backend, firstAccount)).toBe(1);
   });
 });
 
 describe('an offered seat', () => {
   beforeEach(async () => {
     await createFullClass(1500);
-    await joinWaitlist(first);
-    await joinWaitlist(second);
+    await joinWaitlist(firstAccount);
+    await joinWaitlist(secondAccount);
     await freeSeat();
   });
 
   test('is full for everyone else', async () => {
-    await expectRefusal(requestSeat(backend, second, session, 'card'), 'session_full');
+    await expectRefusal(requestSeat(backend, secondAccount, session, 'card'), 'session_full');
   });
 
   test('is accepted by booking it', async () => {
-    expect(await createBooking(backend, first, session)).toMatchObject({ status: 'confirmed' });
+    expect(await createBooking(backend, firstAccount, session)).toMatchObject({
+      status: 'confirmed',
+    });
     expect(await backend.listDocuments(waitlistCollection)).toMatchObject([
-      { userId: second.userId, position: 1, status: 'waiting' },
+      { userId: secondAccount.userId, position: 1, status: 'waiting' },
     ]);
   });
 
   test('goes to the next member when it is declined', async () => {
-    await leaveWaitlist(first);
+    await leaveWaitlist(firstAccount);
 
-    expect(await findEntry(second)).toMatchObject({ status: 'offered' });
+    expect(await findEntry(secondAccount)).toMatchObject({ status: 'offered' });
   });
 
   test('goes to the next member when the offer expires', async () => {
@@ -150,14 +155,14 @@ describe('an offered seat', () => {
 
     await expireWaitlistEntries.run(backend);
 
-    expect(await findEntry(second)).toMatchObject({ status: 'offered' });
-    expect(await listNoticeTypes(backend, first)).toContain('waitlist_offer_expired');
+    expect(await findEntry(secondAccount)).toMatchObject({ status: 'offered' });
+    expect(await listNoticeTypes(backend, firstAccount)).toContain('waitlist_offer_expired');
   });
 
   test('cannot be accepted after expiry, even before the job has run', async () => {
     backend.clock.advanceBy(2 * HOUR_MS);
 
-    await expectRefusal(requestSeat(backend, first, session, 'card'), 'session_full');
+    await expectRefusal(requestSeat(backend, firstAccount, session, 'card'), 'session_full');
   });
 
   test('is withdrawn when the capacity drops', async () => {
@@ -165,6 +170,6 @@ describe('an offered seat', () => {
 
     await updateSession(backend, session, { capacity: 1 });
 
-    expect(await findEntry(second)).toMatchObject({ status: 'waiting', position: 2 });
+    expect(await findEntry(secondAccount)).toMatchObject({ status: 'waiting', position: 2 });
   });
 });

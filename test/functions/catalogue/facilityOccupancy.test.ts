@@ -26,6 +26,7 @@ describe('a lesson on Court 1 from 09:00 to 10:00', () => {
   test('allows a rental at 10:00', async () => {
     expect(await studio.rentSlot(studio.court, '2027-03-02', '10:00')).toMatchObject({
       status: 'confirmed',
+      endsAt: Date.parse('2027-03-02T10:30+01:00'),
     });
   });
 

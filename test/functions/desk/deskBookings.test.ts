@@ -1,6 +1,7 @@
 import { createFacility } from '@/dev/fixtures/catalogue';
 import { createClient } from '@/dev/fixtures/clients';
 import { insertDocument } from '@/dev/fixtures/insertDocuments';
+import { auditCollection } from '@/domain/audit/schemas';
 import { bookingCollection } from '@/domain/bookings/schemas';
 import { HOUR_MS, MINUTE_MS } from '@/domain/core/time';
 import { bookWalkInContract, cancelClientBookingContract } from '@/domain/desk/contracts';
@@ -35,6 +36,22 @@ describe('cancelling a booking at the desk', () => {
       );
     }
   );
+
+  test('a refund after the deadline is audited as a waiver', async () => {
+    backend.clock.setTime(club.session.startsAt - 2 * HOUR_MS);
+
+    await cancelBooking(club.owner, true);
+
+    expect(await backend.listDocuments(auditCollection)).toMatchObject([
+      { action: 'late_loss_waived', subjectId: club.booking.clientId },
+    ]);
+  });
+
+  test("the member's mail states the refund", async () => {
+    await cancelBooking(club.owner, false);
+
+    expect(backend.mails[0].text).toContain('€15.00 goes back to your card');
+  });
 
   test('an instructor cannot waive the loss', async () => {
     await expectRefusal(cancelBooking(club.instructor, true), 'forbidden');

@@ -10,7 +10,15 @@ import { createMembershipScenario } from '@/test/support/createMembershipScenari
 import { interruptAfterCommits } from '@/test/support/interruptAfterCommits';
 import { expectConsistentDatabase, sumPayments } from '@/test/support/invariants';
 import { setUpBackend } from '@/test/support/setUpBackend';
-import { OPERATIONS } from './operations';
+import { BOOKING_OPERATIONS } from './bookingOperations';
+import { CLOSURE_OPERATIONS } from './closureOperations';
+import { MEMBERSHIP_OPERATIONS } from './membershipOperations';
+
+/**
+ * The functions that move money, seats or credits. `prepareRequest` gets a membership scenario, in
+ * which a class costs €15 and a plan of 8 credits €50. `expected` omits the figures that are 0.
+ */
+const OPERATIONS = [...BOOKING_OPERATIONS, ...MEMBERSHIP_OPERATIONS, ...CLOSURE_OPERATIONS];
 
 const backend = setUpBackend();
 

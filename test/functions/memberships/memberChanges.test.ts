@@ -1,6 +1,4 @@
-import { createAccount } from '@/dev/fixtures/auth';
 import { createPlan } from '@/dev/fixtures/memberships';
-import { changeMyMembershipContract } from '@/domain/memberships/contracts';
 import { PACK_TERMS, toClubTimestamp } from '@/test/support/buildMembership';
 import { createMembershipScenario } from '@/test/support/createMembershipScenario';
 import { expectRefusal, setUpBackend } from '@/test/support/setUpBackend';
@@ -66,11 +64,4 @@ test.each([
   const { id: planId } = await createPlan(backend, club.businessId, overrides);
 
   await expectRefusal(club.changeAsMember(id, { kind: 'changePlan', planId }), expectedCode);
-});
-
-test("a user cannot cancel someone else's membership", async () => {
-  const stranger = await createAccount(backend);
-  const input = { membershipId: id, change: { kind: 'cancel' } };
-
-  await expectRefusal(backend.call(stranger, changeMyMembershipContract, input), 'not_found');
 });

@@ -22,14 +22,22 @@ function retryRenewal() {
   return backend.call(club.account, retryRenewalContract, { membershipId });
 }
 
-test('a declined renewal makes the membership past due and tells the member once', async () => {
+test('a declined renewal makes the membership and its client past due', async () => {
+  const client = await backend.findDocument(clientCollection, club.client.id);
+
+  expect((await club.getMembership(membershipId)).status).toBe('past_due');
+  expect(client.planStatus).toBe('past_due');
+});
+
+test('the job does not retry a declined card', async () => {
   await club.runRenewalJob('2027-04-02');
 
-  expect(await club.getMembership(membershipId)).toMatchObject({ status: 'past_due' });
-  expect((await backend.findDocument(clientCollection, club.client.id)).planStatus).toBe(
-    'past_due'
-  );
   expect(await club.listPayments({ status: 'failed' })).toHaveLength(1);
+});
+
+test('the member is told once of a declined renewal', async () => {
+  await club.runRenewalJob('2027-04-02');
+
   expect(backend.mails).toMatchObject([{ subject: "We couldn't renew Monthly 8" }]);
 });
 

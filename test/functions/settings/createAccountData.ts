@@ -1,23 +1,11 @@
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { createAccount } from '@/dev/fixtures/auth';
 import { createBooking, requestSeat } from '@/dev/fixtures/bookings';
 import { createClub } from '@/dev/fixtures/business';
 import { createActivity, createSession } from '@/dev/fixtures/catalogue';
 import { createClient } from '@/dev/fixtures/clients';
-import { askQuestion } from '@/dev/fixtures/coach';
-import {
-  createFollows,
-  createGroup,
-  createPost,
-  createStory,
-  reportPost,
-} from '@/dev/fixtures/community';
 import { buildImageUpload } from '@/dev/fixtures/images';
 import { createPlan } from '@/dev/fixtures/memberships';
-import { buildFood, buildGoal, buildMeal } from '@/dev/fixtures/nutrition';
 import { createReceipt } from '@/dev/fixtures/payments';
-import { insertRecords } from '@/dev/fixtures/sync';
-import { buildActivity, buildExercise, createLogs, createRoutine } from '@/dev/fixtures/train';
 import { joinWaitlistContract } from '@/domain/bookings/contracts';
 import { publishClassContract } from '@/domain/catalogue/contracts';
 import {
@@ -27,11 +15,6 @@ import {
   mergeClientsContract,
 } from '@/domain/clients/contracts';
 import { clientCollection } from '@/domain/clients/schemas';
-import {
-  addCommentContract,
-  joinGroupContract,
-  setLikeContract,
-} from '@/domain/community/contracts';
 import { MINUTE_MS } from '@/domain/core/time';
 import { bookWalkInContract } from '@/domain/desk/contracts';
 import { setAvatarContract } from '@/domain/images/contracts';
@@ -41,24 +24,16 @@ import {
   redeemReceiptContract,
 } from '@/domain/memberships/contracts';
 import {
-  foodCollection,
-  goalCollection,
-  mealEntryCollection,
-  weightEntryCollection,
-} from '@/domain/nutrition/schemas';
-import {
   answerInvitationContract,
   closeBusinessContract,
   inviteStaffContract,
   leaveBusinessContract,
   offerOwnershipContract,
 } from '@/domain/staff/contracts';
-import { findCatalogueExercise } from '@/domain/train/catalogue';
-import { customExerciseCollection } from '@/domain/train/schemas';
 import { createId } from '@/functions/core/documents';
+import { createCommunityData } from '@/test/support/createCommunityData';
+import { createPersonalData } from '@/test/support/createPersonalData';
 import { requestCode } from '@/test/support/signInCodes';
-
-const DATE = '2027-03-02';
 
 /** `callAsOwner` supplies the club's `businessId`. */
 async function createOwnedClub(backend, ownerAccount) {
@@ -68,46 +43,9 @@ async function createOwnedClub(backend, ownerAccount) {
   return { businessId, callAsOwner };
 }
 
-async function createTrainingData(backend, account, deviceDb) {
-  const { userId } = account;
-  const food = buildFood();
-  const exercise = { ...findCatalogueExercise('plank'), id: createId() };
-  await createRoutine(backend, userId, {
-    name: 'Core',
-    exercises: [buildExercise('plank', [{ seconds: 60 }])],
-  });
-  await createLogs(backend, userId, [buildActivity()]);
-  await insertRecords(backend, customExerciseCollection, userId, [exercise]);
-  await insertRecords(backend, foodCollection, userId, [food]);
-  await insertRecords(backend, mealEntryCollection, userId, [buildMeal(food, DATE)]);
-  await insertRecords(backend, goalCollection, userId, [buildGoal(userId)]);
-  await insertRecords(backend, weightEntryCollection, userId, [
-    { id: `${userId}_${DATE}`, date: DATE, kg: 64 },
-  ]);
-
-  const syncFields = { userId, syncedAt: serverTimestamp() };
-  const deletionMarker = { ...syncFields, id: 'deleted-log', updatedAt: 1, deleted: true };
-  await setDoc(doc(deviceDb, 'workoutLogs', deletionMarker.id), deletionMarker);
-  await setDoc(doc(deviceDb, 'clockProbes', userId), { ...syncFields, id: userId });
-  await setDoc(doc(deviceDb, 'preferences', userId), { id: userId, restTimerAlerts: false });
-  await askQuestion(backend, account);
-}
-
-async function createCommunityData(backend, account, friend) {
-  await backend.call(account, setAvatarContract, { image: buildImageUpload() });
-  await createStory(backend, account);
-  await createFollows(backend, account, [friend.userId]);
-  await createFollows(backend, friend, [account.userId]);
-  await createPost(backend, account, { images: [buildImageUpload()] });
-
-  const { id: postId } = await createPost(backend, friend);
-  await backend.call(account, setLikeContract, { postId, isLiked: true });
-  await backend.call(account, addCommentContract, { postId, text: 'Nice' });
-  await reportPost(backend, postId, [account]);
-
-  await createGroup(backend, account, { members: [friend] });
-  const groupId = await createGroup(backend, friend, { visibility: 'private' });
-  await backend.call(account, joinGroupContract, { groupId });
+function createDeletionMarker({ db }, { userId }) {
+  const marker = { id: 'deleted-log', userId, updatedAt: 1, syncedAt: new Date(), deleted: true };
+  return db.doc(`workoutLogs/${marker.id}`).set(marker);
 }
 
 /** Returns the client's ID. Every free text of staff contains the user's name. */
@@ -160,7 +98,7 @@ async function joinStaff(backend, account) {
   await createSession(backend, businessId, pastClass);
   await callAsOwner(publishClassContract, {
     activityId: (await createActivity(backend, businessId)).id,
-    date: DATE,
+    date: '2027-03-02',
     startTime: '18:00',
     durationMin: 60,
     capacity: 10,
@@ -189,11 +127,13 @@ async function createStaffData(backend, account) {
 }
 
 /** Stores data of `account` through every feature. Its mail stays in the outbox. */
-export async function createAccountData(backend, account, deviceDb) {
+export async function createAccountData(backend, account) {
   const friend = await createAccount(backend);
   await requestCode(backend, account.email);
   backend.isMailFailing = true;
-  await createTrainingData(backend, account, deviceDb);
+  await backend.call(account, setAvatarContract, { image: buildImageUpload() });
+  await createPersonalData(backend, account);
+  await createDeletionMarker(backend, account);
   await createCommunityData(backend, account, friend);
   await createClientData(backend, account, friend);
   await createStaffData(backend, account);

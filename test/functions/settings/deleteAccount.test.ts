@@ -18,10 +18,11 @@ import { DAY_MS, HOUR_MS } from '@/domain/core/time';
 import { revenueTotalCollection } from '@/domain/finances/schemas';
 import { deleteAccountContract, listDeletedAccountsContract } from '@/domain/settings/contracts';
 import { resumeAccountDeletions } from '@/functions/settings/deleteAccount';
-import { expectConsistentSession, getBookedCount } from '@/test/support/bookings';
+import { getBookedCount } from '@/test/support/bookings';
 import { listNoticeTypes } from '@/test/support/notices';
 import { createMembershipScenario } from '@/test/support/createMembershipScenario';
 import { interruptAfterCommits } from '@/test/support/interruptAfterCommits';
+import { expectConsistentSession } from '@/test/support/invariants';
 import { expectRefusal, setUpBackend, START_TIME } from '@/test/support/setUpBackend';
 import { setUpRules } from '@/test/support/setUpRules';
 

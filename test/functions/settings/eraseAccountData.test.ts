@@ -6,7 +6,6 @@ import { resumeAccountDeletions } from '@/functions/settings/deleteAccount';
 import { interruptAfterCommits } from '@/test/support/interruptAfterCommits';
 import { listCollectionsContaining } from '@/test/support/listCollectionsContaining';
 import { setUpBackend } from '@/test/support/setUpBackend';
-import { setUpRules } from '@/test/support/setUpRules';
 import { createAccountData } from './createAccountData';
 
 const ACCOUNT = {
@@ -19,11 +18,10 @@ const ACCOUNT = {
 const PERSONAL_TEXTS = [ACCOUNT.userId, 'zuñ', 'quix', 'xylo', '600987654', ACCOUNT.phone];
 
 const backend = setUpBackend();
-const connectAs = setUpRules();
 
 beforeEach(async () => {
   await createAccount(backend, ACCOUNT);
-  await createAccountData(backend, ACCOUNT, connectAs(ACCOUNT));
+  await createAccountData(backend, ACCOUNT);
 });
 
 function deleteAccount() {

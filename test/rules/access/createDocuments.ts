@@ -2,7 +2,6 @@ import { createAccounts } from '@/dev/fixtures/auth';
 import { createBooking } from '@/dev/fixtures/bookings';
 import { createFacility, createSession } from '@/dev/fixtures/catalogue';
 import { createClient } from '@/dev/fixtures/clients';
-import { askQuestion } from '@/dev/fixtures/coach';
 import {
   buildPost,
   createFollows,
@@ -13,9 +12,6 @@ import {
 import { createImage } from '@/dev/fixtures/images';
 import { insertDocument } from '@/dev/fixtures/insertDocuments';
 import { createMembership } from '@/dev/fixtures/memberships';
-import { buildFood, buildGoal, buildMeal } from '@/dev/fixtures/nutrition';
-import { insertRecords } from '@/dev/fixtures/sync';
-import { buildActivity, buildExercise, createLogs, createRoutine } from '@/dev/fixtures/train';
 import { freezeClock } from '@/dev/invokeCallable';
 import { joinWaitlistContract } from '@/domain/bookings/contracts';
 import { addClientNoteContract, saveClientContract } from '@/domain/clients/contracts';
@@ -26,39 +22,10 @@ import {
 } from '@/domain/community/contracts';
 import { postCollection } from '@/domain/community/schemas';
 import { bookWalkInContract, cancelClientBookingContract } from '@/domain/desk/contracts';
-import {
-  foodCollection,
-  goalCollection,
-  mealEntryCollection,
-  weightEntryCollection,
-} from '@/domain/nutrition/schemas';
-import { preferencesCollection } from '@/domain/settings/schemas';
 import { offerOwnershipContract } from '@/domain/staff/contracts';
-import { findCatalogueExercise } from '@/domain/train/catalogue';
-import { customExerciseCollection } from '@/domain/train/schemas';
 import { createId } from '@/functions/core/documents';
+import { createPersonalData } from '@/test/support/createPersonalData';
 import { SERVER_ONLY_COLLECTIONS } from './policy';
-
-const DATE = '2027-03-01';
-
-function createPersonalData(backend, { callers: { member } }) {
-  const { userId } = member;
-  const food = buildFood();
-  const weightEntry = { id: `${userId}_${DATE}`, date: DATE, kg: 70 };
-  const exercises = [buildExercise('plank', [{ seconds: 60 }])];
-  return Promise.all([
-    createRoutine(backend, userId, { name: 'Core', exercises }),
-    createLogs(backend, userId, [buildActivity()]),
-    insertRecords(backend, customExerciseCollection, userId, [findCatalogueExercise('plank')]),
-    insertRecords(backend, goalCollection, userId, [buildGoal(userId)]),
-    insertRecords(backend, weightEntryCollection, userId, [weightEntry]),
-    insertRecords(backend, foodCollection, userId, [food]),
-    insertRecords(backend, mealEntryCollection, userId, [buildMeal(food, DATE)]),
-    insertDocument(backend, preferencesCollection, { id: userId }),
-    backend.db.doc(`clockProbes/${userId}`).set({ id: userId, userId, syncedAt: new Date() }),
-    askQuestion(backend, member),
-  ]);
-}
 
 async function createClubRecords(backend, { callers, client, club }) {
   const { businessId, owner, instructor } = club;
@@ -97,7 +64,7 @@ async function createBookings(backend, { callers, club: { businessId, owner, ins
   await backend.call(callers.member, joinWaitlistContract, { sessionId: fullSession.id });
 }
 
-async function createCommunityData(backend, { callers: { member, stranger, owner }, club }) {
+async function createCommunityDocuments(backend, { callers: { member, stranger, owner }, club }) {
   const groupId = await createGroup(backend, member, { visibility: 'private' });
   await backend.call(stranger, joinGroupContract, { groupId });
 
@@ -130,9 +97,9 @@ function createServerOnlyDocuments({ db }, { callers, club }) {
 
 /** Creates a document for each row of the policy. `fixture` is the result of `createCallers`. */
 export async function createDocuments(backend, fixture) {
-  await createPersonalData(backend, fixture);
+  await createPersonalData(backend, fixture.callers.member);
   await createClubRecords(backend, fixture);
   await createBookings(backend, fixture);
-  await createCommunityData(backend, fixture);
+  await createCommunityDocuments(backend, fixture);
   await createServerOnlyDocuments(backend, fixture);
 }

@@ -34,7 +34,12 @@ const personalData = [
   })),
   { collection: 'preferences', get: MEMBER, create: MEMBER, update: MEMBER },
   { collection: 'clockProbes', get: MEMBER, create: MEMBER, update: MEMBER },
-  { collection: 'coachMessages', get: MEMBER, listBy: { userId: MEMBER } },
+  {
+    collection: 'coachMessages',
+    get: MEMBER,
+    listBy: { userId: MEMBER },
+    changes: { role: 'coach' },
+  },
   {
     collection: 'notices',
     where: { userId: 'member' },
@@ -55,7 +60,14 @@ const publicData = [
     create: MEMBER,
     update: MEMBER,
   },
-  { collection: 'businesses', get: SIGNED_IN, listBy: { status: SIGNED_IN }, listAll: SIGNED_IN },
+  {
+    collection: 'businesses',
+    where: { id: 'club' },
+    get: SIGNED_IN,
+    listBy: { status: SIGNED_IN },
+    listAll: SIGNED_IN,
+    changes: { payoutsEnabled: false },
+  },
   ...['activities', 'facilities', 'sessions', 'plans'].map((collection) => ({
     collection,
     get: SIGNED_IN,

@@ -17,9 +17,6 @@ import {
 import { readSessionDetails } from '@/domain/catalogue/sessionEdits';
 import { DAY_MS } from '@/domain/core/time';
 import { bookWalkInContract, cancelClientBookingContract } from '@/domain/desk/contracts';
-import { retryRenewalContract } from '@/domain/memberships/contracts';
-import { deleteAccountContract } from '@/domain/settings/contracts';
-import { closeBusinessContract } from '@/domain/staff/contracts';
 import { releaseExpiredHolds } from '@/functions/bookings/expiry';
 import { createId } from '@/functions/core/documents';
 import { cancelBooking } from '@/test/support/bookings';
@@ -60,25 +57,7 @@ function defineClubCancellation(contract, buildInput) {
   };
 }
 
-/** The membership was bought by card, and has paid for a class tomorrow. */
-function defineDeskChange(change, operation) {
-  return {
-    ...operation,
-    name: `changeClientMembership (${change.kind})`,
-    async prepareRequest(_, club) {
-      const membershipId = await club.buyPlan();
-      await club.bookClass(TOMORROW);
-      const requestId = createId();
-      return () => club.changeAtDesk(membershipId, change, { requestId });
-    },
-  };
-}
-
-/**
- * The functions that move money, seats or credits. `prepareRequest` gets a membership scenario, in
- * which a class costs €15 and a plan of 8 credits €50. `expected` omits the figures that are 0.
- */
-export const OPERATIONS = [
+export const BOOKING_OPERATIONS = [
   {
     name: 'bookSession',
     expected: { bookedCount: 1, creditsLeft: 7, paidCents: 5000 },
@@ -163,89 +142,4 @@ export const OPERATIONS = [
   defineClubCancellation(cancelSessionBatchContract, ({ sessionId }) => ({
     sessionIds: [sessionId],
   })),
-  {
-    name: 'redeemReceipt',
-    usesGateway: true,
-    expected: { creditsLeft: 8, paidCents: 5000 },
-    async prepareRequest(_, club) {
-      const receipt = club.createPlanReceipt();
-      return () => club.redeemReceipt(receipt);
-    },
-  },
-  {
-    name: 'sellPlan',
-    expected: { creditsLeft: 8, paidCents: 5000 },
-    async prepareRequest(_, club) {
-      const requestId = createId();
-      return () => club.sellPlan({ requestId });
-    },
-  },
-  {
-    name: 'renewMemberships',
-    usesGateway: true,
-    expected: { creditsLeft: 8, paidCents: 10_000, renewalChargeCount: 1 },
-    async prepareRequest(_, club) {
-      await club.buyPlan();
-      return () => club.runRenewalJob('2027-04-01');
-    },
-  },
-  {
-    name: 'retryRenewal',
-    usesGateway: true,
-    expected: { creditsLeft: 8, paidCents: 10_000, renewalChargeCount: 1 },
-    async prepareRequest(backend, club) {
-      const membershipId = await club.buyPlan();
-      backend.gateway.behavior = 'declines';
-      await club.runRenewalJob('2027-04-01');
-      backend.gateway.behavior = 'succeeds';
-      return () => backend.call(club.account, retryRenewalContract, { membershipId });
-    },
-  },
-  {
-    name: 'changeMyMembership',
-    expected: { creditsLeft: 8, paidCents: 5000, mailCount: 1 },
-    async prepareRequest(backend, club) {
-      const membershipId = await club.buyPlan();
-      backend.clock.advanceBy(10 * DAY_MS);
-      await club.bookClass(START_TIME + 35 * DAY_MS);
-      return () => club.changeAsMember(membershipId, { kind: 'cancel' });
-    },
-  },
-  defineDeskChange(
-    { kind: 'renew', method: 'cash' },
-    { expected: { bookedCount: 1, creditsLeft: 7, paidCents: 10_000 } }
-  ),
-  defineDeskChange(
-    { kind: 'adjustCredits', direction: 'add', creditCount: 2, reason: 'Gift' },
-    { expected: { bookedCount: 1, creditsLeft: 9, paidCents: 5000 } }
-  ),
-  defineDeskChange(
-    { kind: 'pause', from: '2027-03-02', to: '2027-03-08' },
-    { expected: { creditsLeft: 8, paidCents: 5000, mailCount: 1 } }
-  ),
-  defineDeskChange(
-    { kind: 'end', refundsUnusedPart: true },
-    { usesGateway: true, expected: { paidCents: 5000, refundedCents: 5000, mailCount: 1 } }
-  ),
-  {
-    name: 'closeBusiness',
-    usesGateway: true,
-    expected: { paidCents: 6500, refundedCents: 6500, mailCount: 2 },
-    async prepareRequest(backend, club) {
-      await club.buyPlan();
-      await club.bookClass(TOMORROW, 'card');
-      const input = { businessId: club.businessId, confirmedName: 'Sample Club' };
-      return () => backend.call(club.owner, closeBusinessContract, input);
-    },
-  },
-  {
-    name: 'deleteAccount',
-    usesGateway: true,
-    expected: { paidCents: 6500, refundedCents: 1500 },
-    async prepareRequest(backend, club) {
-      await club.buyPlan();
-      await club.bookClass(TOMORROW, 'card');
-      return () => backend.call(club.account, deleteAccountContract, {});
-    },
-  },
 ];
