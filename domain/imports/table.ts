@@ -5,8 +5,8 @@ import type { ColumnMapping } from './columns';
 import { parseCsv, type CsvRow } from './parseCsv';
 import { escapeInnerQuotes } from './unescapedQuotes';
 
-/** XML, JSON, PDF, or binary data. */
-const OTHER_FILE_FORMAT = /^\s*([<{]|\[\s*[{"[]|%PDF)|\0/;
+/** XML, JSON or PDF. */
+const OTHER_FILE_FORMAT = /^\s*([<{]|\[\s*[{"[]|%PDF)/;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LINE_COUNT = 30;
@@ -87,6 +87,8 @@ async function parseRows(
 
 /** Parses delimited text from its most recognizable header on. */
 export async function parseTable(fileText: string, inferColumns: InferColumns): Promise<Table> {
+  if (fileText.includes('\0')) throw new Refusal('import_not_text');
+
   const text = fileText.replace(/\r*\n|\r/g, '\n');
   const firstLines = text.split('\n', HEADER_SEARCH_LINE_COUNT);
   const location = locateHeader(firstLines, inferColumns);

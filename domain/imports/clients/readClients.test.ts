@@ -35,6 +35,21 @@ test('a list of names alone is enough', async () => {
   expect((await readClientsText('Name\nAna\nLuis')).records).toHaveLength(2);
 });
 
+test('a separator line in a list of names is reported, and is no client', async () => {
+  const { records, unreadableRows } = await readClientsText('Name\nAna\n*****\n李明');
+
+  expect(records.map(({ name }) => name)).toEqual(['Ana', '李明']);
+  expect(unreadableRows).toMatchObject([{ rowNumber: 3, reason: 'invalid_value' }]);
+});
+
+test.each([
+  ['JSON', '[{"name": "Ana"}]', 'import_not_csv'],
+  ['binary data', 'Name\nA\0n\0a', 'import_not_text'],
+  ['only a header', 'Name,Email', 'import_empty'],
+])('a file that holds %s is refused with its cause', async (_, text, code) => {
+  await expect(readClientsText(text)).rejects.toMatchObject({ code });
+});
+
 test("an emergency contact is not taken for the client's own", async () => {
   const { records } = await readClientsText('Emergency phone,Name\n600000001,Ana');
 

@@ -20,6 +20,7 @@ import { isSamePerson } from './matching';
 
 const NO_VALUE = /^([-–—]+|n\/a|none|ningun[oa]|sin plan)$/i;
 const TOTAL_LABEL = /^((sub|grand )?total(e?s)?|suma?):?$/i;
+const ONLY_SYMBOLS = /^[^\p{L}\p{N}]+$/u;
 const UNLIMITED = /^(unlimited|ilimitad[oa]s?|never|nunca|∞)$/i;
 
 /** Keeps reading linear when a wrongly assigned column gives every row the same name. */
@@ -34,8 +35,10 @@ function clearMatchingText(cell: Cell, ...patterns: RegExp[]): Cell {
 function readName(getCell: CellGetter<ClientField>): string {
   const parts = [getCell('name'), getCell('lastName'), getCell('secondLastName')];
   const text = compact(parts.map((part) => clearMatchingText(part, NO_VALUE).text)).join(' ');
+  const cell = { column: getCell('name').column, text };
   if (TOTAL_LABEL.test(text)) throw new RowError('total_row');
-  return validateCell({ column: getCell('name').column, text }, shape.name);
+  if (ONLY_SYMBOLS.test(text)) throw new RowError('invalid_value', cell);
+  return validateCell(cell, shape.name);
 }
 
 function readClient(getCell: CellGetter<ClientField>, dates: DateReader): ImportedClient {
