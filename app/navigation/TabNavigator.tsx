@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MountOnFirstFocus } from '@/components/navigation/MountOnFirstFocus';
 import { Sidebar, TabBar } from '@/components/navigation/TabBar';
 import { ActiveWorkoutBar } from '@/components/train/ActiveWorkoutBar';
 import { hasRole, type StaffRole } from '@/domain/core/roles';
@@ -39,6 +40,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      screenLayout={({ children }) => <MountOnFirstFocus>{children}</MountOnFirstFocus>}
       screenOptions={{ headerShown: false, tabBarPosition: hasSidebar ? 'left' : 'bottom' }}>
       {listTabNames(club?.staff.role).map((name) => {
         const { component, icon: TabIcon } = tabs[name];

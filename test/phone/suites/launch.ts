@@ -8,6 +8,8 @@ import { writeDocument } from '../support/firebase/firestore';
 import { callableOutputs } from '../support/firebase/functions';
 import { enterBusinessWorkspace, launchApp, restartApp } from '../support/launchApp';
 
+const HOME_BUTTON_LABEL = /Account and workspaces/;
+
 function stallNextSignIn() {
   onAuthStateChanged.mockImplementationOnce(() => () => {});
 }
@@ -44,6 +46,21 @@ describe('launch', () => {
     await act(() => jest.advanceTimersByTimeAsync(2000));
 
     expect(await screen.findAllByText('66.5 kg')).not.toEqual([]);
+  });
+
+  test('the tab below a linked screen is not mounted', async () => {
+    await launchApp('/goals');
+    await screen.findAllByText('66.5 kg');
+
+    expect(screen.queryByLabelText(HOME_BUTTON_LABEL, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('going back from a linked screen shows the tab below it', async () => {
+    await launchApp('/goals');
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText(HOME_BUTTON_LABEL)).toBeVisible();
   });
 
   test("body text has the app's typeface", async () => {
