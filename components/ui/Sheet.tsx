@@ -5,28 +5,19 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './IconButton';
-import { InputComponentContext } from './Input';
-import { SheetTextInput } from './SheetTextInput';
-import { Text } from './Text';
+import { SheetDialog, type SheetDialogProps } from './SheetDialog';
 import { useHardwareBack } from './useHardwareBack';
 import { useRouteChange } from './useRouteChange';
 
 const MAX_SHEET_WIDTH = 560;
 const TOP_MARGIN = 24;
 
-interface SheetProps {
+interface SheetProps extends SheetDialogProps {
   isOpen: boolean;
-  title: string;
-  /** Called when the user dismisses the sheet. */
-  onClose(): void;
-  /** Mounted only while the sheet is open, and outside the screen's React contexts. */
-  children: ReactNode;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -50,15 +41,17 @@ function Handle(): ReactNode {
   return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-line" />;
 }
 
-function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
-  const { t } = useTranslation();
+function OpenSheet({ onClose, ...dialog }: SheetDialogProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
+    const presentedModal = modal.current;
     Keyboard.dismiss();
-    modal.current?.present();
+    presentedModal?.present();
+    // Unmounting alone leaves the sheet on screen if its opening animation has not started.
+    return () => presentedModal?.dismiss();
   }, []);
 
   useHardwareBack(onClose);
@@ -85,20 +78,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): Re
       handleComponent={Handle}
       onDismiss={handleDismiss}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-4 px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}>
-          <View className="flex-row items-center gap-2">
-            <Text role="heading" aria-level={2} variant="greeting" className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon={X} variant="muted" label={t('common.close')} onPress={onClose} />
-          </View>
-          <InputComponentContext value={SheetTextInput}>{children}</InputComponentContext>
-        </View>
+        <SheetDialog {...dialog} onClose={onClose} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
