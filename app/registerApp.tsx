@@ -3,6 +3,7 @@ import '@/global.css';
 import { registerRootComponent } from 'expo';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
+import { startReconnectMonitor } from '@/api/core/reconnect';
 import { setServices, type Services } from '@/api/core/services';
 import { toLocale } from '@/domain/core/locale';
 import { i18n } from '@/locales/i18n';
@@ -22,6 +23,7 @@ export function registerApp(createServices: () => Services): void {
     return;
   }
   startConnectivityMonitor();
+  startReconnectMonitor();
   startForegroundMonitor();
   void SplashScreen.preventAutoHideAsync();
   registerRootComponent(App);

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { CheckoutPage } from '@/components/bookings/checkout/CheckoutPage';
 import { LoadablePage } from '@/components/ui/LoadablePage';
+import { Page } from '@/components/ui/Page';
+import { UnavailableState } from '@/components/ui/UnavailableState';
 import type { Business } from '@/domain/business/schemas';
 import { facilityCollection, type Facility } from '@/domain/catalogue/schemas';
 import { useSlotRental } from '@/hooks/bookings/useSlotRental';
@@ -19,6 +21,14 @@ function SlotCheckout({ business, facility, date, startsAt }: SlotCheckoutProps)
   const { t } = useTranslation();
   const rental = useSlotRental(business, facility, date, startsAt);
   const target = { facilityId: facility.id, startsAt };
+
+  if (rental.error?.code === 'slot_not_offered') {
+    return (
+      <Page title={t('bookings.checkout.title')}>
+        <UnavailableState message={t('refusals.slot_not_offered')} />
+      </Page>
+    );
+  }
   return (
     <LoadablePage title={t('bookings.checkout.title')} source={rental}>
       {(session) => <CheckoutPage session={session} business={business} target={target} />}

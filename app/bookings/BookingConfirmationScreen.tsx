@@ -20,7 +20,7 @@ export function BookingConfirmationScreen({
 
   return (
     <Page
-      title={source.data?.businessName}
+      title={source.data?.businessName ?? t('bookings.detail.title')}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
       <LoadableView source={source}>
         {(booking) => (

@@ -45,12 +45,12 @@ function DraftBanner(): ReactNode {
   );
 }
 
-function FeedHeader(): ReactNode {
+function FeedHeader({ hasFeedError }: { hasFeedError: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>
-      <StoriesBar />
+      <StoriesBar hasFeedError={hasFeedError} />
       <View className="flex-row gap-2">
         <Button
           variant="tinted"
@@ -98,7 +98,7 @@ export function FeedScreen(): ReactNode {
       }>
       <List
         source={feed}
-        header={<FeedHeader />}
+        header={<FeedHeader hasFeedError={feed.error !== null} />}
         renderItem={(post) => <PostCard post={post} variant="feed" />}
         empty={{
           icon: Newspaper,

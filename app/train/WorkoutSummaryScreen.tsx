@@ -11,7 +11,7 @@ import { RoutineOffer } from '@/components/train/workout/RoutineOffer';
 import { WorkoutStat } from '@/components/train/workout/WorkoutStats';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { LoadableView } from '@/components/ui/LoadableView';
+import { LoadablePage } from '@/components/ui/LoadablePage';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
 import { SuccessView } from '@/components/ui/SuccessView';
@@ -101,8 +101,12 @@ export function WorkoutSummaryScreen({
   );
 
   return (
-    <Page header={<View />} footer={footer}>
-      <LoadableView source={storedLog}>{(log) => <WorkoutSummary log={log} />}</LoadableView>
-    </Page>
+    <LoadablePage title={t('activity.log.workout')} source={storedLog}>
+      {(log) => (
+        <Page header={<View />} footer={footer}>
+          <WorkoutSummary log={log} />
+        </Page>
+      )}
+    </LoadablePage>
   );
 }

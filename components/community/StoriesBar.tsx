@@ -71,7 +71,8 @@ function AuthorButton({ firstStory, firstUnviewedStory }: AuthorButtonProps): Re
   );
 }
 
-export function StoriesBar(): ReactNode {
+/** Omits its own error while `hasFeedError`, since the feed below then reports the failure. */
+export function StoriesBar({ hasFeedError }: { hasFeedError: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: stories = [], error, reload } = useStories();
@@ -103,8 +104,7 @@ export function StoriesBar(): ReactNode {
           </StoryButton>
         }
       />
-      {/* The feed below already reports a missing connection. */}
-      {error?.code !== 'offline' && <ErrorBanner error={error} onRetry={reload} />}
+      {!hasFeedError && <ErrorBanner error={error} onRetry={reload} />}
     </>
   );
 }

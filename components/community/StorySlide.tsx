@@ -4,9 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { StoredImage } from '@/components/images/StoredImage';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
 import type { Story } from '@/domain/community/schemas';
+import { useImageUri } from '@/hooks/images/useImageUri';
 
 const DIRECTIONS = {
   previous: { icon: ChevronLeft, className: 'left-0 w-1/3 items-start' },
@@ -50,6 +52,7 @@ export function StorySlide({
 }: StorySlideProps): ReactNode {
   const { t } = useTranslation();
   const currentIndex = authorStories.indexOf(story);
+  const { error, reload } = useImageUri(story.imageUrl);
   return (
     <>
       <View className="flex-row gap-1 px-4 pb-3">
@@ -70,7 +73,8 @@ export function StorySlide({
         {onPrevious && <TapArea direction="previous" onPress={onPrevious} />}
         <TapArea direction="next" onPress={onNext} />
       </View>
-      <View className="min-h-20 justify-center px-6 py-4">
+      <View className="min-h-20 justify-center gap-3 px-6 py-4">
+        <ErrorBanner error={error} onRetry={reload} />
         <Text color="white" className="text-center">
           {story.caption}
         </Text>

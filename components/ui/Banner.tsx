@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Refusal } from '@/domain/core/refusal';
+import { retryRequest } from '@/hooks/core/retryRequest';
 import { describeRefusal } from '@/utility/describeRefusal';
 import { Text } from './Text';
 import { TONES, type Icon, type Tone } from './theme';
@@ -61,7 +62,7 @@ export function ErrorBanner({
       message={describeRefusal(error)}
       tone={isOffline ? 'warning' : 'brand'}
       icon={isOffline ? WifiOff : CircleAlert}
-      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+      action={onRetry && { label: t('common.retry'), onPress: () => retryRequest(error, onRetry) }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { RefusalCode } from '@/domain/core/codes';
 import type { Collection } from '@/domain/core/collection';
 import { Refusal } from '@/domain/core/refusal';
 import type { SyncedRecord } from '@/domain/sync/schemas';
@@ -38,13 +39,22 @@ export function useLoadableRecords<T extends SyncedRecord>(
   return { data, error: null, reload: () => restartDownload(collection) };
 }
 
-/** Like `useRecord`, but loading while the record may still arrive, and then `not_found`. */
+/** A record that the device lacks is known not to exist only after a complete download. */
+function useMissingRecordCode(collection: Collection<SyncedRecord>): RefusalCode {
+  const isOnline = useIsOnline();
+  const hasCompleted = useSyncState((engine) => engine.getDownloader(collection).hasCompleted);
+  if (hasCompleted) return 'not_found';
+  return isOnline ? 'timeout' : 'offline';
+}
+
+/** Like `useRecord`, but loading while the record may still arrive, and then an error. */
 export function useLoadableRecord<T extends SyncedRecord>(
   collection: Collection<T>,
   id: string
 ): Loadable<T> {
   const record = useRecord(collection, id);
   const isDownloading = useIsDownloading(collection);
-  const error = record || isDownloading ? null : new Refusal('not_found');
+  const missingRecordCode = useMissingRecordCode(collection);
+  const error = record || isDownloading ? null : new Refusal(missingRecordCode);
   return { data: record ?? undefined, error, reload: () => restartDownload(collection) };
 }

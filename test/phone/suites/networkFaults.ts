@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Refusal } from '@/domain/core/refusal';
+import { MINUTE_MS } from '@/domain/core/time';
 import { pressButton, waitForIdle } from '../support/device';
+import { disableNetwork } from '../support/firebase/firestore';
 import { handleCall } from '../support/firebase/functions';
 import { enterBusinessWorkspace, launchApp } from '../support/launchApp';
 
@@ -59,5 +61,16 @@ describe('network faults', () => {
     await pressButton('Cancel this session');
 
     expect(screen.queryByText(NO_IMPACT_TEXT)).toBeNull();
+  });
+
+  test('a retry after an outage reconnects to Firestore', async () => {
+    await launchApp('/settings');
+    await disableNetwork();
+    await pressButton('My memberships');
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Monthly 8')).toBeVisible();
   });
 });

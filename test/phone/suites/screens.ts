@@ -53,3 +53,14 @@ describe('screens', () => {
     expectValidNativeTree();
   });
 });
+
+describe('a link to a missing ID', () => {
+  test.each(['/history', '/clubs', '/progress', '/community/photos'])(
+    'under %s offers to go back',
+    async (parentPath) => {
+      await launchApp(`${parentPath}/missing`);
+
+      expect(await screen.findByRole('button', { name: 'Go back' })).toBeVisible();
+    }
+  );
+});

@@ -15,9 +15,20 @@ const OPERATORS = {
 
 const metadata = { fromCache: false };
 let documentsByCollection = {};
+let isConnected = true;
 
 export function setDocuments(documents) {
   documentsByCollection = documents;
+  isConnected = true;
+}
+
+/** New listeners receive no snapshot until `enableNetwork` is called. */
+export async function disableNetwork() {
+  isConnected = false;
+}
+
+export async function enableNetwork() {
+  isConnected = true;
 }
 
 export class Bytes {
@@ -85,7 +96,7 @@ export async function getCountFromServer(source) {
 
 export function onSnapshot(source, _options, observer) {
   const fetchSnapshot = 'id' in source ? getDocFromServer : getDocsFromServer;
-  void fetchSnapshot(source).then(observer.next ?? observer);
+  if (isConnected) void fetchSnapshot(source).then(observer.next ?? observer);
   return () => {};
 }
 
