@@ -1,3 +1,4 @@
+import { reconnectFirestore } from '@/api/core/reconnect';
 import { getServices } from '@/api/core/services';
 import { FirestoreRemote } from '@/api/sync';
 import type { Collection } from '@/domain/core/collection';
@@ -64,6 +65,12 @@ export function startSync(userId: string): () => void {
     unwatchStorage();
     engine.setOnline(false);
   };
+}
+
+/** Retries downloads and uploads without waiting for their backoff. */
+export function restartSync(): void {
+  reconnectFirestore();
+  getSyncEngine().setOnline(isOnline());
 }
 
 /**

@@ -6,24 +6,26 @@ import type { ScreenProps } from '@/app/navigation/params';
 import { ExerciseChart } from '@/components/activity/ExerciseChart';
 import { ExerciseRecords } from '@/components/activity/ExerciseRecords';
 import { PerformanceCard } from '@/components/activity/PerformanceCard';
+import { DownloadFailureBanner } from '@/components/sync/DownloadFailureBanner';
 import { MuscleMap } from '@/components/train/muscles/MuscleMap';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
 import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { UnavailableState } from '@/components/ui/UnavailableState';
 import { listMuscleShares } from '@/domain/activity/totals';
+import type { Exercise } from '@/domain/train/schemas';
 import { useHistoryIndex } from '@/hooks/activity/useHistoryIndex';
 import { useExercises } from '@/hooks/train/useExercises';
 
-function ExerciseHeading({ exerciseId }: { exerciseId: string }): ReactNode {
-  const { t } = useTranslation();
-  const exercise = useExercises().findExercise(exerciseId);
-  // A deleted custom exercise is known only from its logs.
-  const lastPerformance = useHistoryIndex().findLastPerformance(exerciseId);
-  const name = exercise?.name ?? lastPerformance?.exercise.name;
-  if (!name) return null;
+interface ExerciseHeadingProps {
+  name: string;
+  exercise: Exercise | null;
+}
 
+function ExerciseHeading({ name, exercise }: ExerciseHeadingProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1 gap-2">
@@ -51,6 +53,9 @@ export function ExerciseDetailScreen({ route }: ScreenProps<'ExerciseDetail'>): 
   const { t } = useTranslation();
   const { exerciseId } = route.params;
   const historyIndex = useHistoryIndex();
+  const exercise = useExercises().findExercise(exerciseId);
+  // A deleted custom exercise is known only from its logs.
+  const name = exercise?.name ?? historyIndex.findLastPerformance(exerciseId)?.exercise.name;
   const performances = historyIndex.listPerformances(exerciseId);
   const records = historyIndex.listExerciseRecords(exerciseId);
   const items = useMemo(
@@ -63,6 +68,13 @@ export function ExerciseDetailScreen({ route }: ScreenProps<'ExerciseDetail'>): 
     return index === 0 ? <Section title={t('activity.history.title')}>{card}</Section> : card;
   }
 
+  if (name === undefined) {
+    return (
+      <Page title={t('activity.exercise.title')}>
+        <UnavailableState />
+      </Page>
+    );
+  }
   return (
     <Page title={t('activity.exercise.title')} layout="fill">
       <List
@@ -75,7 +87,8 @@ export function ExerciseDetailScreen({ route }: ScreenProps<'ExerciseDetail'>): 
         }}
         header={
           <>
-            <ExerciseHeading exerciseId={exerciseId} />
+            <DownloadFailureBanner />
+            <ExerciseHeading name={name} exercise={exercise} />
             <ExerciseChart
               performances={performances}
               metrics={records.map(({ metric }) => metric)}

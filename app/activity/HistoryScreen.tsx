@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { HistoryBrowser } from '@/components/activity/HistoryBrowser';
 import { AttendanceOffers } from '@/components/bookings/AttendanceOffers';
+import { DownloadFailureBanner } from '@/components/sync/DownloadFailureBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -43,6 +44,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
         {(data) =>
           isEmpty ? (
             <>
+              <DownloadFailureBanner />
               <AttendanceOffers />
               <EmptyState
                 icon={CalendarDays}

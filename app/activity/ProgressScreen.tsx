@@ -7,6 +7,7 @@ import { RecentExercises } from '@/components/activity/RecentExercises';
 import { WeeklyGoalCard } from '@/components/activity/WeeklyGoalCard';
 import { WeeklyTrend } from '@/components/activity/WeeklyTrend';
 import { WeeklyVolumeChart, type WeekProps } from '@/components/activity/WeeklyVolumeChart';
+import { DownloadFailureBanner } from '@/components/sync/DownloadFailureBanner';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Page } from '@/components/ui/Page';
 import { PeriodPager } from '@/components/ui/PeriodPager';
@@ -39,6 +40,7 @@ export function ProgressScreen(): ReactNode {
     <Page
       title={t('activity.progress.title')}
       toolbar={<PeriodPager unit="week" date={date} maximumDate={today} onChange={setDate} />}>
+      <DownloadFailureBanner />
       <LoadableView source={source}>
         {(timeline) => (
           <>

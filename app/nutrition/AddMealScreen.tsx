@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { PortionForm } from '@/components/nutrition/PortionForm';
+import { DownloadFailureBanner } from '@/components/sync/DownloadFailureBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -69,6 +70,7 @@ export function AddMealScreen({ navigation, route }: ScreenProps<'AddMeal'>): Re
       title={t(`nutrition.addTo.${slot}`)}
       toolbar={
         <>
+          <DownloadFailureBanner />
           {date !== today && (
             <Banner
               icon={Calendar}

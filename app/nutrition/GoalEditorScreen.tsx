@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DownloadFailureBanner } from '@/components/sync/DownloadFailureBanner';
 import { FormField } from '@/components/ui/FormField';
 import { IntegerField } from '@/components/ui/NumberField';
 import { Page } from '@/components/ui/Page';
@@ -70,6 +71,7 @@ function GoalEditor(): ReactNode {
       title={t('nutrition.goals.edit')}
       actions={null}
       footer={<SubmitButton action={saveGoal} label={t('common.save')} onPress={submitForm} />}>
+      <DownloadFailureBanner />
       <DailyGoalFields control={control} />
       <Section title={t('nutrition.goals.bodyAndTraining')}>
         <FormField control={control} name="targetWeightKg">

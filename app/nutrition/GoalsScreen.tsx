@@ -6,6 +6,7 @@ import { GoalSummary } from '@/components/nutrition/GoalSummary';
 import { WeightRow } from '@/components/nutrition/WeightRow';
 import { WeightSheet } from '@/components/nutrition/WeightSheet';
 import { WeightTrend } from '@/components/nutrition/WeightTrend';
+import { DownloadFailureBanner } from '@/components/sync/DownloadFailureBanner';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { Page } from '@/components/ui/Page';
@@ -30,6 +31,7 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactNode {
         source={weights}
         header={
           <>
+            <DownloadFailureBanner />
             <GoalSummary
               latestWeightKg={entries[0]?.kg}
               onEdit={() => navigation.navigate('GoalEditor')}

@@ -8,7 +8,7 @@ import { SECOND_MS } from '@/domain/core/time';
 import { useDebouncedValue } from '@/hooks/core/useDebouncedValue';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { usePendingChanges } from '@/hooks/sync/usePendingChanges';
-import { useSyncState } from '@/hooks/sync/useSyncState';
+import { DownloadFailureBanner } from './DownloadFailureBanner';
 
 /** An upload that finishes within this time shows no banner, so that the page does not jump. */
 const SLOW_UPLOAD_MS = 4 * SECOND_MS;
@@ -20,7 +20,6 @@ export function SyncStatusBanner(): ReactNode {
   const isOnline = useIsOnline();
   const changes = usePendingChanges();
   const isUploadSlow = useDebouncedValue(changes.length > 0, SLOW_UPLOAD_MS);
-  const hasDownloadFailed = useSyncState((engine) => engine.hasDownloadFailed());
   const refusedCount = changes.filter(({ refusal }) => refusal).length;
   const action = { label: t('sync.view'), onPress: () => navigation.navigate('PendingChanges') };
 
@@ -32,8 +31,5 @@ export function SyncStatusBanner(): ReactNode {
     const message = t('sync.waitingCount', { count: changes.length });
     return <Banner icon={CloudUpload} message={message} action={action} />;
   }
-  if (hasDownloadFailed && isOnline) {
-    return <Banner tone="warning" icon={CloudAlert} message={t('sync.downloadFailed')} />;
-  }
-  return null;
+  return <DownloadFailureBanner />;
 }

@@ -25,7 +25,7 @@ interface Subscription {
 export class Downloader {
   /** True until the first download has completed, failed or stalled. */
   isLoading = true;
-  /** Whether the download was interrupted. It is retried automatically. */
+  /** Whether the download was interrupted or has stalled. It is retried automatically. */
   hasFailed = false;
   /** Whether the last page has been reached since the app started. */
   hasCompleted = false;
@@ -75,7 +75,7 @@ export class Downloader {
       }),
     };
     this.subscription = subscription;
-    this.loadingTimer = setTimeout(() => this.finishLoading(), LOADING_TIMEOUT_MS);
+    this.loadingTimer = setTimeout(() => this.handleStall(), LOADING_TIMEOUT_MS);
     // Restarting from the stored cursor finds any change that commits behind `cursor`.
     if (!canSaveCursor) this.restartTimer = setTimeout(() => this.start(), MAX_COMMIT_DELAY_MS);
   }
@@ -98,6 +98,12 @@ export class Downloader {
       this.hasCompleted = true;
       this.finishLoading();
     }
+  }
+
+  /** The subscription stays open, and delivers its page once the server is reachable. */
+  private handleStall(): void {
+    this.hasFailed = true;
+    this.finishLoading();
   }
 
   /** The remote and the store have reported any unexpected cause. */

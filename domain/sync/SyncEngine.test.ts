@@ -205,5 +205,6 @@ describe('downloading', () => {
     await advanceTime(10_000);
 
     expect(phone.engine.getDownloader(workoutLogCollection).isLoading).toBe(false);
+    expect(phone.engine.hasDownloadFailed()).toBe(true);
   });
 });
