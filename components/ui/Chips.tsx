@@ -56,13 +56,20 @@ export function FilterChips<const Value>(props: SingleChoiceProps<Value>): React
   );
 }
 
+/** A single choice whose options wrap. Its label is only read by screen readers. */
+export function ChoiceChips<const Value>(props: SingleChoiceProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={props.label} className="flex-row flex-wrap gap-2">
+      <RadioChips {...props} />
+    </View>
+  );
+}
+
 /** A labelled single choice among a few options. */
 export function ChoiceField<const Value>(props: SingleChoiceProps<Value>): ReactNode {
   return (
     <FieldFrame {...props}>
-      <View role="radiogroup" aria-label={props.label} className="flex-row flex-wrap gap-2">
-        <RadioChips {...props} />
-      </View>
+      <ChoiceChips {...props} />
     </FieldFrame>
   );
 }

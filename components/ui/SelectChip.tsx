@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { OptionList } from './OptionList';
+import { ChoiceChips } from './Chips';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { colors, type Option } from './theme';
@@ -45,7 +45,7 @@ export function SelectChip<Value>({
         <ChevronDown size={16} color={isActive ? colors.brandText : colors.muted} />
       </Pressable>
       <Sheet isOpen={isOpen} title={list.label} onClose={() => setIsOpen(false)}>
-        <OptionList {...list} onChange={applyFilter} />
+        <ChoiceChips {...list} onChange={applyFilter} />
       </Sheet>
     </>
   );
