@@ -20,13 +20,13 @@ function MealEntryRow({ entry, onPress }: { entry: MealEntry; onPress(): void })
   const { t } = useTranslation();
   return (
     <Touchable onPress={onPress} className="min-h-12 flex-row items-center gap-3 px-1 py-2">
-      <Text variant="labelStrong" numberOfLines={2} className="shrink">
+      <Text variant="labelStrong" numberOfLines={2} className="flex-1">
         {entry.foodName}
       </Text>
-      <Text variant="label" color="muted" className="shrink-0 grow">
+      <Text variant="label" color="muted">
         {t('nutrition.grams', { grams: entry.grams })}
       </Text>
-      <Text variant="label" className="shrink-0">
+      <Text variant="label" className="min-w-16 text-right">
         {t('nutrition.kcal', { kcal: sumNutrients([entry]).kcal })}
       </Text>
     </Touchable>
