@@ -2,9 +2,11 @@ import { createAccount } from '@/dev/fixtures/auth';
 import { buildActivity, buildExercise, buildWorkout, createLogs } from '@/dev/fixtures/train';
 import { DAY_MS } from '@/domain/core/time';
 import { goalCollection } from '@/domain/nutrition/schemas';
-import { chooseLogAction, logActivity } from './support/activity';
+import { logActivity } from './support/activity';
 import { openApp } from './support/app';
 import { getButton, getField, getText } from './support/locators';
+import { chooseMenuAction } from './support/menus';
+import { auditSheet } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 const PARIS_RUN = { startedAt: Date.parse('2025-01-06T00:30+01:00'), timeZone: 'Europe/Paris' };
@@ -13,6 +15,7 @@ async function openWithLogs(page, backend, logs, path = '/history') {
   const member = await createAccount(backend);
   await createLogs(backend, member.userId, logs);
   await openApp(page, member, path);
+  return member;
 }
 
 function buildSquatWorkout(name, weightKg, daysAgo) {
@@ -33,7 +36,7 @@ test('a run of 5 km in 24:37 is listed with its pace, and charted', async ({ pag
   await expect(getWeekChart(page)).toHaveAccessibleName(/ 25\b/);
 });
 
-test('records follow when a workout is deleted, and when that is undone', async ({
+test('records are recalculated when a workout is deleted and restored', async ({
   page,
   backend,
 }) => {
@@ -42,7 +45,7 @@ test('records follow when a workout is deleted, and when that is undone', async 
   await expect(page.getByRole('img', { name: /^Estimated 1RM.*120 kg.*132 kg/ })).toBeVisible();
 
   await getButton(page, /^Heaviest weight.*110 kg$/).click();
-  await chooseLogAction(page, 'Delete');
+  await chooseMenuAction(page, 'Heavy day', 'Delete');
   await expect(getButton(page, /^Heaviest weight.*100 kg$/)).toBeVisible();
   await getButton(page, 'Undo').click();
 
@@ -50,11 +53,10 @@ test('records follow when a workout is deleted, and when that is undone', async 
 });
 
 test("a new weekly goal shows in Home's week, with the streak", async ({ page, backend }) => {
-  const member = await createAccount(backend);
-  await createLogs(backend, member.userId, [buildActivity()]);
-  await openApp(page, member, '/progress');
+  const member = await openWithLogs(page, backend, [buildActivity()], '/progress');
 
   await getButton(page, 'Change goal').click();
+  await auditSheet(page, 'Weekly goal');
   await getField(page, 'Workouts a week').fill('5');
   await getButton(page, 'Save').click();
   await getButton(page, 'Back').click();
@@ -92,7 +94,7 @@ test.describe('in New York on Wednesday 8 January 2025', () => {
     await expect(getWeekChart(page)).toHaveAccessibleName(/Mon 60/);
 
     await getButton(page, /^Running Mon,? 6 Jan · 00:30/).click();
-    await chooseLogAction(page, 'Edit');
+    await chooseMenuAction(page, 'Running', 'Edit');
     await getField(page, 'Date').fill('2025-01-05');
     await getButton(page, 'Save').click();
     await expect(getText(page, '5 Jan 2025 · 00:30')).toBeVisible();

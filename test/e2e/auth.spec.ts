@@ -1,13 +1,12 @@
-import { createAccount } from '@/dev/fixtures/auth';
+import { createAccount, createEmailAddress } from '@/dev/fixtures/auth';
 import { userCollection } from '@/domain/auth/schemas';
-import { createId } from '@/functions/core/documents';
 import { getIncorrectCode } from '@/test/support/signInCodes';
 import { getButton, getField, getText } from './support/locators';
 import { fetchLatestCode, requestMailedCode, signInWithMailedCode } from './support/signIn';
 import { expect, test } from './support/test';
 
 test('a new user signs up with a mailed code and stays signed in', async ({ page, backend }) => {
-  const email = `${createId()}@example.com`;
+  const email = createEmailAddress();
   await page.goto('/');
 
   await signInWithMailedCode(page, email);

@@ -15,7 +15,7 @@ async function openCheckout(page, backend, session) {
   await openApp(page, await createAccount(backend), `/book/sessions/${session.id}`);
 }
 
-/** Holds back each page's `bookSession` call until every page has sent one. */
+/** Delays each page's `bookSession` call until every page has sent one. */
 async function synchronizeBookingCalls(pages) {
   const heldRoutes = [];
   for (const page of pages) {
@@ -52,7 +52,10 @@ test(
   }
 );
 
-test('a failed or cancelled payment is named, and keeps the hold', async ({ page, backend }) => {
+test('a failed or cancelled payment shows its outcome, and keeps the hold', async ({
+  page,
+  backend,
+}) => {
   const { session } = await createClubWithSession(backend, { priceCents: 1500 });
   await openCheckout(page, backend, session);
 

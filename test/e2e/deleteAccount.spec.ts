@@ -1,13 +1,9 @@
 import { remove } from 'es-toolkit/array';
 import { createAccount } from '@/dev/fixtures/auth';
 import { buildExercise, createRoutine } from '@/dev/fixtures/train';
-import { openApp } from './support/app';
+import { openApp, readStorage } from './support/app';
 import { getButton, getText } from './support/locators';
 import { expect, test } from './support/test';
-
-function readStorage(page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
-}
 
 async function expectSignedOutAndErased(page, { userId }) {
   await expect(getButton(page, 'Get started')).toBeVisible();

@@ -5,6 +5,7 @@ import { createSession } from '@/dev/fixtures/catalogue';
 import { WEEKDAYS } from '@/domain/core/time';
 import { openApp } from './support/app';
 import { getButton, getField, getText } from './support/locators';
+import { auditSheet } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 // Flows share one database, so each search has a city of its own, and its clubs have fixed IDs.
@@ -48,6 +49,7 @@ test('each filter narrows the clubs around the device', async ({ page, context, 
   await expect(clubNames).toHaveCount(4);
 
   await getButton(page, 'Sport: All sports').click();
+  await auditSheet(page, 'Sport');
   await page.getByRole('radio', { name: 'Padel' }).click();
   await expect(clubNames).toHaveCount(3);
   await getButton(page, 'Distance: 25 km').click();

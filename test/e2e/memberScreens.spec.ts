@@ -1,7 +1,7 @@
+import { createEmailAddress } from '@/dev/fixtures/auth';
 import { FIXTURE_TIME_ZONE } from '@/dev/fixtures/train';
 import { DAY_MS, toLocalDate, toTimestamp } from '@/domain/core/time';
 import { getImageId } from '@/domain/images/imageUrl';
-import { createId } from '@/functions/core/documents';
 import { openApp } from './support/app';
 import { CLUB_POSITION, createActiveMember } from './support/createActiveMember';
 import { getButton, getField, getText } from './support/locators';
@@ -99,7 +99,7 @@ test('every member screen is accessible and fits a narrow phone', async ({ page,
 });
 
 test('every sign-up screen is accessible and fits a narrow phone', async ({ page }) => {
-  const email = `${createId()}@example.com`.toLowerCase();
+  const email = createEmailAddress();
   await page.goto('/');
   await getButton(page, 'Get started').waitFor();
   await auditScreen(page, 'Welcome');

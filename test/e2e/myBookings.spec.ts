@@ -1,13 +1,14 @@
 import { createAccount } from '@/dev/fixtures/auth';
 import { createBooking } from '@/dev/fixtures/bookings';
 import { insertDocument } from '@/dev/fixtures/insertDocuments';
-import { getTestConfig } from '@/dev/stack/config';
 import { bookingCollection } from '@/domain/bookings/schemas';
 import { HOUR_MS, MINUTE_MS } from '@/domain/core/time';
 import { workoutLogCollection } from '@/domain/train/schemas';
 import { createClubWithSession, listRefunds } from '@/test/support/bookings';
 import { openApp } from './support/app';
 import { getButton, getSheet, getText } from './support/locators';
+import { blockServer } from './support/network';
+import { auditSheet } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 async function openHomeWithBooking(page, backend, startsInMs) {
@@ -31,6 +32,7 @@ test(
     await getButton(page, 'Cancel booking').click();
     const sheet = getSheet(page, 'Cancel this booking?');
     await expect(sheet).toContainText('€15.00 goes back to your card.');
+    await auditSheet(page, 'Cancel this booking?');
     await getButton(sheet, 'Cancel booking').click();
 
     await expect(getText(page, 'Cancelled')).toBeVisible();
@@ -55,13 +57,9 @@ test(
   }
 );
 
-test('the QR code opens from a cold start with no server in reach', async ({ page, backend }) => {
+test('the QR code opens from a cold start without a server', async ({ page, backend }) => {
   await openHomeWithBooking(page, backend, 2 * HOUR_MS);
-  const webPort = String(getTestConfig().ports.web);
-  await page.route(
-    (url) => url.port !== webPort,
-    (route) => route.abort('internetdisconnected')
-  );
+  await blockServer(page.context());
 
   await page.reload();
   await getButton(page, /Morning Yoga/).click();

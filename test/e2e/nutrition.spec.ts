@@ -6,6 +6,7 @@ import { toLocalDate, toTimestamp } from '@/domain/core/time';
 import { foodCollection, mealEntryCollection } from '@/domain/nutrition/schemas';
 import { openApp } from './support/app';
 import { getButton, getField, getText, openTab } from './support/locators';
+import { auditSheet } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 /** Opens Nutrition at noon, for a user who has logged 100 g of a food at 200 kcal per 100 g. */
@@ -72,6 +73,7 @@ test('a logged amount can be edited', async ({ page, backend }) => {
 
   await getText(page, 'Paella').click();
   await getField(page, 'Amount').fill('50');
+  await auditSheet(page, 'Paella');
   await getButton(page, 'Save').click();
 
   await expectDayTotal(page, 100);
@@ -111,6 +113,7 @@ test('a weight in pounds is charted and compared with the target', async ({ page
   await getField(page, 'Target weight').fill('170');
   await getButton(page, 'Save').click();
   await getButton(page, 'Log weight').click();
+  await auditSheet(page, 'Log weight');
   await getField(page, 'Weight').fill('180,5');
   await getButton(page, 'Save').click();
 

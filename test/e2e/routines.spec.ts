@@ -4,8 +4,9 @@ import { routineCollection } from '@/domain/train/schemas';
 import { buildStraightSets } from '@/test/support/workouts';
 import { openApp } from './support/app';
 import { getButton, getField, getSheet, getText, openTab } from './support/locators';
+import { chooseMenuAction } from './support/menus';
 import { expect, test } from './support/test';
-import { addExercises, chooseMenuAction, getGroup } from './support/train';
+import { addExercises, getGroup } from './support/train';
 
 test(
   'a first routine with two exercises replaces the empty state',
@@ -39,7 +40,10 @@ test(
   }
 );
 
-test('leaving the routine editor with unsaved edits asks first', async ({ page, backend }) => {
+test('leaving the routine editor with unsaved edits asks for confirmation', async ({
+  page,
+  backend,
+}) => {
   await openApp(page, await createAccount(backend), '/train');
   await getButton(page, /^At home/).click();
   const repsField = getField(getGroup(page, 'Push Up'), 'Set 1: Reps');

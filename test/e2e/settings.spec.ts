@@ -1,8 +1,8 @@
-import { createAccount } from '@/dev/fixtures/auth';
+import { createAccount, createAccounts } from '@/dev/fixtures/auth';
 import { userCollection } from '@/domain/auth/schemas';
 import { weightEntryCollection } from '@/domain/nutrition/schemas';
 import { preferencesCollection } from '@/domain/settings/schemas';
-import { openApp } from './support/app';
+import { openApp, readStorage } from './support/app';
 import { getButton, getField, getSheet, getText } from './support/locators';
 import { signInWithMailedCode } from './support/signIn';
 import { expect, test } from './support/test';
@@ -65,17 +65,15 @@ test("signing out removes the account's synchronized data from the device", asyn
 
   await signOutFromSettings(page, 'safe in your account');
 
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toContain(account.userId);
+  await expect.poll(() => readStorage(page)).not.toContain(account.userId);
 });
 
-test('unsynchronized work survives sign-out, for its own account only', async ({
+test('a pending change survives sign-out, for its own account only', async ({
   page,
   context,
   backend,
 }) => {
-  const [account, nextAccount] = [await createAccount(backend), await createAccount(backend)];
+  const [account, nextAccount] = await createAccounts(backend, 2);
   await openApp(page, account, '/goals');
   await getButton(page, 'Log weight').click();
   await context.setOffline(true);

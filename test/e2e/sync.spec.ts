@@ -1,20 +1,12 @@
 import { createAccount } from '@/dev/fixtures/auth';
 import { buildActivity, createLogs } from '@/dev/fixtures/train';
-import { getTestConfig } from '@/dev/stack/config';
 import { workoutLogCollection } from '@/domain/train/schemas';
-import { chooseLogAction, logActivity } from './support/activity';
+import { logActivity } from './support/activity';
 import { openApp } from './support/app';
 import { getButton, getField, getText } from './support/locators';
+import { chooseMenuAction } from './support/menus';
+import { blockServer, unblockServer } from './support/network';
 import { expect, test } from './support/test';
-
-function isServerUrl(url) {
-  return Number(url.port) !== getTestConfig().ports.web;
-}
-
-/** Unlike `setOffline`, this lets the app's own files load, as they do on a phone. */
-function blockServer(context) {
-  return context.route(isServerUrl, (route) => route.abort('internetdisconnected'));
-}
 
 async function listServerLogNames(backend, { userId }) {
   const logs = await backend.listDocuments(workoutLogCollection, { userId, deleted: false });
@@ -52,7 +44,7 @@ test('a change made offline is listed as waiting, and uploaded on reconnect', as
   expect(await listServerLogNames(backend, member)).toEqual(['Park run', 'Tunnel run']);
 });
 
-test('the work of two tabs survives a cold start without a server, and is uploaded later', async ({
+test('changes of two tabs survive a cold start without a server, and are uploaded later', async ({
   page,
   context,
   backend,
@@ -69,14 +61,14 @@ test('the work of two tabs survives a cold start without a server, and is upload
 
   await page.reload();
   await expect(getButton(page, /^(Park run|First tab|Second tab)/)).toHaveCount(3);
-  await context.unroute(isServerUrl);
+  await unblockServer(context);
 
   await expect
     .poll(() => listServerLogNames(backend, member))
     .toEqual(['First tab', 'Park run', 'Second tab']);
 });
 
-test('a log deleted on one device leaves another when that reconnects', async ({
+test('a deletion reaches an offline device after it reconnects', async ({
   page,
   openDevice,
   backend,
@@ -86,7 +78,7 @@ test('a log deleted on one device leaves another when that reconnects', async ({
   const otherDevice = await openDevice();
   await openApp(otherDevice, member, '/history');
   await getButton(otherDevice, /^Park run/).click();
-  await chooseLogAction(otherDevice, 'Delete');
+  await chooseMenuAction(otherDevice, 'Park run', 'Delete');
   await expect.poll(() => listServerLogNames(backend, member)).toEqual([]);
 
   await page.context().setOffline(false);
@@ -102,7 +94,7 @@ test('a refused change is shown, and can be discarded', async ({
   const { run } = await openHistoryWithRun(page, backend);
   await backend.db.doc(`workoutLogs/${run.id}`).update({ userId: 'another-user' });
   await getButton(page, /^Park run/).click();
-  await chooseLogAction(page, 'Delete');
+  await chooseMenuAction(page, 'Park run', 'Delete');
   await getButton(page, 'Back').click();
   await expect(getText(page, "1 change couldn't be saved to your account")).toBeVisible();
 
@@ -123,7 +115,7 @@ test('a save to full storage is shown as failed, and keeps the form', async ({ p
       try {
         localStorage.setItem(`filler-${length}`, 'x'.repeat(length));
       } catch {
-        // The quota has no room for this length; the next one is half as long.
+        // QuotaExceededError is expected; the next iteration halves `length`.
       }
     }
   });

@@ -5,14 +5,10 @@ import { routineCollection } from '@/domain/train/schemas';
 import { buildStraightSets } from '@/test/support/workouts';
 import { openApp } from './support/app';
 import { getButton, getField, getSheet, getText } from './support/locators';
+import { chooseMenuAction } from './support/menus';
+import { auditSheet } from './support/screenAudit';
 import { expect, test } from './support/test';
-import {
-  chooseMenuAction,
-  getCheckbox,
-  getGroup,
-  pollServerLogs,
-  startWorkout,
-} from './support/train';
+import { getCheckbox, getGroup, pollServerLogs, startWorkout } from './support/train';
 
 /** In the past, so that the sign-in token is unexpired on the page's clock. */
 const MONDAY = '2025-01-06';
@@ -153,6 +149,7 @@ test('a workout left running is saved with the duration that the user enters', a
 
   await getButton(page, 'Finish').click();
   await getField(page, 'Minutes').fill('50');
+  await auditSheet(page, 'Finish this workout?');
   await getButton(page, 'Finish workout').click();
 
   await pollServerLogs(backend, account).toMatchObject([{ durationMin: 50 }]);
@@ -167,6 +164,7 @@ test('an empty workout logs a newly created exercise', async ({ page, backend })
   await getButton(page, 'Create exercise').click();
   await getField(page, 'Name').fill('Tyre Flip');
   await page.getByRole('radio', { name: 'Reps only' }).click();
+  await auditSheet(page, 'New exercise');
   await getButton(getSheet(page, 'New exercise'), 'Save').click();
   await getButton(page, 'Add 1 exercise').click();
   await getField(page, 'Set 1: Reps').fill('6');

@@ -4,6 +4,7 @@ import { joinGroupContract } from '@/domain/community/contracts';
 import { createId } from '@/functions/core/documents';
 import { openApp } from '../support/app';
 import { getButton, getField, getText } from '../support/locators';
+import { chooseMenuAction } from '../support/menus';
 import { expect, test } from '../support/test';
 import { choosePostAction } from './support';
 
@@ -25,8 +26,7 @@ test("a group's posts are in the feed only while the user is a member", async ({
   await expect(getText(page, post.text)).toBeVisible();
 
   await getButton(page, new RegExp(uniqueWord)).click();
-  await getButton(page, `Options for Runners ${uniqueWord}`).click();
-  await getButton(page, 'Leave group').click();
+  await chooseMenuAction(page, `Runners ${uniqueWord}`, 'Leave group');
   await getButton(page, 'Leave').click();
   await expect(getText(page, 'Your feed starts here')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { postCollection } from '@/domain/community/schemas';
 import { imageCollection } from '@/domain/images/schemas';
 import { openApp } from '../support/app';
 import { getButton, getField, getText } from '../support/locators';
+import { auditSheet } from '../support/screenAudit';
 import { expect, test } from '../support/test';
 import { attachPhotos, choosePostAction } from './support';
 
@@ -105,6 +106,7 @@ test('the third report hides a post until a moderator restores it', async ({ pag
 
   await choosePostAction(page, author, 'Report post');
   await page.getByRole('radio', { name: 'Dangerous advice' }).click();
+  await auditSheet(page, 'Report post');
   await getButton(page, 'Send report').click();
   await expect(getText(page, 'Your feed starts here')).toBeVisible();
 

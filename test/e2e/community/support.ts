@@ -1,5 +1,6 @@
 import { drawPicture } from '@/dev/fixtures/drawPicture';
 import { getButton } from '../support/locators';
+import { chooseMenuAction } from '../support/menus';
 
 export async function attachPhotos(page, buffers = [drawPicture(0, 0.1)]) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -11,7 +12,6 @@ export async function attachPhotos(page, buffers = [drawPicture(0, 0.1)]) {
   );
 }
 
-export async function choosePostAction(page, author, actionName) {
-  await getButton(page, `Options for ${author.displayName}'s post`).click();
-  await getButton(page, actionName).click();
+export function choosePostAction(page, author, actionName) {
+  return chooseMenuAction(page, `${author.displayName}'s post`, actionName);
 }

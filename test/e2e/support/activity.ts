@@ -8,9 +8,3 @@ export async function logActivity(page, fields) {
   await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
 }
-
-/** Chooses an action from the menu of the open log. */
-export async function chooseLogAction(page, label) {
-  await getButton(page, /^Options for/).click();
-  await getButton(page.getByRole('dialog'), label).click();
-}

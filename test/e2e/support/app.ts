@@ -25,3 +25,7 @@ export async function openApp(page, account, path = '/', businessId = null) {
 export function setPaymentOutcome(page, outcome) {
   return page.evaluate((value) => localStorage.setItem('localBilling/outcome', value), outcome);
 }
+
+export function readStorage(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { pushLocation } from '@/dev/pushLocation';
+import { getSheet } from './locators';
 import { expect } from './test';
 
 export const NARROW_VIEWPORT = { width: 360, height: 740 };
@@ -69,4 +70,9 @@ function listOverflowingElements(page) {
 export async function auditScreen(page, screenName) {
   expect.soft(await listAxeViolations(page), `axe violations on ${screenName}`).toEqual([]);
   expect.soft(await listOverflowingElements(page), `overflow on ${screenName}`).toEqual([]);
+}
+
+export async function auditSheet(page, title) {
+  await expect(getSheet(page, title)).toBeInViewport();
+  await auditScreen(page, `the sheet "${title}"`);
 }

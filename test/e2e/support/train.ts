@@ -14,12 +14,6 @@ export function getCheckbox(scope, name) {
   return scope.getByRole('checkbox', { name, exact: true });
 }
 
-export async function chooseMenuAction(page, itemName, actionName) {
-  await getButton(page, `Options for ${itemName}`).click();
-  await page.getByRole('dialog').getByRole('button', { name: actionName }).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
 export async function addExercises(page, names) {
   await getButton(page, 'Add exercises').click();
   for (const name of names) {
