@@ -14,15 +14,17 @@ jest.mock('@/api/core/callable', () => ({ callFunction: jest.fn() }));
 jest.mock('@/utility/crashReports', () => ({}));
 
 const SELL_PLAN = { name: 'sellPlan' };
-const SALE = { clientId: 'client', method: 'cash' };
+const END_PLAN = { name: 'endPlan' };
+const SALE = { businessId: 'club', clientId: 'client', planId: 'plan', method: 'cash' };
 
 async function failSale(code) {
   callFunction.mockRejectedValueOnce(new Refusal(code));
   await expect(callFunctionOnce(SELL_PLAN, SALE)).rejects.toMatchObject({ code });
 }
 
-function countRequestIds() {
-  return new Set(callFunction.mock.calls.map(([, input]) => input.requestId)).size;
+function getRequestId(callIndex) {
+  const [, input] = callFunction.mock.calls.at(callIndex);
+  return input.requestId;
 }
 
 beforeEach(async () => {
@@ -34,7 +36,7 @@ beforeEach(async () => {
 test('a double tap sends one ID', async () => {
   await Promise.all([callFunctionOnce(SELL_PLAN, SALE), callFunctionOnce(SELL_PLAN, SALE)]);
 
-  expect(countRequestIds()).toBe(1);
+  expect(getRequestId(-1)).toBe(getRequestId(0));
 });
 
 describe('after a lost reply', () => {
@@ -43,17 +45,22 @@ describe('after a lost reply', () => {
   test.each([
     ['a restart', () => loadAccountStores('ana')],
     ['a retry that was refused', () => failSale('rate_limited')],
+    [
+      'a sale of that plan to another client',
+      () => callFunctionOnce(SELL_PLAN, { ...SALE, clientId: 'other' }),
+    ],
     ['29 minutes', () => jest.advanceTimersByTime(29 * MINUTE_MS)],
   ])('the same request keeps its ID after %s', async (_, runStep) => {
     await runStep();
 
     await callFunctionOnce(SELL_PLAN, SALE);
 
-    expect(countRequestIds()).toBe(1);
+    expect(getRequestId(-1)).toBe(getRequestId(0));
   });
 
   test.each([
     ['a retry that succeeded', () => callFunctionOnce(SELL_PLAN, SALE)],
+    ['another change to that client and plan', () => callFunctionOnce(END_PLAN, SALE)],
     ['a change of account', () => loadAccountStores('luis')],
     ['30 minutes', () => jest.advanceTimersByTime(30 * MINUTE_MS)],
   ])('the same request gets a new ID after %s', async (_, runStep) => {
@@ -61,7 +68,7 @@ describe('after a lost reply', () => {
 
     await callFunctionOnce(SELL_PLAN, SALE);
 
-    expect(countRequestIds()).toBe(2);
+    expect(getRequestId(-1)).not.toBe(getRequestId(0));
   });
 
   test.each([
@@ -70,6 +77,6 @@ describe('after a lost reply', () => {
   ])('a request with another %s gets a new ID', async (_, contract, input) => {
     await callFunctionOnce(contract, input);
 
-    expect(countRequestIds()).toBe(2);
+    expect(getRequestId(-1)).not.toBe(getRequestId(0));
   });
 });

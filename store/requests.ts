@@ -1,4 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
+import { xor } from 'es-toolkit/array';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { callFunction } from '@/api/core/callable';
 import type { Contract, ContractInput, ContractOutput } from '@/domain/core/contract';
@@ -17,6 +18,7 @@ interface UnconfirmedRequest {
   /** The hash of the function's name and input, which may hold images and personal data. */
   inputHash: string;
   requestId: string;
+  targetIds: string[];
   expiresAt: number;
 }
 
@@ -35,15 +37,34 @@ function listOtherRequests(inputHash: string): UnconfirmedRequest[] {
   return listUnconfirmedRequests().filter((request) => request.inputHash !== inputHash);
 }
 
+/** Lists the documents that a request acts on. Its business is left out, since all share that. */
+function listTargetIds(input: object): string[] {
+  return Object.entries(input).flatMap(([field, value]: [string, unknown]) =>
+    field.endsWith('Id') && field !== 'businessId' && typeof value === 'string' ? [value] : []
+  );
+}
+
 /** Records an attempt, and returns the ID of the earlier attempt with `inputHash`, or a new ID. */
-function recordAttempt(inputHash: string): string {
+function recordAttempt(inputHash: string, targetIds: string[]): string {
   const earlierAttempt = listUnconfirmedRequests().find(
     (request) => request.inputHash === inputHash
   );
   const requestId = earlierAttempt?.requestId ?? createId();
-  const attempt = { inputHash, requestId, expiresAt: Date.now() + RETRY_WINDOW_MS };
+  const attempt = { inputHash, requestId, targetIds, expiresAt: Date.now() + RETRY_WINDOW_MS };
   useRequestStore.setState({ requests: [...listOtherRequests(inputHash), attempt] });
   return requestId;
+}
+
+function hasSameTargets(request: UnconfirmedRequest, targetIds: string[]): boolean {
+  return targetIds.length > 0 && xor(request.targetIds, targetIds).length === 0;
+}
+
+/** Also ends the other requests for the same targets: leaving again after a rejoin is no retry. */
+function recordSuccess(inputHash: string, targetIds: string[]): void {
+  const requests = listOtherRequests(inputHash).filter(
+    (request) => !hasSameTargets(request, targetIds)
+  );
+  useRequestStore.setState({ requests });
 }
 
 /**
@@ -56,8 +77,9 @@ export async function callFunctionOnce<C extends Contract>(
 ): Promise<ContractOutput<C>> {
   const requestText = hashKey([contract.name, input]);
   const inputHash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, requestText);
-  const requestId = recordAttempt(inputHash);
+  const targetIds = listTargetIds(input);
+  const requestId = recordAttempt(inputHash, targetIds);
   const output = await callFunction(contract, { ...input, requestId } as ContractInput<C>);
-  useRequestStore.setState({ requests: listOtherRequests(inputHash) });
+  recordSuccess(inputHash, targetIds);
   return output;
 }
