@@ -1,4 +1,4 @@
-import { getTestConfig, LOOPBACK } from '@/dev/stack/config';
+import { getTestConfig } from '@/dev/stack/config';
 import { startEmulators } from '@/dev/stack/emulators';
 import { applyStackEnvironment } from '@/dev/stack/environment';
 import { checkPrerequisites } from '@/dev/stack/prerequisites';
@@ -16,12 +16,16 @@ async function startStack() {
   await startEmulators(config);
 }
 
-/** Detects the stack of `npm run test:stack`, which the other commands reuse. */
-async function isStackRunning() {
-  const response = await fetch(`http://${LOOPBACK}:${config.ports.hub}/emulators`).catch(
-    () => null
-  );
-  return response?.ok === true;
+async function fetchLocalText(port, path) {
+  const response = await fetch(`http://localhost:${port}${path}`).catch(() => null);
+  return response?.text();
+}
+
+/** Only `npm run test:stack` has both Metro and a mailbox. Any other stack is a busy port. */
+async function isReusableStackRunning() {
+  const metroStatus = await fetchLocalText(config.ports.web, '/status');
+  const mails = await fetchLocalText(config.ports.mailbox, '/');
+  return metroStatus === 'packager-status:running' && mails !== undefined;
 }
 
 function runJest(project, jestArgs) {
@@ -29,7 +33,7 @@ function runJest(project, jestArgs) {
 }
 
 async function prepareStack({ needsWebApp }) {
-  if (await isStackRunning()) return;
+  if (await isReusableStackRunning()) return;
   await Promise.all([startStack(), needsWebApp && exportAndServeWebApp(config)]);
 }
 
