@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetDialog, type SheetDialogProps } from './SheetDialog';
+import { hideToast } from './Toast';
 import { useHardwareBack } from './useHardwareBack';
 import { useRouteChange } from './useRouteChange';
 
@@ -47,8 +48,11 @@ function OpenSheet({ onClose, ...dialog }: SheetDialogProps): ReactNode {
   const modal = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
-    const presentedModal = modal.current;
+    // Both would cover the sheet.
     Keyboard.dismiss();
+    hideToast();
+
+    const presentedModal = modal.current;
     presentedModal?.present();
     // Unmounting alone leaves the sheet on screen if its opening animation has not started.
     return () => presentedModal?.dismiss();

@@ -32,6 +32,10 @@ export function showToast(message: string, action?: ToastAction): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showErrorToast(error: Refusal): void {
   showToast(describeRefusal(error));
 }

@@ -1,6 +1,7 @@
 // Each test file loads its modules anew, so the suites that launch the whole app share this one.
 
 import './suites/screens';
+import './suites/sheets';
 import './suites/signedOutScreens';
 import './suites/launch';
 import './suites/backButton';
