@@ -16,6 +16,7 @@ import { selectActiveClub, useWorkspaceStore } from '@/store/workspace';
 import { linking } from './linking';
 import type { RootParams } from './params';
 import { screens } from './screens';
+import { SidebarLayout } from './SidebarLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -32,7 +33,13 @@ export function RootNavigator(): ReactNode {
       <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
         <BottomSheetModalProvider>
           <DefaultHeaderActionContext value={<InboxButton />}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator
+              screenOptions={{ headerShown: false }}
+              layout={({ state, navigation, children }) => (
+                <SidebarLayout state={state} navigation={navigation}>
+                  {children}
+                </SidebarLayout>
+              )}>
               <Stack.Group navigationKey={club?.business.id ?? 'member'}>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 {permittedScreens.map(([name, { component }]) => (

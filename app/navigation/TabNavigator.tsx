@@ -2,38 +2,23 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MountOnFirstFocus } from '@/components/navigation/MountOnFirstFocus';
-import { Sidebar, TabBar } from '@/components/navigation/TabBar';
+import { TabBar } from '@/components/navigation/TabBar';
 import { ActiveWorkoutBar } from '@/components/train/ActiveWorkoutBar';
-import { hasRole, type StaffRole } from '@/domain/core/roles';
-import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { selectActiveClub, useWorkspaceStore } from '@/store/workspace';
 import type { TabParams } from './params';
-import { SidebarLinks } from './SidebarLinks';
-import { tabs } from './tabs';
+import { useHasSidebar } from './SidebarLayout';
+import { listTabNames, tabs } from './tabs';
 
 const Tab = createBottomTabNavigator<TabParams>();
-
-function listTabNames(role: StaffRole | undefined): (keyof TabParams)[] {
-  return (Object.keys(tabs) as (keyof TabParams)[]).filter((name) => {
-    const { minimumRole } = tabs[name];
-    return role && minimumRole ? hasRole(role, minimumRole) : !role && !minimumRole;
-  });
-}
 
 /** The tabs of the current workspace. */
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const club = useWorkspaceStore(selectActiveClub);
-  const hasSidebar = useIsWideWindow() && club !== null;
+  const hasSidebar = useHasSidebar();
 
   function renderTabBar(props: BottomTabBarProps): ReactNode {
-    if (hasSidebar) {
-      return (
-        <Sidebar {...props} title={club.business.name}>
-          <SidebarLinks />
-        </Sidebar>
-      );
-    }
+    if (hasSidebar) return null;
     return <TabBar {...props}>{club === null && <ActiveWorkoutBar />}</TabBar>;
   }
 

@@ -21,7 +21,7 @@ import { HomeScreen } from '@/app/home/HomeScreen';
 import { NutritionScreen } from '@/app/nutrition/NutritionScreen';
 import { TrainScreen } from '@/app/train/TrainScreen';
 import type { Icon } from '@/components/ui/theme';
-import type { StaffRole } from '@/domain/core/roles';
+import { hasRole, type StaffRole } from '@/domain/core/roles';
 import type { TabParams } from './params';
 
 interface TabDefinition {
@@ -70,3 +70,11 @@ export const tabs: Record<keyof TabParams, TabDefinition> = {
     minimumRole: 'instructor',
   },
 };
+
+/** An undefined `role` selects the member workspace. */
+export function listTabNames(role: StaffRole | undefined): (keyof TabParams)[] {
+  return (Object.keys(tabs) as (keyof TabParams)[]).filter((name) => {
+    const { minimumRole } = tabs[name];
+    return role && minimumRole ? hasRole(role, minimumRole) : !role && !minimumRole;
+  });
+}

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
 
@@ -65,39 +65,6 @@ export function TabBar({
           ))}
         </View>
       </View>
-    </View>
-  );
-}
-
-/** The tabs of a wide window. `children` is shown below them. */
-export function Sidebar({
-  title,
-  children,
-  ...props
-}: BottomTabBarProps & { title: string; children: ReactNode }): ReactNode {
-  return (
-    <View className="w-60 border-r border-line bg-white" style={{ paddingTop: props.insets.top }}>
-      <ScrollView contentContainerClassName="gap-3 px-3 py-5">
-        <Text variant="section" numberOfLines={2} className="px-3">
-          {title}
-        </Text>
-        <View role="tablist">
-          {listTabs(props).map(({ label, icon, isActive, onPress }) => (
-            <Pressable
-              key={label}
-              role="tab"
-              aria-selected={isActive}
-              onPress={onPress}
-              className={`min-h-11 flex-row items-center gap-3 rounded-thumbnail px-3 active:opacity-70 ${isActive ? 'bg-brandTint' : ''}`}>
-              {icon}
-              <Text variant="labelStrong" color={isActive ? 'brand' : 'muted'}>
-                {label}
-              </Text>
-            </Pressable>
-          ))}
-        </View>
-        {children}
-      </ScrollView>
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { createAccount } from '@/dev/fixtures/auth';
 import { createClub } from '@/dev/fixtures/business';
 import { openApp } from './support/app';
-import { getButton, getSheet } from './support/locators';
-import { auditSheet } from './support/screenAudit';
+import { getButton, getField, getSheet, getText, openTab } from './support/locators';
+import { auditScreen, auditSheet } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 test('the chosen workspace survives a restart', async ({ page, backend }) => {
@@ -35,4 +35,32 @@ test('a sheet takes the keyboard focus, and returns it on Escape', async ({ page
   await page.keyboard.press('Escape');
 
   await expect(accountButton).toBeFocused();
+});
+
+test.describe('on a wide window', () => {
+  test.use({ viewport: { width: 1280, height: 800 } });
+
+  test('the sidebar stays beside the screen that it opens', async ({ page, backend }) => {
+    const { business, owner } = await createClub(backend);
+    await openApp(page, owner, '/business/menu', business.id);
+    await openTab(page, 'Plans');
+    await expect(page.getByRole('tab', { name: 'Plans', selected: true })).toBeVisible();
+    await auditScreen(page, 'the sidebar');
+
+    await openTab(page, 'Clients');
+
+    await expect(getText(page, 'Add your first client')).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Clients', selected: true })).toBeVisible();
+  });
+
+  test('the sidebar asks before it discards edits', async ({ page, backend }) => {
+    const { business, owner } = await createClub(backend);
+    await openApp(page, owner, '/business/client-editor', business.id);
+    await getField(page, 'Full name').fill('Noé Nuevo');
+
+    await openTab(page, 'Plans');
+    await getButton(page, 'Discard').click();
+
+    await expect(getText(page, 'Create your first plan')).toBeVisible();
+  });
 });
