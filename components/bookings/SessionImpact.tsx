@@ -17,7 +17,8 @@ import { useClub } from '@/hooks/business/useClub';
 import { useCallableQuery } from '@/hooks/core/useFetchedData';
 import { useFormatter } from '@/hooks/core/useFormatter';
 
-const INITIAL_ROW_COUNT = 3;
+/** A third row would push the confirm button off a small phone. */
+const INITIAL_ROW_COUNT = 2;
 const PAGE_SIZE = 30;
 
 interface SessionImpactProps {

@@ -14,7 +14,7 @@ export function DetailRow({ label, value, color }: DetailRowProps): ReactNode {
       <Text variant="label" color="muted" className="max-w-[60%]">
         {label}
       </Text>
-      <Text variant="labelStrong" color={color} className="flex-1 text-right">
+      <Text variant="labelStrong" color={color} className="min-w-0 flex-1 text-right">
         {value}
       </Text>
     </View>

@@ -35,7 +35,7 @@ export function SheetDialog({ title, onClose, children }: SheetDialogProps): Rea
       className="gap-4 px-4 web:outline-none"
       style={{ paddingBottom: insets.bottom + 16 }}>
       <View className="flex-row items-start gap-2">
-        <Text role="heading" aria-level={2} variant="greeting" className="flex-1 pt-2">
+        <Text role="heading" aria-level={2} variant="greeting" className="min-w-0 flex-1 pt-2">
           {title}
         </Text>
         <IconButton icon={X} variant="muted" label={t('common.close')} onPress={onClose} />

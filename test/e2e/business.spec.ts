@@ -6,6 +6,7 @@ import { sessionCollection } from '@/domain/catalogue/schemas';
 import { toLocalDate } from '@/domain/core/time';
 import { openApp } from './support/app';
 import { getButton, getField, getSheet, getText, openTab } from './support/locators';
+import { auditScreen } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 test('the wizard resumes its draft after a restart and ends in the new workspace', async ({
@@ -16,6 +17,7 @@ test('the wizard resumes its draft after a restart and ends in the new workspace
   await openApp(page, account, '/new-business');
   await getField(page, 'Business name').fill('Harbour Yoga');
   await page.getByRole('checkbox', { name: 'Yoga' }).click();
+  await auditScreen(page, 'the about step');
   await getButton(page, 'Continue').click();
   await getField(page, 'Street address').fill('Calle del Puerto 3');
 
@@ -23,7 +25,10 @@ test('the wizard resumes its draft after a restart and ends in the new workspace
   await getField(page, 'City').fill('Málaga');
   await getField(page, 'Map pin').fill('36,7202° N, 4,4203° O');
   await expect(getText(page, /from the centre of Málaga, Spain/)).toBeVisible();
+  await auditScreen(page, 'the location step');
   await getButton(page, 'Continue').click();
+  await getButton(page, /^Friday/).click();
+  await auditScreen(page, 'the hours step');
   await getButton(page, 'Create business').click();
   await getButton(page, 'Go to my club').click();
 
@@ -57,6 +62,7 @@ test('closing a date offers to cancel its sessions', async ({ page, backend }) =
 
   await getButton(page, 'Add closed dates').click();
   await getField(page, 'First day').fill(toLocalDate(session.startsAt, business.timeZone));
+  await auditScreen(page, 'the closed dates sheet');
   await getButton(page, 'Save').click();
   await getButton(page, 'Review').click();
   await getButton(page, 'Cancel session').click();

@@ -9,6 +9,7 @@ import { clientCollection } from '@/domain/clients/schemas';
 import { DAY_MS } from '@/domain/core/time';
 import { openApp } from './support/app';
 import { getButton, getField, getSheet, getText } from './support/locators';
+import { auditScreen } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 test('search finds a client beyond the loaded page', async ({ page, backend }) => {
@@ -95,7 +96,11 @@ test('an invited client links the record from Home', async ({ page, backend, ope
 
 test("a merge brings over the duplicate's plan and visits", async ({ page, backend }) => {
   const { business, owner } = await createClub(backend);
-  const client = await createClient(backend, business.id, { name: 'José Gil', visitCount: 40 });
+  const client = await createClient(backend, business.id, {
+    name: 'José Gil',
+    email: 'jose.antonio.gil.fernandez.de.cordoba@example.com',
+    visitCount: 40,
+  });
   const duplicate = await createClient(backend, business.id, { name: 'Gil, Jose', visitCount: 2 });
   await createMembership(backend, duplicate);
   await openApp(page, owner, `/business/clients/${client.id}`, business.id);
@@ -103,6 +108,7 @@ test("a merge brings over the duplicate's plan and visits", async ({ page, backe
   await getButton(page, 'Options for José Gil').click();
   await getButton(page, 'Merge a duplicate').click();
   await getButton(page, /Gil, Jose/).click();
+  await auditScreen(page, 'the merge preview');
   await getButton(page, 'Merge records').click();
   await getButton(getSheet(page, 'Merge these records?'), 'Merge').click();
 
