@@ -38,6 +38,7 @@ function Checkout({ plan, business, memberships, isSoldOnline }: CheckoutProps):
   const [result, setResult] = useState<PurchaseOutcome | null>(null);
   if (result) return <PurchaseResultPage plan={plan} status={result.status} />;
 
+  const acceptsCards = business.payoutsEnabled && isSoldOnline;
   const heldMembership = findHeldMembership(memberships, plan);
   const isOverduePayment = heldMembership && isRestoredByPurchase(heldMembership, plan);
 
@@ -51,7 +52,6 @@ function Checkout({ plan, business, memberships, isSoldOnline }: CheckoutProps):
     if (business.status === 'closed') return <Banner message={t('refusals.business_closed')} />;
     if (plan.archived) return <Banner message={t('refusals.plan_not_on_sale')} />;
 
-    const acceptsCards = business.payoutsEnabled && isSoldOnline;
     const payLabel = t('memberships.subscribe.pay', { amountCents: plan.priceCents });
     return (
       <>
@@ -75,6 +75,7 @@ function Checkout({ plan, business, memberships, isSoldOnline }: CheckoutProps):
       <CheckoutSummary
         plan={plan}
         business={business}
+        acceptsCards={acceptsCards}
         overdueMembership={isOverduePayment ? heldMembership : undefined}
       />
       {heldMembership && !purchase.isPending && (

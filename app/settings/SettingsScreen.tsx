@@ -16,6 +16,7 @@ import { DividedList } from '@/components/ui/DividedList';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
+import { useHasPaymentVendor } from '@/hooks/payments/useHasPaymentVendor';
 import { useWorkspaceStore } from '@/store/workspace';
 
 const MEMBER_LINKS = [
@@ -28,6 +29,7 @@ const MEMBER_LINKS = [
 function PayoutsSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasPaymentVendor = useHasPaymentVendor();
   const clubs = useWorkspaceStore((state) => state.clubs);
   const ownedClubs = clubs.filter(({ staff }) => staff.role === 'owner');
   if (ownedClubs.length === 0) return null;
@@ -40,7 +42,11 @@ function PayoutsSection(): ReactNode {
             key={business.id}
             icon={Landmark}
             label={business.name}
-            description={t(`settings.payouts.${business.payoutsEnabled ? 'enabled' : 'disabled'}`)}
+            description={
+              hasPaymentVendor
+                ? t(`settings.payouts.${business.payoutsEnabled ? 'enabled' : 'disabled'}`)
+                : t('payments.payouts.unavailable.title')
+            }
             onPress={() => navigation.navigate('Payouts', { businessId: business.id })}
           />
         ))}

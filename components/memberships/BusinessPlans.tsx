@@ -18,10 +18,17 @@ import { describePlanPrice } from './describeMembership';
 import { MembershipRow } from './MembershipRow';
 import { PlanFeatures } from './PlanFeatures';
 
-function PlanCard({ plan }: { plan: MembershipPlan }): ReactNode {
+function PlanCard({
+  plan,
+  acceptsCards,
+}: {
+  plan: MembershipPlan;
+  acceptsCards: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const label = t(plan.interval ? 'memberships.subscribe.title' : 'memberships.subscribe.buy');
+  const purchaseLabel = t(`memberships.subscribe.${plan.interval ? 'title' : 'buy'}`);
+  const label = acceptsCards ? purchaseLabel : t('memberships.atDesk');
 
   return (
     <Card>
@@ -63,7 +70,7 @@ export function BusinessPlans({ business }: { business: Business }): ReactNode {
           {plans
             .filter((plan) => !findHeldMembership(memberships, plan))
             .map((plan) => (
-              <PlanCard key={plan.id} plan={plan} />
+              <PlanCard key={plan.id} plan={plan} acceptsCards={business.payoutsEnabled} />
             ))}
           {plans.length === 0 && (
             <EmptyState

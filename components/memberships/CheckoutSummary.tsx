@@ -17,6 +17,7 @@ import { describeAllowance, describePlanPrice } from './describeMembership';
 interface CheckoutSummaryProps {
   plan: MembershipPlan;
   business: Business;
+  acceptsCards: boolean;
   /** The overdue membership that this purchase pays, instead of starting a new one. */
   overdueMembership: Membership | undefined;
 }
@@ -24,6 +25,7 @@ interface CheckoutSummaryProps {
 export function CheckoutSummary({
   plan,
   business,
+  acceptsCards,
   overdueMembership,
 }: CheckoutSummaryProps): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +38,7 @@ export function CheckoutSummary({
     : buildPeriod(toLocalDate(now, timeZone), plan, timeZone);
   const isPack = plan.interval === null;
   const endDate = isPack ? toLastDate(periodEnd, timeZone) : toLocalDate(periodEnd, timeZone);
+  const renewalTerms = t(`memberships.subscribe.${acceptsCards ? 'recurringTerms' : 'deskTerms'}`);
 
   return (
     <>
@@ -49,7 +52,7 @@ export function CheckoutSummary({
         />
       </DividedList>
       <Text variant="label" color="muted">
-        {t(isPack ? 'memberships.subscribe.packTerms' : 'memberships.subscribe.recurringTerms')}
+        {isPack ? t('memberships.subscribe.packTerms') : renewalTerms}
       </Text>
       {!isPack && plan.creditsPerPeriod !== null && (
         <Text variant="label" color="muted">

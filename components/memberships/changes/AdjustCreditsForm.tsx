@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeBalance } from '@/components/memberships/describeMembership';
 import { FormField } from '@/components/ui/FormField';
 import { IntegerField } from '@/components/ui/NumberField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -42,7 +41,7 @@ export function AdjustCreditsForm({
           <IntegerField
             {...field}
             label={t('memberships.credits')}
-            hint={describeBalance(membership.creditsLeft)}
+            hint={t('memberships.adjustCredits.balance', { balance: membership.creditsLeft })}
           />
         )}
       </FormField>
