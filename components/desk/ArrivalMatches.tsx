@@ -8,8 +8,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import type { Booking } from '@/domain/bookings/schemas';
 import { useFormatter } from '@/hooks/core/useFormatter';
+import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { useArrivalSearch } from '@/hooks/desk/useArrivalSearch';
 
 const MAX_MATCH_COUNT = 10;
@@ -22,12 +24,14 @@ interface ArrivalMatchesProps {
 export function ArrivalMatches({ searchText, onSelect }: ArrivalMatchesProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
+  const isWideWindow = useIsWideWindow();
   const matches = useArrivalSearch(searchText);
+  const hiddenCount = (matches.data?.length ?? 0) - MAX_MATCH_COUNT;
 
   function renderMatch(booking: Booking): ReactNode {
     const { id, clientName, sessionName, startsAt, timeZone } = booking;
     const rowProps = {
-      leading: <Avatar name={clientName} />,
+      leading: isWideWindow && <Avatar name={clientName} />,
       title: clientName,
       subtitle: `${formatTime(startsAt, timeZone)} · ${sessionName}`,
     };
@@ -74,6 +78,11 @@ export function ArrivalMatches({ searchText, onSelect }: ArrivalMatchesProps): R
           )
         }
       </LoadableView>
+      {hiddenCount > 0 && (
+        <Text variant="label" color="muted" className="text-center">
+          {t('desk.scanner.moreArrivals', { hiddenCount })}
+        </Text>
+      )}
     </Section>
   );
 }

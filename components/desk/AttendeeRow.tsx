@@ -7,7 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { showErrorToast } from '@/components/ui/Toast';
 import type { Booking } from '@/domain/bookings/schemas';
-import { findAttendanceRestriction, type AttendanceStatus } from '@/domain/desk/attendance';
+import {
+  findAttendanceRestriction,
+  getCheckInWindow,
+  type AttendanceStatus,
+} from '@/domain/desk/attendance';
 import { setAttendanceContract } from '@/domain/desk/contracts';
 import { useHasRole } from '@/hooks/business/useClub';
 import { useCallable } from '@/hooks/core/useAction';
@@ -44,6 +48,8 @@ export function AttendeeRow({ booking, now }: { booking: Booking; now: number })
 
   const hasCheckInButton =
     status === 'confirmed' && !findAttendanceRestriction(booking, 'checked_in', now);
+  // On a phone, an avatar beside the check-in button would truncate the name.
+  const hasAvatar = isWideWindow || now < getCheckInWindow(booking.startsAt).opensAt;
 
   const statusPill = status !== 'confirmed' && <BookingStatusPill booking={booking} />;
   // On a phone, the status pill replaces the payment on the second line.
@@ -71,7 +77,7 @@ export function AttendeeRow({ booking, now }: { booking: Booking; now: number })
   );
   return (
     <Row
-      leading={<Avatar name={name} />}
+      leading={hasAvatar && <Avatar name={name} />}
       title={name}
       subtitle={showsPayment ? describePayment(booking) : null}
       trailing={isWideWindow && statusPill}

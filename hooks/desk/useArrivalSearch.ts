@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import { buildSessionsQuery } from '@/api/catalogue';
 import { buildBookingsInRangeQuery, buildSessionBookingsQuery } from '@/api/desk';
 import type { Booking } from '@/domain/bookings/schemas';
-import { matchesSearch } from '@/domain/core/text';
+import { matchesSearch, normalizeText } from '@/domain/core/text';
 import { HOUR_MS } from '@/domain/core/time';
 import { useClub, useHasRole } from '@/hooks/business/useClub';
 import { mapLoadable, type Loadable } from '@/hooks/core/loadable';
@@ -47,7 +47,8 @@ export function useArrivalSearch(searchText: string): Loadable<Booking[]> {
   if (!isManager && !instructorQuery) return mapLoadable(ownSessions, () => []);
   return mapLoadable(bookings, (data) => {
     const matches = data.filter(({ clientName }) => matchesSearch(clientName, searchText));
+    const matchesByName = sortBy(matches, [({ clientName }) => normalizeText(clientName)]);
     // Clients who are still expected come first.
-    return sortBy(sortByProximity(matches), [({ status }) => Number(status !== 'confirmed')]);
+    return sortBy(sortByProximity(matchesByName), [({ status }) => Number(status !== 'confirmed')]);
   });
 }

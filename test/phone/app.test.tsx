@@ -12,3 +12,5 @@ import './suites/map';
 import './suites/notifications';
 import './suites/networkFaults';
 import './suites/timeZones';
+import './suites/noPaymentVendor';
+import './suites/frontDesk';
