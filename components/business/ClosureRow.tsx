@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ImpactSheet } from '@/components/catalogue/ImpactSheet';
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { requestConfirmation } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
@@ -30,7 +30,7 @@ interface ClosureRowProps {
 function RemainingSessions({ business, range }: ClosureRowProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { data: sessions = [] } = useSessions(business, range);
+  const { data: sessions = [], error, reload } = useSessions(business, range);
   const cancellation = useCallable(cancelSessionBatchContract);
   const [reviewedIds, setReviewedIds] = useState<string[] | null>(null);
   const remainingIds = sessions
@@ -47,6 +47,7 @@ function RemainingSessions({ business, range }: ClosureRowProps): ReactNode {
 
   return (
     <>
+      <ErrorBanner error={error} onRetry={reload} />
       {remainingIds.length > 0 && (
         <Banner
           tone="warning"
