@@ -8,20 +8,23 @@ import { PickerField } from '@/components/ui/PickerField';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { formatTimeZone, searchTimeZones } from '@/domain/business/timeZones';
+import { searchTimeZones } from '@/domain/business/timeZones';
 import { useFormatter } from '@/hooks/core/useFormatter';
 import { useNow } from '@/hooks/core/useNow';
+import { describeTimeZone } from './describeTimeZone';
 
 function TimeZoneSearch({ label, value, onChange }: FieldProps<string>): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const now = useNow();
   const [searchText, setSearchText] = useState('');
-  const options = searchTimeZones(timeZones, value, searchText).map((timeZone) => ({
-    value: timeZone,
-    label: formatTimeZone(timeZone),
-    description: t('business.timeZone.localTime', { time: formatTime(now, timeZone) }),
-  }));
+  const options = searchTimeZones(timeZones, value, searchText, describeTimeZone).map(
+    (timeZone) => ({
+      value: timeZone,
+      label: describeTimeZone(timeZone),
+      description: t('business.timeZone.localTime', { time: formatTime(now, timeZone) }),
+    })
+  );
 
   return (
     <>
@@ -51,7 +54,7 @@ export function TimeZoneField({ value, onChange, ...frame }: FieldProps<string>)
     <>
       <PickerField
         {...frame}
-        text={formatTimeZone(value)}
+        text={describeTimeZone(value)}
         icon={Globe}
         onPress={() => setIsOpen(true)}
       />

@@ -1,13 +1,13 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeTimeZone } from '@/components/business/describeTimeZone';
 import { Banner } from '@/components/ui/Banner';
 import { DayStrip } from '@/components/ui/DayStrip';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { Business } from '@/domain/business/schemas';
-import { formatTimeZone } from '@/domain/business/timeZones';
 import { DEVICE_TIME_ZONE, toTimestamp } from '@/domain/core/time';
 import { useUpcomingItems } from '@/hooks/bookings/useMyBookings';
 import { useClassSchedule } from '@/hooks/explore/useClassSchedule';
@@ -31,7 +31,7 @@ export function ClassSchedule({ business }: { business: Business }): ReactNode {
       <DayStrip date={date} today={today} minimumDate={today} onChange={selectDate} />
       {!isInDeviceTime && (
         <Text variant="caption" color="muted">
-          {t('explore.page.clubTime', { timeZone: formatTimeZone(timeZone) })}
+          {t('explore.page.clubTime', { timeZone: describeTimeZone(timeZone) })}
         </Text>
       )}
       <LoadableView source={classes}>

@@ -21,11 +21,12 @@ export function formatTimeZone(timeZone: string): string {
 export function searchTimeZones(
   timeZones: string[],
   currentZone: string,
-  searchText: string
+  searchText: string,
+  getLabel: (timeZone: string) => string
 ): string[] {
   const otherZones = searchText.trim() === '' ? [] : timeZones;
   return [...new Set([currentZone, ...SUGGESTED_TIME_ZONES, ...otherZones])]
-    .filter((timeZone) => matchesSearch(timeZone, searchText))
+    .filter((timeZone) => matchesSearch(`${timeZone} ${getLabel(timeZone)}`, searchText))
     .slice(0, MAX_RESULT_COUNT)
     .filter((timeZone) => IANAZone.create(timeZone).isValid);
 }
