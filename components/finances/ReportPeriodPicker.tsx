@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
-import { Columns } from '@/components/ui/Columns';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { PeriodPager } from '@/components/ui/PeriodPager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { getCalendarRange, type CalendarUnit, type DateRange } from '@/domain/core/time';
 import { isReportRange, MAX_REPORT_DAYS } from '@/domain/finances/contracts';
+import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 
 type PeriodMode = CalendarUnit | 'range';
 
@@ -44,6 +44,7 @@ function RangeFields({ range, onChange }: Omit<ReportPeriodPickerProps, 'today'>
 
 export function ReportPeriodPicker({ range, today, onChange }: ReportPeriodPickerProps): ReactNode {
   const { t } = useTranslation();
+  const isWideWindow = useIsWideWindow();
   const [mode, setMode] = useState<PeriodMode>('month');
   const latestDate = range.to < today ? range.to : today;
 
@@ -52,27 +53,32 @@ export function ReportPeriodPicker({ range, today, onChange }: ReportPeriodPicke
     if (selectedMode !== 'range') onChange(getCalendarRange(latestDate, selectedMode));
   }
 
+  // On a wide window, the columns match those of the `SplitList` below.
   return (
-    <Columns>
-      <SegmentedControl
-        label={t('finances.period')}
-        options={MODES.map((value) => ({
-          value,
-          label: value === 'range' ? t('finances.range') : t(`common.period.${value}`),
-        }))}
-        value={mode}
-        onChange={selectMode}
-      />
-      {mode === 'range' ? (
-        <RangeFields range={range} onChange={onChange} />
-      ) : (
-        <PeriodPager
-          unit={mode}
-          date={latestDate}
-          maximumDate={today}
-          onChange={(date) => onChange(getCalendarRange(date, mode))}
+    <View className={isWideWindow ? '-mx-4 flex-row' : 'gap-4'}>
+      <View className={isWideWindow ? 'w-2/5 px-4' : ''}>
+        <SegmentedControl
+          label={t('finances.period')}
+          options={MODES.map((value) => ({
+            value,
+            label: value === 'range' ? t('finances.range') : t(`common.period.${value}`),
+          }))}
+          value={mode}
+          onChange={selectMode}
         />
-      )}
-    </Columns>
+      </View>
+      <View className={`gap-4 ${isWideWindow ? 'flex-1 px-4' : ''}`}>
+        {mode === 'range' ? (
+          <RangeFields range={range} onChange={onChange} />
+        ) : (
+          <PeriodPager
+            unit={mode}
+            date={latestDate}
+            maximumDate={today}
+            onChange={(date) => onChange(getCalendarRange(date, mode))}
+          />
+        )}
+      </View>
+    </View>
   );
 }
