@@ -6,7 +6,7 @@ import { sessionCollection } from '@/domain/catalogue/schemas';
 import { toLocalDate } from '@/domain/core/time';
 import { openApp } from './support/app';
 import { getButton, getField, getSheet, getText, openTab } from './support/locators';
-import { auditScreen } from './support/screenAudit';
+import { auditScreen, auditSheet } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 test('the wizard resumes its draft after a restart and ends in the new workspace', async ({
@@ -62,7 +62,7 @@ test('closing a date offers to cancel its sessions', async ({ page, backend }) =
 
   await getButton(page, 'Add closed dates').click();
   await getField(page, 'First day').fill(toLocalDate(session.startsAt, business.timeZone));
-  await auditScreen(page, 'the closed dates sheet');
+  await auditSheet(page, 'Add closed dates');
   await getButton(page, 'Save').click();
   await getButton(page, 'Review').click();
   await getButton(page, 'Cancel session').click();

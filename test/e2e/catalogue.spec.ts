@@ -10,7 +10,7 @@ import { sessionCollection } from '@/domain/catalogue/schemas';
 import { addToDate, getWeekday, toLocalDate, toTimestamp } from '@/domain/core/time';
 import { openApp } from './support/app';
 import { getButton, getField, getSheet, getText } from './support/locators';
-import { auditScreen } from './support/screenAudit';
+import { auditSheet } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 const TIME_ZONE = 'Europe/Madrid';
@@ -53,7 +53,7 @@ test('moving a booked session first shows who is affected', async ({ page, backe
   await getField(page, 'Start time').fill('11:30');
   await getButton(page, 'Save').click();
   await expect(getText(getSheet(page, 'Move this session?'), 'Lucía Gil')).toBeVisible();
-  await auditScreen(page, 'the impact sheet');
+  await auditSheet(page, 'Move this session?');
   await getButton(page, 'Move session').click();
 
   await expect(getText(page, 'Session saved')).toBeVisible();

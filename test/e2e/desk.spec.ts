@@ -7,7 +7,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/core/time';
 import { paymentCollection } from '@/domain/payments/schemas';
 import { openApp } from './support/app';
 import { getButton, getField, getSheet, getText } from './support/locators';
-import { auditScreen } from './support/screenAudit';
+import { auditSheet } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 async function createBookedClass(backend, startsInMs, priceCents = 0) {
@@ -29,7 +29,7 @@ test('the desk checks a member in by name without a camera', async ({ page, back
   await getButton(page, 'Check in Lucía Ejemplo').click();
 
   await expect(getText(getSheet(page, 'Check-in'), 'Checked in')).toBeVisible();
-  await auditScreen(page, 'the verdict sheet');
+  await auditSheet(page, 'Check-in');
 });
 
 test('a good code scanned offline needs a connection, and passes on retry', async ({
@@ -81,7 +81,7 @@ test('the desk waives the loss of a late cancellation', async ({ page, backend }
 
   const sheet = getSheet(page, "Cancel Lucía Ejemplo's booking?");
   await sheet.getByRole('switch', { name: 'Refund it anyway' }).click();
-  await auditScreen(page, 'the cancellation sheet');
+  await auditSheet(page, "Cancel Lucía Ejemplo's booking?");
   await getButton(sheet, 'Cancel booking').click();
 
   await expect(getText(page, 'Cancelled')).toBeVisible();

@@ -3,7 +3,7 @@ import { DAY_MS } from '@/domain/core/time';
 import { createMembershipScenario } from '@/test/support/createMembershipScenario';
 import { openApp } from './support/app';
 import { getButton, getField, getSheet, getText } from './support/locators';
-import { auditScreen } from './support/screenAudit';
+import { auditSheet } from './support/screenAudit';
 import { expect, test } from './support/test';
 
 let club;
@@ -28,7 +28,7 @@ test('a manager creates a class pack and sells it to a client', async ({ page })
   await getButton(page, 'Sell a plan').click();
   await getButton(page, /Five Classes/).click();
   await page.getByRole('radio', { name: 'Card terminal' }).click();
-  await auditScreen(page, 'the payment sheet');
+  await auditSheet(page, club.client.name);
   await getButton(page, 'Record €42.50').click();
 
   await expect(page.getByRole('heading', { name: 'Memberships' })).toBeVisible();
@@ -44,7 +44,7 @@ test('a manager sees which booking a pause releases before confirming it', async
 
   await getButton(page, 'Pause').click();
   await expect(getText(getSheet(page, 'Pause'), 'This releases 1 booking')).toBeVisible();
-  await auditScreen(page, 'the pause sheet');
+  await auditSheet(page, 'Pause');
   await getButton(page, 'Pause membership').click();
 
   await expect(getText(page, '7 credits left')).toBeVisible();
@@ -56,7 +56,7 @@ test('a credit adjustment needs a reason, which the statement shows', async ({ p
   await getButton(page, 'Adjust credits').click();
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Fill this in')).toBeVisible();
-  await auditScreen(page, 'the credit adjustment sheet');
+  await auditSheet(page, 'Adjust credits');
 
   await getField(page, 'Reason').fill('Cold showers on Monday');
   await getButton(page, 'Save').click();

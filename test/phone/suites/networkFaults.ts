@@ -73,4 +73,14 @@ describe('network faults', () => {
 
     expect(await screen.findByText('Monthly 8')).toBeVisible();
   });
+
+  test('a closed date says when its remaining sessions could not be loaded', async () => {
+    await launchApp('/business/profile', { prepareDevice: enterBusinessWorkspace });
+    await disableNetwork();
+
+    await pressButton(/^Closed dates/);
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+    expect(screen.getByText('That took too long. Try again.')).toBeVisible();
+  });
 });
