@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
+import { Refusal } from '@/domain/core/refusal';
 import { goalCollection, type Goal } from '@/domain/nutrition/schemas';
 import type { SyncedRecord } from '@/domain/sync/schemas';
 import { useIdentity } from '@/hooks/auth/useAccount';
 import { useAction, type Action } from '@/hooks/core/useAction';
 import { useRecord } from '@/hooks/sync/useRecords';
-import { saveRecords } from '@/store/records';
+import { getSyncEngine, saveRecords } from '@/store/records';
 
 export type GoalValues = Omit<Goal, keyof SyncedRecord>;
 
@@ -32,8 +33,12 @@ export function useGoal(): GoalState {
     () => savedGoal ?? { ...DEFAULT_GOAL, id: userId, userId, updatedAt: 0 },
     [savedGoal, userId]
   );
-  const saveGoal = useAction((changes: Partial<GoalValues>) =>
-    saveRecords(goalCollection, [{ ...goal, ...changes }])
-  );
+  const saveGoal = useAction(async (changes: Partial<GoalValues>) => {
+    // On a new device, the defaults would replace a goal that has not been downloaded yet.
+    if (!savedGoal && !getSyncEngine().getDownloader(goalCollection).hasCompleted) {
+      throw new Refusal('offline');
+    }
+    await saveRecords(goalCollection, [{ ...goal, ...changes }]);
+  });
   return { goal, isDefault: savedGoal === null, saveGoal };
 }

@@ -1,6 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit/function';
+import { FirestoreRemote } from '@/api/sync';
 import { Refusal } from '@/domain/core/refusal';
 import { MINUTE_MS } from '@/domain/core/time';
+import { goalCollection } from '@/domain/nutrition/schemas';
+import { getSyncEngine } from '@/store/records';
 import { pressButton, waitForIdle } from '../support/device';
 import { disableNetwork } from '../support/firebase/firestore';
 import { handleCall } from '../support/firebase/functions';
@@ -72,6 +76,20 @@ describe('network faults', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('Monthly 8')).toBeVisible();
+  });
+
+  test('a new device cannot save a goal before it has downloaded the stored one', async () => {
+    const watchPage = jest.spyOn(FirestoreRemote.prototype, 'watchPage').mockReturnValue(noop);
+    await launchApp('/progress');
+    await waitFor(() => expect(watchPage).toHaveBeenCalled());
+    watchPage.mockRestore();
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+    await pressButton('Change goal');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Needs connection')).toBeVisible();
+    expect(getSyncEngine().listRecords(goalCollection)).toEqual([]);
   });
 
   test('a closed date says when its remaining sessions could not be loaded', async () => {
