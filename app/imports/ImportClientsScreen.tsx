@@ -5,10 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { ClientsPreview } from '@/components/imports/ClientsPreview';
+import { ImportHint } from '@/components/imports/ImportHint';
 import { ImportResultPage } from '@/components/imports/ImportResultPage';
 import { PickFilePage } from '@/components/imports/PickFilePage';
-import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Row';
 import { parseClientTable } from '@/domain/imports/clients/readClients';
 import type { ClientImportCounts } from '@/domain/imports/contracts';
 import { useImportFile } from '@/hooks/imports/useImportFile';
@@ -59,11 +58,11 @@ export function ImportClientsScreen({ navigation }: ScreenProps<'ImportClients'>
       introduction={t('imports.clients.introduction')}
       pickFile={pickFile}>
       {HINTS.map(({ name, icon }) => (
-        <Row
+        <ImportHint
           key={name}
-          leading={<IconTile icon={icon} />}
+          icon={icon}
           title={t(`imports.clients.hints.${name}.title`)}
-          subtitle={t(`imports.clients.hints.${name}.text`)}
+          text={t(`imports.clients.hints.${name}.text`)}
         />
       ))}
     </PickFilePage>

@@ -6,11 +6,11 @@ import type { ScreenProps } from '@/app/navigation/params';
 import { GpxPreview } from '@/components/imports/GpxPreview';
 import { HistoryExport } from '@/components/imports/HistoryExport';
 import { HistoryPreview } from '@/components/imports/HistoryPreview';
+import { ImportHint } from '@/components/imports/ImportHint';
 import { ImportResultPage } from '@/components/imports/ImportResultPage';
 import { PastImports } from '@/components/imports/PastImports';
 import { PickFilePage } from '@/components/imports/PickFilePage';
-import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Row';
+import { DownloadFailureBanner } from '@/components/sync/DownloadFailureBanner';
 import { DEVICE_TIME_ZONE } from '@/domain/core/time';
 import { isXmlText } from '@/domain/imports/fileText';
 import { readGpx } from '@/domain/imports/gpx/readGpx';
@@ -64,16 +64,17 @@ export function ImportHistoryScreen({ navigation }: ScreenProps<'ImportHistory'>
       title={t('imports.history.title')}
       introduction={t('imports.history.introduction')}
       pickFile={pickFile}>
-      <Row
-        leading={<IconTile icon={Dumbbell} />}
+      <ImportHint
+        icon={Dumbbell}
         title={t('imports.history.csvSource')}
-        subtitle={t('imports.history.csvHint')}
+        text={t('imports.history.csvHint')}
       />
-      <Row
-        leading={<IconTile icon={Route} />}
+      <ImportHint
+        icon={Route}
         title={t('imports.history.gpxSource')}
-        subtitle={t('imports.history.gpxHint')}
+        text={t('imports.history.gpxHint')}
       />
+      <DownloadFailureBanner />
       <PastImports />
       <HistoryExport />
     </PickFilePage>
