@@ -1,5 +1,4 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { SuccessView } from '@/components/ui/SuccessView';
+import { UnavailableState } from '@/components/ui/UnavailableState';
 import type { Business } from '@/domain/business/schemas';
 import { connectPayoutsContract } from '@/domain/payments/contracts';
 import { useCallable } from '@/hooks/core/useAction';
@@ -53,7 +53,7 @@ export function PayoutsScreen({ route }: ScreenProps<'Payouts'>): ReactNode {
 
   return (
     <Page title={t('payments.payouts.title')}>
-      <EmptyState icon={Lock} title={t('refusals.forbidden')} />
+      <UnavailableState />
     </Page>
   );
 }
