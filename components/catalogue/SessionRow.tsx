@@ -22,7 +22,9 @@ function OccupancyPill({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const { bookedCount, capacity } = session;
   if (session.status === 'cancelled') return <Pill label={t('catalogue.session.cancelled')} />;
-  if (isRental(session)) return <Pill label={t('catalogue.session.rented')} tone="success" />;
+  if (isRental(session)) {
+    return bookedCount > 0 && <Pill label={t('catalogue.session.rented')} tone="success" />;
+  }
   return (
     <Pill
       icon={Users}

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { useCameraPermissions } from 'expo-camera';
 import { booking } from '../fixtures/clients';
+import { pressButton } from '../support/device';
 import { enterBusinessWorkspace, launchApp } from '../support/launchApp';
 
 function launchWithBookings(path, clientNames) {
@@ -36,5 +37,15 @@ describe('the front desk', () => {
     await launchWithBookings('/business/check-in', clientNames);
 
     expect(await screen.findByText(/^And 2 more/)).toBeVisible();
+  });
+
+  test('a free slot that a walk-in selects is not marked as rented', async () => {
+    await launchApp('/business/walk-in', { prepareDevice: enterBusinessWorkspace });
+    fireEvent.press(await screen.findByText('Centre Court'));
+
+    await pressButton('18:00');
+
+    expect(screen.getByText('Change session')).toBeVisible();
+    expect(screen.queryByText('Rented')).toBeNull();
   });
 });
