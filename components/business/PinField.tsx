@@ -18,16 +18,23 @@ export function PinField(props: FieldProps<string>): ReactNode {
   const pin = useMemo(() => parseCoordinates(props.value), [props.value]);
   const nearestCity = useMemo(() => pin && cities && findNearestCity(cities, pin), [cities, pin]);
 
-  const hint =
-    pin && nearestCity
-      ? t('business.pin.nearCity', {
-          distance: formatDistance(round(getDistanceKm(pin, nearestCity), 1)),
-          city: nearestCity.name[locale],
-          country: nearestCity.countryName[locale],
-        })
-      : t('business.pin.hint');
+  function describePin(): string {
+    if (!pin || !nearestCity) return t('business.pin.hint');
+    const distanceKm = round(getDistanceKm(pin, nearestCity), 1);
+    return t(`business.pin.${distanceKm === 0 ? 'inCity' : 'nearCity'}`, {
+      distance: formatDistance(distanceKm),
+      city: nearestCity.name[locale],
+      country: nearestCity.countryName[locale],
+    });
+  }
 
   return (
-    <TextField {...props} hint={hint} autoCapitalize="none" autoCorrect={false} maxLength={2000} />
+    <TextField
+      {...props}
+      hint={describePin()}
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={2000}
+    />
   );
 }

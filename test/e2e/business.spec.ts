@@ -24,7 +24,7 @@ test('the wizard resumes its draft after a restart and ends in the new workspace
   await page.reload();
   await getField(page, 'City').fill('Málaga');
   await getField(page, 'Map pin').fill('36,7202° N, 4,4203° O');
-  await expect(getText(page, /from the centre of Málaga, Spain/)).toBeVisible();
+  await expect(getText(page, 'In the centre of Málaga, Spain')).toBeVisible();
   await auditScreen(page, 'the location step');
   await getButton(page, 'Continue').click();
   await getButton(page, /^Friday/).click();
