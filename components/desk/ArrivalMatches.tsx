@@ -2,7 +2,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingStatusPill } from '@/components/bookings/BookingStatusPill';
-import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadableView } from '@/components/ui/LoadableView';
@@ -11,7 +10,6 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { Booking } from '@/domain/bookings/schemas';
 import { useFormatter } from '@/hooks/core/useFormatter';
-import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { useArrivalSearch } from '@/hooks/desk/useArrivalSearch';
 
 const MAX_MATCH_COUNT = 10;
@@ -24,14 +22,12 @@ interface ArrivalMatchesProps {
 export function ArrivalMatches({ searchText, onSelect }: ArrivalMatchesProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const isWideWindow = useIsWideWindow();
   const matches = useArrivalSearch(searchText);
   const hiddenCount = (matches.data?.length ?? 0) - MAX_MATCH_COUNT;
 
   function renderMatch(booking: Booking): ReactNode {
     const { id, clientName, sessionName, startsAt, timeZone } = booking;
     const rowProps = {
-      leading: isWideWindow && <Avatar name={clientName} />,
       title: clientName,
       subtitle: `${formatTime(startsAt, timeZone)} · ${sessionName}`,
     };

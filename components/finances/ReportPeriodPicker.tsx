@@ -56,7 +56,7 @@ export function ReportPeriodPicker({ range, today, onChange }: ReportPeriodPicke
   // On a wide window, the columns match those of the `SplitList` below.
   return (
     <View className={isWideWindow ? '-mx-4 flex-row' : 'gap-4'}>
-      <View className={isWideWindow ? 'w-2/5 px-4' : ''}>
+      <View className={isWideWindow ? 'w-2/5 min-w-80 px-4' : ''}>
         <SegmentedControl
           label={t('finances.period')}
           options={MODES.map((value) => ({

@@ -34,7 +34,7 @@ export function SidebarItem({
 export function Sidebar({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View className="w-60 border-r border-line bg-white" style={{ paddingTop: insets.top }}>
+    <View className="w-52 border-r border-line bg-white xl:w-60" style={{ paddingTop: insets.top }}>
       <ScrollView contentContainerClassName="gap-3 px-3 py-5">
         <Text variant="section" numberOfLines={2} className="px-3">
           {title}

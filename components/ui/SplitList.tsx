@@ -36,7 +36,7 @@ export function SplitList<T extends { id: string }>({
 
   return (
     <View className="flex-1 flex-row">
-      <View className="w-2/5">
+      <View className="w-2/5 min-w-80">
         <ScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-4 px-4 pb-4">
             {header}
