@@ -69,6 +69,7 @@ describe('network faults', () => {
 
   test('a retry after an outage reconnects to Firestore', async () => {
     await launchApp('/settings');
+    await screen.findByText('My memberships');
     await disableNetwork();
     await pressButton('My memberships');
     await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
@@ -94,6 +95,7 @@ describe('network faults', () => {
 
   test('a closed date says when its remaining sessions could not be loaded', async () => {
     await launchApp('/business/profile', { prepareDevice: enterBusinessWorkspace });
+    await screen.findByText('Closed dates');
     await disableNetwork();
 
     await pressButton(/^Closed dates/);
