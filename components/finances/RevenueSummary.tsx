@@ -40,7 +40,7 @@ function MethodBreakdown({ totals }: { totals: RevenueTotal[] }): ReactNode {
             <Text variant="label">{label}</Text>
             <Text variant="labelStrong">{formatMoney(netCents)}</Text>
           </View>
-          <ProgressBar label={label} ratio={grossCents / totalGrossCents} />
+          <ProgressBar label={label} ratio={netCents / totalGrossCents} />
           {refundCents > 0 && (
             <Text variant="caption" color="muted">
               {t('finances.methodDetail', { grossCents, refundCents })}
