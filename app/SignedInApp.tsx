@@ -17,7 +17,7 @@ function ProfileGate({ userId }: { userId: string }): ReactNode {
 
   return (
     <LoadableView source={profile}>
-      {(user) => (user ? <RootNavigator /> : <ProfileSetupScreen />)}
+      {(user) => (user ? <RootNavigator /> : <ProfileSetupScreen onSaved={profile.reload} />)}
     </LoadableView>
   );
 }

@@ -39,22 +39,20 @@ function SetupHeader(): ReactNode {
   );
 }
 
-/** Shown until the profile exists; the profile listener then opens Home. */
-export function ProfileSetupScreen(): ReactNode {
+/** Shown until the profile exists. */
+export function ProfileSetupScreen({ onSaved }: { onSaved(): void }): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(formSchema, { displayName: '', units: getDeviceUnits() });
   const setup = useProfileSetup();
+  const submitForm = form.handleSubmit(async (fields) => {
+    const outcome = await setup.run(fields);
+    if (outcome.ok) onSaved();
+  });
 
   return (
     <Page
       header={<SetupHeader />}
-      footer={
-        <SubmitButton
-          action={setup}
-          label={t('common.continue')}
-          onPress={form.handleSubmit(setup.run)}
-        />
-      }>
+      footer={<SubmitButton action={setup} label={t('common.continue')} onPress={submitForm} />}>
       <StepIntro title={t('auth.setup.title')} message={t('auth.setup.message')} />
       <FormField control={form.control} name="displayName">
         {(field) => <DisplayNameField {...field} />}

@@ -43,6 +43,15 @@ describe('screens before the first tab', () => {
     expectValidNativeTree();
   });
 
+  test('ProfileSetup opens Home even if the running listener misses the new profile', async () => {
+    await launchApp('/', { documents: { users: [] } });
+    fireEvent.changeText(await screen.findByLabelText('Display name'), 'Nora');
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Hi, Nora')).toBeVisible();
+  });
+
   test('StartupError names the missing setting', async () => {
     await launchApp('/', {
       createServices() {
