@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { PeriodPager } from '@/components/ui/PeriodPager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SIDE_COLUMN_CLASS } from '@/components/ui/SplitList';
 import { getCalendarRange, type CalendarUnit, type DateRange } from '@/domain/core/time';
 import { isReportRange, MAX_REPORT_DAYS } from '@/domain/finances/contracts';
 import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
@@ -56,7 +57,7 @@ export function ReportPeriodPicker({ range, today, onChange }: ReportPeriodPicke
   // On a wide window, the columns match those of the `SplitList` below.
   return (
     <View className={isWideWindow ? '-mx-4 flex-row' : 'gap-4'}>
-      <View className={isWideWindow ? 'w-2/5 min-w-80 px-4' : ''}>
+      <View className={isWideWindow ? `${SIDE_COLUMN_CLASS} px-4` : ''}>
         <SegmentedControl
           label={t('finances.period')}
           options={MODES.map((value) => ({

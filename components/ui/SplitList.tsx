@@ -4,6 +4,9 @@ import { useIsWideWindow } from '@/hooks/core/useIsWideWindow';
 import { List } from './List';
 import { SectionTitle } from './Section';
 
+/** The width of the first column on a wide window. */
+export const SIDE_COLUMN_CLASS = 'w-2/5 min-w-80';
+
 type SplitListProps<T extends { id: string }> = ComponentProps<typeof List<T>> & {
   /** Stays directly above the items. */
   heading?: string;
@@ -36,7 +39,7 @@ export function SplitList<T extends { id: string }>({
 
   return (
     <View className="flex-1 flex-row">
-      <View className="w-2/5 min-w-80">
+      <View className={SIDE_COLUMN_CLASS}>
         <ScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-4 px-4 pb-4">
             {header}
